@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import {
+  countryCodeSchema,
+  createRequiredTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+  noteSchema,
+  phoneSchema,
+  shortTextSchema,
+  timestampSchema,
+} from '../common/common.schemas';
+import { isKnownPosition } from '../places/distance';
+
+export const stopFieldsSchema = z.object({
+  /** The street line, or the town's name when the street is not known yet. */
+  address: createRequiredTextSchema('Enter the address'),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  windowStart: timestampSchema,
+  windowEnd: timestampSchema,
+  city: shortTextSchema.min(1).optional(),
+  country: countryCodeSchema.optional(),
+  contactName: shortTextSchema.nullish(),
+  contactPhone: phoneSchema.nullish(),
+  notes: noteSchema.nullish(),
+});
+
+export const stopInputSchema = stopFieldsSchema
+  .refine(isKnownPosition, { path: ['address'], error: 'Choose a place from the list' })
+  .refine((stop) => Date.parse(stop.windowEnd) > Date.parse(stop.windowStart), {
+    path: ['windowEnd'],
+    error: 'Choose a time after the start',
+  });
+export type StopInput = z.infer<typeof stopInputSchema>;
+
+export const stopSchema = z.object({
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  windowStart: z.string(),
+  windowEnd: z.string(),
+  city: z.string(),
+  country: z.string(),
+  timeZone: z.string(),
+  /** True until the pin is moved from the town's centre to the site. */
+  isTownCentre: z.boolean(),
+  contactName: z.string().nullable(),
+  contactPhone: z.string().nullable(),
+  notes: z.string().nullable(),
+});
+export type Stop = z.infer<typeof stopSchema>;

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { DRIVER_STATUSES } from './delivery-status';
+
+const timelineEventTypeSchema = z.enum([
+  'requested',
+  'accepted',
+  'declined',
+  'expired',
+  'bookingCancelled',
+  'cancelled',
+  'driverChanged',
+  'driverRemoved',
+  'truckChanged',
+  ...DRIVER_STATUSES,
+  'arrivalUndone',
+  'notDelivered',
+]);
+export type TimelineEventType = z.infer<typeof timelineEventTypeSchema>;
+
+export const timelineEventSchema = z.object({
+  id: z.string(),
+  type: timelineEventTypeSchema,
+  /** When it happened, corrected for the phone's clock. */
+  at: z.string(),
+  bookingId: z.string().nullable(),
+  carrierName: z.string().nullable(),
+  /** The name of the office member who recorded a driver's status in the driver's stead. */
+  recordedBy: z.string().nullable(),
+  /** A reason, the new driver's name or the new truck's plate, depending on `type`. */
+  note: z.string().nullable(),
+});
+export type TimelineEvent = z.infer<typeof timelineEventSchema>;

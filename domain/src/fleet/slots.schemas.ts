@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import {
+  dateSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  pageQuerySchema,
+  shortTextSchema,
+} from '../common/common.schemas';
+import { currencySchema } from '../common/money';
+
+const slotFieldsSchema = z.object({
+  from: dateSchema,
+  to: dateSchema,
+  baseLat: latitudeSchema,
+  baseLng: longitudeSchema,
+  /** The server uses the nearest town when this is absent. */
+  baseName: shortTextSchema.min(1).optional(),
+  ratePerKm: z
+    .string('Enter the rate per km')
+    .regex(/^\d{1,6}(\.\d{1,4})?$/, 'Enter a rate with at most 4 decimals')
+    .regex(/[1-9]/, 'Enter a rate above 0'),
+  minCharge: z
+    .string('Enter the minimum charge')
+    .regex(/^\d{1,9}(\.\d{1,2})?$/, 'Enter an amount with at most 2 decimals'),
+  published: z.boolean(),
+});
+
+export const slotInputSchema = slotFieldsSchema
+  .extend({
+    id: idSchema.optional(),
+    truckId: z.uuid('Choose a truck'),
+    published: z.boolean().default(false),
+  })
+  .refine((slot) => slot.to >= slot.from, { path: ['to'], error: 'Choose the first day or a later one' });
+export type SlotInput = z.infer<typeof slotInputSchema>;
+
+export const slotUpdateSchema = slotFieldsSchema.partial();
+export type SlotUpdate = z.infer<typeof slotUpdateSchema>;
+
+export const slotSchema = z.object({
+  id: z.string(),
+  carrierId: z.string(),
+  truckId: z.string(),
+  from: z.string(),
+  to: z.string(),
+  baseLat: z.number(),
+  baseLng: z.number(),
+  baseName: z.string(),
+  ratePerKm: z.string(),
+  minCharge: z.string(),
+  currency: currencySchema,
+  published: z.boolean(),
+});
+export type Slot = z.infer<typeof slotSchema>;
+
+export const slotListQuerySchema = pageQuerySchema.extend({
+  truckId: idSchema.optional(),
+  endsOnOrAfter: dateSchema.optional(),
+});
+export type SlotListQuery = z.infer<typeof slotListQuerySchema>;

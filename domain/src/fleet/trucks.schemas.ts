@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { createRequiredTextSchema, idSchema, pageQuerySchema } from '../common/common.schemas';
+
+export const TRUCK_TYPES = ['van', 'rigid', 'tractor', 'reefer', 'flatbed'] as const;
+export const truckTypeSchema = z.enum(TRUCK_TYPES, 'Choose a truck type');
+export type TruckType = z.infer<typeof truckTypeSchema>;
+
+export const weightKgSchema = z
+  .number('Enter the weight in kg')
+  .positive('Enter a weight above 0 kg')
+  .max(200_000, 'Enter at most 200,000 kg');
+
+const truckFieldsSchema = z.object({
+  plate: createRequiredTextSchema('Enter the number plate')
+    .max(20, 'Use at most 20 characters')
+    .regex(/[^\s-]/, 'Enter the number plate')
+    .toUpperCase(),
+  type: truckTypeSchema,
+  payloadKg: weightKgSchema,
+});
+
+export const truckInputSchema = truckFieldsSchema.extend({ id: idSchema.optional() });
+export type TruckInput = z.infer<typeof truckInputSchema>;
+
+export const truckUpdateSchema = truckFieldsSchema.extend({ archived: z.boolean() }).partial();
+export type TruckUpdate = z.infer<typeof truckUpdateSchema>;
+
+export const truckSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  plate: z.string(),
+  type: truckTypeSchema,
+  payloadKg: z.number(),
+  archived: z.boolean(),
+});
+export type Truck = z.infer<typeof truckSchema>;
+
+export const truckListQuerySchema = pageQuerySchema.extend({ archived: z.stringbool().optional() });
+export type TruckListQuery = z.infer<typeof truckListQuerySchema>;
