@@ -1,0 +1,19 @@
+import type { Clock } from '@fleetbook/mobile/src/ports/clock';
+
+export interface FakeClock extends Clock {
+  setTime: (time: Date | string) => void;
+  advance: (durationMs: number) => void;
+}
+
+export function createFakeClock(initialTime: Date | string = '2027-01-11T09:00:00Z'): FakeClock {
+  let timeMs = new Date(initialTime).getTime();
+  return {
+    now: () => new Date(timeMs),
+    setTime(time) {
+      timeMs = new Date(time).getTime();
+    },
+    advance(durationMs) {
+      timeMs += durationMs;
+    },
+  };
+}

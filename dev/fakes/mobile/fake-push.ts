@@ -1,0 +1,51 @@
+import type { PermissionStatus } from '@fleetbook/mobile/src/ports/permission';
+import type { Push, PushChannel } from '@fleetbook/mobile/src/ports/push';
+
+import { createListeners } from './listeners';
+
+export interface FakePush extends Push {
+  channels: readonly PushChannel[];
+  permission: PermissionStatus;
+  /** What the user answers when an undetermined permission is requested. */
+  promptAnswer: PermissionStatus;
+  token: string;
+  changeToken: (token: string) => void;
+  /** Called before the app is rendered, this is a cold start from a notification. */
+  tapNotification: (data: unknown) => void;
+}
+
+export function createFakePush(initialToken = `ExponentPushToken[${crypto.randomUUID()}]`): FakePush {
+  const tokenListeners = createListeners<string>();
+  const tapListeners = createListeners<unknown>();
+  const undeliveredTaps: unknown[] = [];
+
+  const push: FakePush = {
+    channels: [],
+    permission: 'undetermined',
+    promptAnswer: 'granted',
+    token: initialToken,
+    async createChannels(channels) {
+      push.channels = channels;
+    },
+    getPermission: async () => push.permission,
+    async requestPermission() {
+      if (push.permission === 'undetermined') push.permission = push.promptAnswer;
+      return push.permission;
+    },
+    getToken: async () => push.token,
+    subscribeToTokenChanges: tokenListeners.subscribe,
+    subscribeToTaps(listener) {
+      undeliveredTaps.splice(0).forEach((data) => listener(data));
+      return tapListeners.subscribe(listener);
+    },
+    changeToken(token) {
+      push.token = token;
+      tokenListeners.emit(token);
+    },
+    tapNotification(data) {
+      if (tapListeners.isEmpty()) undeliveredTaps.push(data);
+      else tapListeners.emit(data);
+    },
+  };
+  return push;
+}
