@@ -1,0 +1,26 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+function createProject(displayName, { watchPlugins, ...preset }, testDirectory) {
+  return {
+    ...preset,
+    displayName,
+    testMatch: [`<rootDir>/test/${testDirectory}/**/*.test.{ts,tsx}`],
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/support/mobile/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/mobile/test-setup.ts'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Lucide's React Native export condition points to ES modules, which Jest cannot load.
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    createProject('mobile', iosPreset, 'mobile'),
+    createProject('acceptance-ios', iosPreset, 'acceptance'),
+    createProject('acceptance-android', androidPreset, 'acceptance'),
+  ],
+};

@@ -1,0 +1,26 @@
+import { type Profile, profileSchema } from '@fleetbook/domain/companies/companies.schemas';
+
+import type { KeyValueStorage, SecureStorage } from '../ports/storage';
+
+export const TOKEN_KEY = 'session-token';
+const PROFILE_KEY = 'profile';
+
+/** Rejects while the phone is locked after a reboot, which does not mean that the user is signed out. */
+export function readToken(secureStorage: SecureStorage): Promise<string | null> {
+  return secureStorage.getItem(TOKEN_KEY);
+}
+
+/** Returns null for an unreadable profile too: the server supplies it again. */
+export async function readProfile(storage: KeyValueStorage): Promise<Profile | null> {
+  try {
+    return profileSchema.parse(JSON.parse((await storage.getItem(PROFILE_KEY)) ?? 'null'));
+  } catch {
+    return null;
+  }
+}
+
+export function writeProfile(storage: KeyValueStorage, profile: Profile | null): Promise<void> {
+  return profile === null
+    ? storage.removeItem(PROFILE_KEY)
+    : storage.setItem(PROFILE_KEY, JSON.stringify(profile));
+}
