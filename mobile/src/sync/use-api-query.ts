@@ -1,0 +1,61 @@
+import type { Page } from '@fleetbook/domain/common/common.schemas';
+import type { Resource } from '@fleetbook/domain/events/events.schemas';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { ApiClient } from './api-client';
+import { useApiClient } from './sync-provider';
+
+/** A `changed` event refetches the keys that start with its resource. Places never change. */
+type ResourceQueryKey = readonly [Exclude<Resource, 'profile'> | 'places', ...unknown[]];
+
+interface ApiQueryOptions {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+  /** Shows the previous key's result while the next one loads, as a search does. */
+  keepsPreviousData?: boolean;
+}
+
+export function useApiQuery<Data>(
+  queryKey: ResourceQueryKey,
+  fetchData: (client: ApiClient) => Promise<Data>,
+  { keepsPreviousData = false, ...options }: ApiQueryOptions = {},
+): UseQueryResult<Data> {
+  const client = useApiClient();
+  return useQuery({
+    ...options,
+    queryKey,
+    queryFn: () => fetchData(client),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+/** `data` holds the items of all loaded pages. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+export function usePagedQuery<Item>(
+  queryKey: ResourceQueryKey,
+  fetchPage: (client: ApiClient, cursor: string | undefined) => Promise<Page<Item>>,
+  { keepsPreviousData = false, ...options }: ApiQueryOptions = {},
+): PagedQuery<Item> {
+  const client = useApiClient();
+  return useInfiniteQuery<Page<Item>, Error, Item[], ResourceQueryKey, string | null>({
+    ...options,
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(client, pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
