@@ -1,0 +1,30 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { spacing } from '../tokens';
+
+const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenBannerProviderProps {
+  /** Shown by every screen scaffold below. Pass null for no banner. */
+  banner: ReactNode;
+  children: ReactNode;
+}
+
+export function ScreenBannerProvider({ banner, children }: ScreenBannerProviderProps): ReactElement {
+  return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>;
+}
+
+/** Shows `banner`, or the app-wide banner when `banner` is undefined. */
+export function ScreenBanner({ banner }: { banner: ReactNode }): ReactElement | null {
+  const appBanner = use(ScreenBannerContext);
+  const visibleBanner = banner === undefined ? appBanner : banner;
+  if (!visibleBanner) {
+    return null;
+  }
+  return (
+    <View style={{ gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.sm }}>
+      {visibleBanner}
+    </View>
+  );
+}
