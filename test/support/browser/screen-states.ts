@@ -1,0 +1,63 @@
+import { ApiError, type ErrorBody, type ErrorCode } from '@fleetbook/domain/common/errors';
+import type { Page, Route } from '@playwright/test';
+
+/**
+ * `request` is a method and the start of a path, such as `GET /v1/trucks`; `*` stands for one path segment.
+ * Returns a function that lets later requests through again.
+ */
+async function interceptRequests(page: Page, request: string, handleRoute: (route: Route) => unknown) {
+  const pattern = new RegExp(`^${request.replaceAll('*', '[^/]+')}`);
+  const handler = (route: Route) => {
+    const { pathname } = new URL(route.request().url());
+    return pattern.test(`${route.request().method()} ${pathname}`) ? handleRoute(route) : route.fallback();
+  };
+  await page.route('**/v1/**', handler);
+  return () => page.unroute('**/v1/**', handler);
+}
+
+/** The loading or submitting state, until the app's request timeout of 15 seconds. */
+export function holdRequests(page: Page, request: string) {
+  return interceptRequests(page, request, () => undefined);
+}
+
+/** The error or refused state. */
+export function failRequests(
+  page: Page,
+  request: string,
+  code: ErrorCode = 'internal-error',
+  context: Pick<ErrorBody, 'fieldErrors' | 'details'> = {},
+) {
+  const { status, message } = new ApiError(code, `Injected failure of ${request}`);
+  return interceptRequests(page, request, (route) =>
+    route.fulfill({ status, json: { code, message, ...context } }),
+  );
+}
+
+/** The offline state of a screen that has no cached data. */
+export function dropRequests(page: Page, request: string) {
+  return interceptRequests(page, request, (route) => route.abort('internetdisconnected'));
+}
+
+/** The offline state of a screen that is already open. */
+export function setOffline(page: Page, isOffline = true) {
+  return page.context().setOffline(isOffline);
+}
+
+export function setNarrowViewport(page: Page) {
+  return page.setViewportSize({ width: 320, height: 640 });
+}
+
+/** Doubles the text that is on the page now. A browser has no equivalent of the phone's font scale. */
+export function doubleTextSize(page: Page) {
+  return page.evaluate(() => {
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
+    const sizes = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight };
+    });
+    for (const { element, fontSize, lineHeight } of sizes) {
+      element.style.fontSize = `calc(2 * ${fontSize})`;
+      element.style.lineHeight = `calc(2 * ${lineHeight})`;
+    }
+  });
+}

@@ -1,0 +1,5 @@
+import { startServerProcess } from '../start-server-process';
+
+export default async function startTestServer() {
+  globalThis.stopServerProcess = await startServerProcess();
+}
