@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+
+import type { Clock } from '../../ports/clock';
+import { useDependencies } from '../../ports/dependencies';
+import type { Localization } from '../../ports/localization';
+import { createDateFormatter, type DateFormatter } from './date-formatter';
+import { formatAge, formatDuration } from './durations';
+import { createNumberFormatter, type NumberFormatter } from './number-formatter';
+
+export interface Formatter extends NumberFormatter, DateFormatter {
+  formatAge: typeof formatAge;
+  formatDuration: typeof formatDuration;
+}
+
+export function createFormatter(localization: Localization, clock: Clock): Formatter {
+  return {
+    ...createNumberFormatter(localization.locale),
+    ...createDateFormatter(localization, clock),
+    formatAge,
+    formatDuration,
+  };
+}
+
+export function useFormatter(): Formatter {
+  const { localization, clock } = useDependencies();
+  return useMemo(() => createFormatter(localization, clock), [localization, clock]);
+}
