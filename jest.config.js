@@ -6,7 +6,7 @@ function createProject(displayName, { watchPlugins, ...preset }, testDirectory) 
     ...preset,
     displayName,
     testMatch: [`<rootDir>/test/${testDirectory}/**/*.test.{ts,tsx}`],
-    setupFiles: [...preset.setupFiles, '<rootDir>/test/support/mobile/native-modules.ts'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/support/mobile/native-modules.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mobile/test-setup.ts'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,

@@ -1,0 +1,20 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+
+import { AppProviders } from './app-providers';
+import type { AppDependencies } from './ports/dependencies';
+
+export function createApp(dependencies: AppDependencies): ComponentType {
+  // The root layout hides it, once the fonts, the session and the cache are loaded.
+  void preventAutoHideAsync();
+  const routes = require.context('./app');
+
+  return function App(): ReactNode {
+    return (
+      <AppProviders dependencies={dependencies}>
+        <ExpoRoot context={routes} />
+      </AppProviders>
+    );
+  };
+}

@@ -1,0 +1,8 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../ui/notice';
+
+export function OfflineBanner({ text = 'Showing what was last loaded.' }: { text?: string }): ReactNode {
+  return <Notice isInline tone="warning" icon={CloudOff} title="Offline." text={text} />;
+}
