@@ -11,13 +11,9 @@ export interface FieldFeedback {
   submissionNumber: number;
 }
 
-export function findErrorMessage(errors: readonly unknown[]): string | undefined {
-  return errors.find((error) => typeof error === 'string');
-}
-
 export function useFieldFeedback(): FieldFeedback {
   const field = useFieldContext();
-  const error = useStore(field.store, (state) => findErrorMessage(state.meta.errors));
+  const error = useStore(field.store, (state): string | undefined => state.meta.errors[0]);
   const submissionNumber = useStore(field.form.store, (state) =>
     state.isSubmitting ? 0 : state.submissionAttempts,
   );

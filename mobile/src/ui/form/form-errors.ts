@@ -4,10 +4,16 @@ import { z } from 'zod';
 const serverErrorSchema = z.object({ fieldErrors: z.record(z.string(), z.string()) });
 
 /** A dotted input path, such as `lines.0.qty`, and its message. */
-export type PathError = [path: string, message: string];
+type PathError = [path: string, message: string];
 
-export interface FormErrors {
-  form: string | undefined;
+/** An error that belongs to no field. */
+export interface FormError {
+  title?: string;
+  message: string;
+}
+
+interface FormErrors {
+  form: FormError | undefined;
   fields: Record<string, string>;
 }
 
@@ -44,7 +50,7 @@ export function assignErrors(
   for (const [path, message] of pathErrors) {
     const fieldName = findFieldName(form, path, fieldNameByPath);
     if (fieldName === undefined) {
-      errors.form ??= message;
+      errors.form ??= { message };
     } else {
       errors.fields[fieldName] ??= message;
     }

@@ -5,7 +5,8 @@ import { Keyboard } from 'react-native';
 import { Button, ButtonRow, type ButtonProps } from '../button';
 import { Column } from '../layout';
 import { Notice } from '../notice';
-import { findErrorMessage, useFormContext, type SubmitIntent } from './form-context';
+import { useFormContext, type SubmitIntent } from './form-context';
+import type { FormError } from './form-errors';
 
 /** Submits `form` unless a submission is in progress. Use it for a keyboard's return key. */
 export function submitForm(form: AnyFormApi, intent: SubmitIntent = 'primary'): void {
@@ -31,7 +32,7 @@ export function SubmitButton({
 }: SubmitButtonProps): ReactElement {
   const form = useFormContext();
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  const formError = useStore(form.store, (state) => findErrorMessage(state.errors));
+  const formError = useStore(form.store, (state): FormError | undefined => state.errors[0]);
   const [lastIntent, setLastIntent] = useState<SubmitIntent>('primary');
 
   function getSubmitProps(intent: SubmitIntent): Pick<ButtonProps, 'onPress' | 'isLoading' | 'isDisabled'> {
@@ -48,7 +49,7 @@ export function SubmitButton({
 
   return (
     <Column gap="sm">
-      {formError !== undefined && <Notice tone="danger" text={formError} />}
+      {formError !== undefined && <Notice tone="danger" title={formError.title} text={formError.message} />}
       <ButtonRow disabledReason={disabledReason}>
         {secondaryLabel !== undefined && (
           <Button label={secondaryLabel} variant="secondary" {...getSubmitProps('secondary')} />

@@ -6,7 +6,7 @@ import { DateField, DateTimeField } from './date-fields';
 import { DiscardWarning } from './discard-warning';
 import { CustomField } from './field-frame';
 import { fieldContext, formContext, type SubmitIntent } from './form-context';
-import { assignErrors, listSchemaErrors, listServerErrors } from './form-errors';
+import { assignErrors, listSchemaErrors, listServerErrors, type FormError } from './form-errors';
 import { NumberField } from './number-field';
 import { PickerField } from './picker-field';
 import { SelectField } from './select-field';
@@ -50,7 +50,7 @@ interface AppFormOptions<Values, Input> {
   /** Receives the parsed input. If it rejects, the values stay and the error is shown. */
   onSubmit: (input: Input, intent: SubmitIntent) => Promise<unknown>;
   /** Words a rejection without `fieldErrors`. Return undefined when the screen shows the error itself. */
-  getErrorMessage: (error: unknown) => string | undefined;
+  describeError: (error: unknown) => FormError | undefined;
 }
 
 function markFieldsSaved(form: AnyFormApi): void {
@@ -66,7 +66,7 @@ export function useAppForm<Values, Input>({
   toInput = (values) => values,
   fieldNameByPath = {},
   onSubmit,
-  getErrorMessage,
+  describeError,
 }: AppFormOptions<Values, Input>): AppForm<Values> {
   const validateValues: FormValidateFn<Values> = ({ value, formApi }) => {
     const { error } = schema.safeParse(toInput(value));
@@ -79,7 +79,7 @@ export function useAppForm<Values, Input>({
       onServer:
         pathErrors.length > 0
           ? assignErrors(form, pathErrors, fieldNameByPath)
-          : { form: getErrorMessage(error), fields: {} },
+          : { form: describeError(error), fields: {} },
     });
   }
 
@@ -87,7 +87,8 @@ export function useAppForm<Values, Input>({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validateValues },
-    onSubmitMeta: 'primary',
+    // TanStack Form infers the type of the submit argument from this default.
+    onSubmitMeta: 'primary' as SubmitIntent,
     onSubmit: async ({ value, formApi, meta: intent }) => {
       try {
         await onSubmit(schema.parse(toInput(value)), intent);
