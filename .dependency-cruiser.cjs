@@ -35,6 +35,7 @@ module.exports = {
           '^mobile/index\\.ts$',
           '^dev/(server|mobile/index)\\.tsx?$',
           '^test/(server|mobile)/adapters/',
+          '^test/support/',
         ],
       },
       to: { path: '^(server|mobile)/src/adapters/' },

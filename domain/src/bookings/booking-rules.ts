@@ -7,7 +7,7 @@ import type { Stop } from '../deliveries/stops.schemas';
 import type { BookingState } from './bookings.schemas';
 
 const RESPONSE_TIME_HOURS = 4;
-export const EXPIRY_DELAY_HOURS = 24;
+const EXPIRY_DELAY_HOURS = 24;
 
 const NEXT_STATES: Record<BookingState, readonly BookingState[]> = {
   pending: ['accepted', 'declined', 'expired', 'cancelled'],

@@ -50,7 +50,7 @@ export const phoneSchema = z
   .regex(/^(?=(?:\D*\d){5})\+?[\d\s()./-]{5,30}$/, 'Enter a phone number, such as +48 601 234 567');
 
 export const pageQuerySchema = z.object({
-  cursor: z.string().max(MAX_NAME_LENGTH).optional(),
+  cursor: z.string().max(2000).optional(),
   limit: z.coerce
     .number<number>()
     .int()

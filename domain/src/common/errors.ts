@@ -86,3 +86,16 @@ export function createFieldError(fieldPath: string, userMessage: string): ApiErr
     fieldErrors: { [fieldPath]: userMessage },
   });
 }
+
+/** Validates a value that a service has assembled, such as a stored record merged with an update. */
+export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+
+  const fieldErrors = Object.fromEntries(
+    result.error.issues.map((issue) => [issue.path.join('.'), issue.message]),
+  );
+  throw new ApiError('invalid-input', `Invalid value for ${Object.keys(fieldErrors).join(', ')}`, {
+    fieldErrors,
+  });
+}

@@ -1,0 +1,33 @@
+import type { ServerContext } from '@fleetbook/server/context';
+import { connectDatabase } from '@fleetbook/server/database/database';
+import { pino } from 'pino';
+
+import { createFakeMailer, type FakeMailer } from './fakes/server/fake-mailer';
+import { createFakeNotifier, type FakeNotifier } from './fakes/server/fake-notifier';
+import { fixedCodeGenerator } from './fakes/server/fixed-code-generator';
+import { fixedPlacesGeocoder } from './fakes/server/fixed-places';
+
+export interface FakeContext extends ServerContext {
+  mailer: FakeMailer;
+  notifier: FakeNotifier;
+}
+
+/** A real database, and a fake for every outside service. */
+export function createFakeContext(databaseUrl: string, clock: ServerContext['clock']): FakeContext {
+  const logger = pino({ level: 'warn' });
+  return {
+    ...connectDatabase(databaseUrl, logger, 6),
+    logger,
+    clock,
+    geocoder: fixedPlacesGeocoder,
+    mailer: createFakeMailer(),
+    notifier: createFakeNotifier(),
+    signInCodeGenerator: fixedCodeGenerator,
+    settings: {
+      publicUrl: 'http://localhost',
+      trustedProxyCount: 0,
+      signInRequestsPerIpPerHour: 100_000,
+      signInCodesPerEmailPerHour: 1000,
+    },
+  };
+}

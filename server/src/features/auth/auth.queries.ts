@@ -1,0 +1,95 @@
+import type { Selectable } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import type { AuthenticatedSession } from '../../context';
+import type { Database, Transaction } from '../../database/database';
+import type { SignInCodes } from '../../database/tables.generated';
+import { selectMembers } from '../companies/members.queries';
+
+type SignInCode = Selectable<SignInCodes>;
+
+export async function replaceSignInCode(database: Database, code: SignInCode): Promise<void> {
+  await database
+    .insertInto('signInCodes')
+    .values(code)
+    .onConflict((conflict) => conflict.column('email').doUpdateSet(code))
+    .execute();
+}
+
+/** Counts the attempt in the statement that reads the code, so that concurrent attempts cannot exceed the limit. */
+export function claimSignInAttempt(
+  database: Database,
+  email: string,
+  maxAttemptCount: number,
+  now: Date,
+): Promise<SignInCode | undefined> {
+  return database
+    .updateTable('signInCodes')
+    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
+    .where('email', '=', email)
+    .where('attemptCount', '<', maxAttemptCount)
+    .where('expiresAt', '>', now.toISOString())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Returns false when a concurrent request has used or replaced the code. */
+export async function consumeSignInCode(transaction: Transaction, code: SignInCode): Promise<boolean> {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('signInCodes')
+    .where('email', '=', code.email)
+    .where('codeHash', '=', code.codeHash)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+export async function upsertUser(transaction: Transaction, email: string, now: Date): Promise<string> {
+  const { id } = await transaction
+    .insertInto('users')
+    .values({ email, createdAt: now.toISOString() })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function insertSession(
+  transaction: Transaction,
+  userId: string,
+  tokenHash: Buffer,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .insertInto('sessions')
+    .values({ userId, tokenHash, lastUsedAt: now.toISOString() })
+    .execute();
+}
+
+export function findSession(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<(AuthenticatedSession & { lastUsedAt: string }) | undefined> {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'sessions.userId', 'sessions.lastUsedAt', 'users.email'])
+    .select((builder) =>
+      jsonObjectFrom(selectMembers(database).where('members.userId', '=', builder.ref('users.id'))).as(
+        'member',
+      ),
+    )
+    .where('sessions.tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
+export async function updateSessionLastUse(database: Database, sessionId: string, now: Date): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set({ lastUsedAt: now.toISOString() })
+    .where('id', '=', sessionId)
+    .execute();
+}
+
+export async function deleteSession(transaction: Transaction, sessionId: string): Promise<void> {
+  await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}

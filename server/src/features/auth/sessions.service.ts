@@ -1,0 +1,43 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import type { Session } from '@fleetbook/domain/auth/auth.schemas';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import type { AuthenticatedSession, ServerContext, SessionContext } from '../../context';
+import type { Transaction } from '../../database/database';
+import { publishAccessChange } from '../events/publish';
+import { deleteSession, findSession, insertSession, updateSessionLastUse } from './auth.queries';
+
+const MAX_IDLE_TIME_MS = 90 * millisecondsInDay;
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+export async function createSession(transaction: Transaction, userId: string, now: Date): Promise<Session> {
+  const token = randomBytes(32).toString('base64url');
+  await insertSession(transaction, userId, hashToken(token), now);
+  return { token };
+}
+
+export async function authenticateToken(
+  { database, clock }: ServerContext,
+  token: string,
+): Promise<AuthenticatedSession | null> {
+  const session = await findSession(database, hashToken(token));
+  if (!session) return null;
+
+  const now = clock.now();
+  const idleTimeMs = now.getTime() - Date.parse(session.lastUsedAt);
+  if (idleTimeMs > MAX_IDLE_TIME_MS) return null;
+  // At most one write an hour, so that a read stays a read.
+  if (idleTimeMs > millisecondsInHour) await updateSessionLastUse(database, session.id, now);
+  return session;
+}
+
+export function signOut({ database, session }: SessionContext): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await deleteSession(transaction, session.id);
+    await publishAccessChange(transaction, session.userId);
+  });
+}

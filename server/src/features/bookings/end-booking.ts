@@ -1,0 +1,29 @@
+import { assertBookingTransition } from '@fleetbook/domain/bookings/booking-rules';
+
+import type { Transaction } from '../../database/database';
+import { type ActorContext, applyDeliveryEvent } from '../deliveries/delivery-events';
+import { type LockedBooking, saveBooking } from './bookings.queries';
+
+const EVENT_TYPE_BY_STATE = {
+  declined: 'declined',
+  expired: 'expired',
+  cancelled: 'bookingCancelled',
+} as const;
+
+/** Ends a booking before pickup and returns its delivery to draft. A repeated call changes nothing. */
+export async function endBooking(
+  context: ActorContext,
+  transaction: Transaction,
+  { delivery, booking }: LockedBooking,
+  { state, reason }: { state: keyof typeof EVENT_TYPE_BY_STATE; reason?: string },
+): Promise<void> {
+  if (booking.state === state) return;
+  assertBookingTransition(booking, state);
+
+  await saveBooking(transaction, booking.id, { state, reason: reason || null });
+  await applyDeliveryEvent(context, transaction, delivery, {
+    type: EVENT_TYPE_BY_STATE[state],
+    note: reason,
+    update: { status: 'draft', bookingId: null, carrierId: null, driverId: null, locationSharing: 'unknown' },
+  });
+}

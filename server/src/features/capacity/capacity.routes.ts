@@ -1,0 +1,20 @@
+import { offerSchema } from '@fleetbook/domain/capacity/capacity.schemas';
+import { createPageSchema, idParamsSchema, pageQuerySchema } from '@fleetbook/domain/common/common.schemas';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import { getRequestContext } from '../../http/access';
+import { searchCapacity } from './capacity.service';
+
+export const capacityRoutes: FastifyPluginAsyncZod = async (app) => {
+  app.get(
+    '/v1/deliveries/:id/capacity',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(offerSchema) },
+      },
+    },
+    (request) => searchCapacity(getRequestContext(request), request.params.id, request.query),
+  );
+};

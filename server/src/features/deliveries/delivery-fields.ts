@@ -1,0 +1,51 @@
+import type { DeliveryInput } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import type { Stop, StopInput } from '@fleetbook/domain/deliveries/stops.schemas';
+import { calculateGreatCircleKm, calculateRoadDistanceKm } from '@fleetbook/domain/places/distance';
+
+import type { Geocoder } from '../../ports/geocoder';
+import type { DeliveryRow } from './deliveries.queries';
+
+const TOWN_CENTRE_RADIUS_KM = 0.01;
+
+type DeliveryFields = Pick<DeliveryRow, Exclude<keyof DeliveryInput, 'id'> | 'pickupStart' | 'distanceKm'>;
+
+/** Derives the stored columns from the input. It queries the geocoder, so call it outside a transaction. */
+export async function resolveDeliveryFields(
+  geocoder: Geocoder,
+  input: DeliveryInput,
+): Promise<DeliveryFields> {
+  const { cargo, weightKg, pallets, truckType } = input;
+  const [pickup, dropoff] = await Promise.all([
+    resolveStop(geocoder, input.pickup),
+    resolveStop(geocoder, input.dropoff),
+  ]);
+  return {
+    orderNumber: input.orderNumber || null,
+    pickup,
+    dropoff,
+    cargo,
+    weightKg,
+    pallets,
+    truckType,
+    pickupStart: pickup.windowStart,
+    distanceKm: calculateRoadDistanceKm(pickup, dropoff),
+  };
+}
+
+async function resolveStop(geocoder: Geocoder, stop: StopInput): Promise<Stop> {
+  const town = await geocoder.findNearestTown(stop);
+  return {
+    address: stop.address,
+    lat: stop.lat,
+    lng: stop.lng,
+    windowStart: new Date(stop.windowStart).toISOString(),
+    windowEnd: new Date(stop.windowEnd).toISOString(),
+    city: stop.city ?? town.name,
+    country: stop.country ?? town.country,
+    timeZone: town.timeZone,
+    isTownCentre: calculateGreatCircleKm(stop, town) < TOWN_CENTRE_RADIUS_KM,
+    contactName: stop.contactName || null,
+    contactPhone: stop.contactPhone ?? null,
+    notes: stop.notes || null,
+  };
+}

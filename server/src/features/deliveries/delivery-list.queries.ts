@@ -1,0 +1,80 @@
+import { type Page, timestampSchema } from '@fleetbook/domain/common/common.schemas';
+import type { Member } from '@fleetbook/domain/companies/companies.schemas';
+import { type DeliveryListQuery, MAX_DELIVERY_COUNT } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import {
+  type DeliveryStatus,
+  deliveryStatusSchema,
+  STATUSES_BY_GROUP,
+} from '@fleetbook/domain/deliveries/delivery-status';
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+import type { Database } from '../../database/database';
+import { createPage, isAfterCursor } from '../../database/pagination';
+import { type DeliveryRow, isVisibleTo } from './deliveries.queries';
+
+/** Open work is listed by earliest pickup, and history by latest. */
+export async function readDeliveryRowPage(
+  database: Database,
+  member: Member,
+  query: DeliveryListQuery,
+): Promise<Page<DeliveryRow>> {
+  const { group, cursor, limit } = query;
+  const statuses = group === undefined ? deliveryStatusSchema.options : STATUSES_BY_GROUP[group];
+  const direction = group === undefined || group === 'delivered' || group === 'cancelled' ? 'desc' : 'asc';
+  const ordering = {
+    column: 'pickupStart',
+    idColumn: 'id',
+    direction,
+    valueSchema: timestampSchema,
+  } as const;
+
+  // One ordered index scan per status: with `status = any(...)`, PostgreSQL would sort every matching row.
+  const pageOfOneStatus = database
+    .selectFrom('deliveries')
+    .selectAll()
+    .where(isVisibleTo(member))
+    .where('status', '=', sql<DeliveryStatus>`listed_status`)
+    .where(query.assignedToMe ? sql<SqlBool>`driver_id = ${member.driverId}` : sql<SqlBool>`true`)
+    .where(matchesSearch(member, query.query))
+    .where(isAfterCursor(cursor, ordering))
+    .orderBy('pickupStart', direction)
+    .orderBy('id', direction)
+    .limit(limit + 1);
+
+  const rows = await database
+    .selectFrom(sql`unnest(${statuses}::delivery_status[])`.as('listedStatus'))
+    .crossJoinLateral(pageOfOneStatus.as('page'))
+    .selectAll('page')
+    .orderBy('page.pickupStart', direction)
+    .orderBy('page.id', direction)
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (row) => ({ value: row.pickupStart, id: row.id }));
+}
+
+function matchesSearch(member: Member, searchText: string | undefined): Expression<SqlBool> {
+  if (!searchText) return sql`true`;
+
+  // Escaped after normalization, which can turn a full-width character into a wildcard.
+  const pattern = sql`'%' || regexp_replace(normalize_text(${searchText}), '([\\\\%_])', '\\\\\\1', 'g') || '%'`;
+  const otherCompanyId = sql.ref(member.companyType === 'shipper' ? 'carrierId' : 'shipperId');
+  return sql`(
+    search_text like ${pattern}
+    or ${otherCompanyId} = any(array(select id from companies where normalize_text(name) like ${pattern}))
+  )`;
+}
+
+export async function countDeliveriesByStatus(
+  database: Database,
+  member: Member,
+): Promise<{ status: DeliveryStatus; count: number }[]> {
+  const { rows } = await sql<{ status: DeliveryStatus; count: number }>`
+    select counted_status as status, (
+      select count(*)::int from (
+        select from deliveries where ${isVisibleTo(member)} and status = counted_status limit ${MAX_DELIVERY_COUNT}
+      ) as capped
+    ) as count
+    from unnest(enum_range(null::delivery_status)) as counted_status
+  `.execute(database);
+  return rows;
+}

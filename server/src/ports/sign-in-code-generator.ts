@@ -1,0 +1,3 @@
+export interface SignInCodeGenerator {
+  generateCode: () => string;
+}

@@ -1,0 +1,26 @@
+// The server of the Jest and Playwright tests, which run it as a child process. It prints its URL when ready.
+import { systemClock } from '@fleetbook/server/adapters/system-clock';
+import { startWorker } from '@fleetbook/server/jobs/worker';
+
+import { createDevServer } from '../../../dev/create-dev-server';
+import { createTemporaryDatabase, dropDatabase } from '../../../dev/database/database-server';
+import { createFakeContext } from '../../../dev/fake-context';
+
+const databaseUrl = await createTemporaryDatabase();
+const context = createFakeContext(databaseUrl, systemClock);
+const app = createDevServer(context);
+const worker = await startWorker(context);
+const url = await app.listen({ host: '127.0.0.1', port: Number(process.env.PORT ?? 0) });
+context.settings.publicUrl = url;
+console.log(url);
+
+async function stopServer() {
+  app.server.closeAllConnections();
+  await Promise.all([app.close(), worker.stop()]);
+  await context.database.destroy();
+  await dropDatabase(databaseUrl);
+  process.exit();
+}
+
+process.once('SIGTERM', stopServer);
+process.once('SIGINT', stopServer);

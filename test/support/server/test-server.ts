@@ -1,0 +1,32 @@
+import { createServer } from '@fleetbook/server/create-server';
+import { runQueuedTasks } from '@fleetbook/server/jobs/worker';
+import { afterAll, beforeEach, inject } from 'vitest';
+
+import { createTemporaryDatabase, dropDatabase } from '../../../dev/database/database-server';
+import { createFakeContext } from '../../../dev/fake-context';
+import { createFakeClock } from '../../../dev/fakes/server/fake-clock';
+
+/** A Monday, 09:00 in Warsaw. Every test starts at this time. */
+const START_TIME = new Date('2027-01-11T08:00:00Z');
+
+/**
+ * Starts a server on a copy of the template database, for one test file: `const server = await startTestServer()`.
+ * `configure` can replace parts of the context before the server is created.
+ */
+export async function startTestServer(configure?) {
+  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+  const clock = createFakeClock(START_TIME);
+  const context = createFakeContext(databaseUrl, clock);
+  await configure?.(context);
+  const app = createServer(context);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  beforeEach(() => clock.setTime(START_TIME));
+  afterAll(async () => {
+    await app.close();
+    await context.database.destroy();
+    await dropDatabase(databaseUrl);
+  });
+
+  return { url, fetch, clock, context, databaseUrl, runQueuedTasks: () => runQueuedTasks(context) };
+}
