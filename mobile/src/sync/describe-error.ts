@@ -75,3 +75,9 @@ export function describeError(error: unknown): ErrorDescription {
   }
   return { title: 'Something went wrong', message: 'Try again in a moment.' };
 }
+
+/** The description as one line, for a form's `getErrorMessage` or a toast. */
+export function getErrorMessage(error: unknown): string {
+  const { title, message } = describeError(error);
+  return `${title}. ${message}`;
+}

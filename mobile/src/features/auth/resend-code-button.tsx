@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { useDependencies } from '../../ports/dependencies';
 import { Button } from '../../ui/button';
+import { useNow } from '../../ui/format/use-now';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -13,17 +13,9 @@ export function ResendCodeButton({
   isLoading: boolean;
   onPress: () => void;
 }): ReactNode {
-  const { clock } = useDependencies();
-  const [availableAtMs] = useState(() => clock.now().getTime() + RESEND_DELAY_MS);
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_MS / 1000);
-
-  // Read from the clock, because timers stop while the user is in the mail app.
-  useEffect(() => {
-    const timer = setInterval(() => {
-      setRemainingSeconds(Math.max(0, Math.round((availableAtMs - clock.now().getTime()) / 1000)));
-    }, 1000);
-    return () => clearInterval(timer);
-  }, [availableAtMs, clock]);
+  const nowMs = useNow(1000).getTime();
+  const [availableAtMs] = useState(nowMs + RESEND_DELAY_MS);
+  const remainingSeconds = Math.round((availableAtMs - nowMs) / 1000);
 
   return (
     <Button
