@@ -4,7 +4,13 @@ export interface FakeClipboard extends Clipboard {
   copiedTexts: string[];
 }
 
-export function createFakeClipboard(): FakeClipboard {
+export function createFakeClipboard(onCopy?: (text: string) => Promise<void>): FakeClipboard {
   const copiedTexts: string[] = [];
-  return { copiedTexts, copyText: async (text) => void copiedTexts.push(text) };
+  return {
+    copiedTexts,
+    async copyText(text) {
+      copiedTexts.push(text);
+      await onCopy?.(text);
+    },
+  };
 }

@@ -1,23 +1,29 @@
-import type { DatePicker, DatePickerOptions } from '@fleetbook/mobile/src/ports/date-picker';
-import { createPromptStore } from '@fleetbook/mobile/src/ui/prompts/prompt-store';
+import type { DatePicker } from '@fleetbook/mobile/src/ports/date-picker';
+import { createDatePrompts, type DatePrompt } from '@fleetbook/mobile/src/ui/prompts/date-prompts';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-export interface DatePickerRequest extends DatePickerOptions {
-  hasTime: boolean;
-}
+import { DatePickerView } from './date-picker-view';
 
+/** `Host` renders a calendar with a "Date" field (YYYY-MM-DD), a "Time" field (HH:mm) and a "Done" button. */
 export interface FakeDatePicker extends DatePicker {
-  getOpenRequest: () => DatePickerRequest | null;
+  getOpenRequest: () => DatePrompt['options'] | null;
   /** Closes the open picker with YYYY-MM-DD or YYYY-MM-DDTHH:mm, or cancels it with null. */
   pickValue: (value: string | null) => void;
 }
 
 export function createFakeDatePicker(): FakeDatePicker {
-  const { store, openPrompt } = createPromptStore<DatePickerRequest, string>();
+  const { store, pickDate, pickDateTime } = createDatePrompts();
+
+  function Host(): ReactElement | null {
+    const prompt = useStore(store);
+    return prompt && <DatePickerView key={prompt.id} prompt={prompt} />;
+  }
 
   return {
-    Host: () => null,
-    pickDate: (options) => openPrompt({ ...options, hasTime: false }),
-    pickDateTime: (options) => openPrompt({ ...options, hasTime: true }),
+    Host,
+    pickDate,
+    pickDateTime,
     getOpenRequest: () => store.getState()?.options ?? null,
     pickValue(value) {
       const prompt = store.getState();

@@ -22,6 +22,10 @@ export class UnconnectedWebSocket extends EventTarget implements WebSocket {
     this.readyState = this.CLOSED;
   }
 
+  ping(): void {
+    this.send();
+  }
+
   send(): void {
     throw new Error(`Cannot send on the unconnected socket ${this.url}`);
   }
