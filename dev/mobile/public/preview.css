@@ -156,3 +156,8 @@ html:has(#airplaneMode:checked) :is(#signal-icon, #wifi-icon) {
     display: block;
   }
 }
+
+/* react-native-web paints the thumb of a checked switch teal. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background: #ffffff !important;
+}
