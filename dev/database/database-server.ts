@@ -54,7 +54,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await runOnServer(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  await runOnServer(databaseUrl, `DROP DATABASE IF EXISTS ${name}`);
 }
 
 /** Creates a migrated database with a random name, as a copy of `templateUrl` if given, and returns its URL. */

@@ -39,7 +39,7 @@ export function connectDatabase(
   });
   // Without these listeners, a dropped connection raises an uncaught exception.
   const logConnectionError = (error: Error): void =>
-    logger.warn({ err: error }, 'Database connection failed');
+    logger.warn(`Database connection failed: ${error.message}`);
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
