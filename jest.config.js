@@ -17,6 +17,8 @@ function createProject(displayName, { watchPlugins, ...preset }, testDirectory) 
 }
 
 export default {
+  globalSetup: '<rootDir>/test/support/mobile/global-setup.ts',
+  globalTeardown: '<rootDir>/test/support/mobile/global-teardown.ts',
   testTimeout: 60_000,
   projects: [
     createProject('mobile', iosPreset, 'mobile'),

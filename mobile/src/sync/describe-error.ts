@@ -1,5 +1,6 @@
 import { ApiError, type ErrorCode } from '@fleetbook/domain/common/errors';
 
+import type { DateFormatter } from '../ui/format/date-formatter';
 import { ConnectionError } from './api-client';
 
 export interface ErrorDescription {
@@ -8,7 +9,13 @@ export interface ErrorDescription {
   message: string;
 }
 
-type Wording = readonly [title: string, message: string | ((error: ApiError) => string)];
+/** Returns the detail `name` as a time for the user, if the error has it and a formatter was given. */
+type FormatTimeDetail = (name: string) => string | undefined;
+
+type Wording = readonly [
+  title: string,
+  message: string | ((error: ApiError, formatTimeDetail: FormatTimeDetail) => string),
+];
 
 const WORDING_BY_CODE: Record<ErrorCode, Wording> = {
   'invalid-input': [
@@ -29,10 +36,16 @@ const WORDING_BY_CODE: Record<ErrorCode, Wording> = {
   'invalid-transition': ['This has just changed', 'Someone else updated it. Check its new status.'],
   'already-member': ['You are already in a company', 'Leave it before you join or create another.'],
   'last-admin': ['The company needs an admin', 'Make another member an admin first.'],
-  'trip-in-progress': ['A trip is in progress', 'Finish it or hand it over to another driver first.'],
+  'trip-in-progress': [
+    'A trip is in progress',
+    ({ details }) => `${details?.reference ?? 'It'} must be finished or handed over to another driver first.`,
+  ],
   'driver-already-linked': ['This driver already uses the app', 'Choose another driver.'],
   'plate-taken': ['This plate is already in your fleet', 'Check the plate, or look among archived trucks.'],
-  'has-unfinished-job': ['A job is still open', 'Finish or reassign the job first.'],
+  'has-unfinished-job': [
+    'A job is still open',
+    ({ details }) => `Finish or reassign ${details?.reference ?? 'the job'} first.`,
+  ],
   archived: ['This truck or driver is archived', 'Restore it in Fleet, or choose another.'],
   'delivery-not-editable': ['This delivery is no longer a draft', 'Only its contacts and notes can change.'],
   'slot-unavailable': ['This truck is no longer offered', 'Choose another truck.'],
@@ -40,7 +53,10 @@ const WORDING_BY_CODE: Record<ErrorCode, Wording> = {
   'pickup-window-ended': ['The pickup time has passed', 'The delivery needs a new pickup time.'],
   'truck-conflict': [
     'Truck already booked',
-    ({ details }) => `${details?.plate ?? 'This truck'} has another job at that time. Choose another truck.`,
+    ({ details }, formatTimeDetail) => {
+      const busyUntil = formatTimeDetail('busyUntil');
+      return `${details?.plate ?? 'This truck'} has a job ${busyUntil ? `until ${busyUntil}` : 'at that time'}.`;
+    },
   ],
   'truck-unsuitable': [
     'This truck does not fit the load',
@@ -59,16 +75,21 @@ const WORDING_BY_CODE: Record<ErrorCode, Wording> = {
   'card-payment-unavailable': ['Card payment is not available', 'Pay this invoice by bank transfer.'],
   'payload-too-large': ['Too large to send', 'Use a smaller file or less text.'],
   'unsupported-media-type': ['This file type is not supported', 'Choose another file.'],
-  'rate-limited': ['Too many attempts', 'Wait a few minutes, then try again.'],
+  'rate-limited': [
+    'Too many attempts',
+    (_error, formatTimeDetail) => `Try again after ${formatTimeDetail('retryAt') ?? 'a short wait'}.`,
+  ],
   'internal-error': ['Something went wrong', 'The problem is on our side. Try again in a moment.'],
   'service-unavailable': ['Fleetbook is unavailable', 'Try again in a moment.'],
 };
 
 /** Translates any error into the user's words. */
-export function describeError(error: unknown): ErrorDescription {
+export function describeError(error: unknown, formatter?: DateFormatter): ErrorDescription {
   if (error instanceof ApiError) {
     const [title, message] = WORDING_BY_CODE[error.code];
-    return { title, message: typeof message === 'string' ? message : message(error) };
+    const formatTimeDetail: FormatTimeDetail = (name) =>
+      error.details?.[name] && formatter?.formatShortDayTime(error.details[name]);
+    return { title, message: typeof message === 'string' ? message : message(error, formatTimeDetail) };
   }
   if (error instanceof ConnectionError) {
     return { title: 'No connection', message: 'Check your internet connection and try again.' };
@@ -76,7 +97,7 @@ export function describeError(error: unknown): ErrorDescription {
   return { title: 'Something went wrong', message: 'Try again in a moment.' };
 }
 
-/** The description as one line, for a form's `getErrorMessage` or a toast. */
+/** The description as one line, for a toast. */
 export function getErrorMessage(error: unknown): string {
   const { title, message } = describeError(error);
   return `${title}. ${message}`;

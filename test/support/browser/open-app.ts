@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getTestServerUrl } from '../test-server-url';
+import { server } from '../running-server';
 
 /** Opens the preview at `path`: signed in as `user`, or signed out without one. */
 export async function openApp(
@@ -17,7 +17,7 @@ export async function openApp(
       sessionStorage.setItem('hideControls', '1');
       if (token) sessionStorage.setItem('session-token', token);
     },
-    { serverUrl: getTestServerUrl(), token: user?.token },
+    { serverUrl: server.url, token: user?.token },
   );
   await page.goto(path);
 }

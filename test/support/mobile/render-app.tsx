@@ -1,13 +1,26 @@
 import { AppProviders } from '@fleetbook/mobile/src/app-providers';
-import { getProfile } from '@fleetbook/mobile/src/features/companies/companies.api';
-import { createApiClient } from '@fleetbook/mobile/src/sync/api-client';
-import { TOKEN_KEY, writeProfile } from '@fleetbook/mobile/src/sync/session-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
-import { View } from 'react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import { Animated, FlatList, Modal, Pressable, RefreshControl, TextInput, View } from 'react-native';
 
 import type { FakeDependencies } from '../../../dev/fakes/mobile/fake-dependencies';
-import { createTestDependencies, nodeFetch } from './test-dependencies';
+import { createTestDependencies, storeSession } from './test-dependencies';
+
+const ROUTE_DIRECTORY = 'mobile/src/app';
+
+// The router and React Native load modules on first use. With a cold transform cache that takes longer than a
+// query's timeout, so they are loaded before the tests start.
+const routes = getMockContext(ROUTE_DIRECTORY);
+routes.keys().forEach((key) => routes(key));
+render(
+  <Modal>
+    <Animated.ScrollView refreshControl={<RefreshControl refreshing={false} />}>
+      <Pressable />
+      <TextInput />
+    </Animated.ScrollView>
+    <FlatList data={[]} renderItem={() => null} />
+  </Modal>,
+).unmount();
 
 interface RenderOptions {
   /** Signed out without one, unless `dependencies` holds the storage of an earlier launch. */
@@ -19,9 +32,9 @@ interface RenderOptions {
 /** Launches the app's real routes. Pass the returned `dependencies` to a second call for a cold start. */
 export async function renderApp({ user, path = '/', dependencies: overrides }: RenderOptions = {}) {
   const dependencies = createTestDependencies(overrides);
-  if (user) await storeSession(dependencies, user.token);
+  if (user) await storeSession(dependencies, user);
 
-  const app = renderRouter('mobile/src/app', {
+  const app = renderRouter(ROUTE_DIRECTORY, {
     initialUrl: path,
     wrapper: ({ children }) => (
       <AppProviders dependencies={dependencies}>
@@ -39,11 +52,4 @@ export async function renderApp({ user, path = '/', dependencies: overrides }: R
     getPathname: app.getPathname,
     waitForPathname: (pathname: string) => waitFor(() => expect(app.getPathname()).toBe(pathname)),
   };
-}
-
-/** Stores what a completed sign-in leaves on the phone. */
-async function storeSession({ secureStorage, keyValueStorage, serverUrl }: FakeDependencies, token: string) {
-  const client = createApiClient({ baseUrl: serverUrl, fetch: nodeFetch, getToken: async () => token });
-  await secureStorage.setItem(TOKEN_KEY, token);
-  await writeProfile(keyValueStorage, await getProfile(client));
 }

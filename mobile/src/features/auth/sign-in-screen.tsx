@@ -26,7 +26,7 @@ export function SignInScreen(): ReactNode {
     defaultValues: { email: '' },
     schema: signInCodeInputSchema,
     onSubmit: ({ email }) => requestCode.mutateAsync(email),
-    getErrorMessage: () => undefined,
+    describeError: () => undefined,
   });
 
   return (
