@@ -5,7 +5,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 const MAX_BUNDLE_BYTES = 6_500_000;
-const DEV_MODULE_PATH = /^(\.\.)?\/(dev|test)\//;
+const DEV_MODULE_PATH = /^\/(dev|test)\//;
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../../mobile');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 

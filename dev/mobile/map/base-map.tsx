@@ -1,9 +1,8 @@
 import { useTheme } from '@fleetbook/mobile/src/ui/theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { G, Path, Pattern, Rect } from 'react-native-svg';
 
 import type { Camera, Size } from './camera';
-import { TownLabels } from './town-labels';
 import { getWorldShapes, isShapeVisible, type Shape } from './world-shapes';
 
 /** From this scale the atlas has no detail left, and invented streets show that the map moves. */
@@ -15,7 +14,7 @@ interface BaseMapProps {
   size: Size;
 }
 
-export const BaseMap = memo(function BaseMap({ camera, size }: BaseMapProps): ReactElement {
+export function BaseMap({ camera, size }: BaseMapProps): ReactElement {
   const { colors } = useTheme();
   const { countries, borders } = getWorldShapes();
 
@@ -33,10 +32,9 @@ export const BaseMap = memo(function BaseMap({ camera, size }: BaseMapProps): Re
         </G>
       </G>
       {camera.scale > STREET_LEVEL_SCALE && <Streets camera={camera} size={size} />}
-      <TownLabels camera={camera} size={size} />
     </>
   );
-});
+}
 
 function Streets({ camera, size }: BaseMapProps): ReactElement {
   const { colors, scheme } = useTheme();

@@ -19,6 +19,7 @@ import {
   zoomCamera,
 } from './camera';
 import { StopMarker, VehicleMarker } from './preview-markers';
+import { TownLabels } from './town-labels';
 
 const ZOOM_PER_WHEEL_PIXEL = 1.003;
 const GESTURE_AREA_STYLE: CSSProperties = {
@@ -43,7 +44,7 @@ export function PreviewMapView(props: MapProps): ReactElement {
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size && <MapContent key={`${props.fitKey} ${size.width} ${size.height}`} {...props} size={size} />}
+      {size && <MapContent key={props.fitKey} {...props} size={size} />}
     </View>
   );
 }
@@ -54,14 +55,20 @@ function MapContent(props: MapProps & { size: Size }): ReactElement {
   const edgePadding = { ...NO_PADDING, ...props.edgePadding };
   const center = getPaddedCenter(size, edgePadding);
   const handleVehiclePress = useVehiclePress(props.onVehiclePress);
-  const [camera, setCamera] = useState<Camera>(() => fitCamera(calculateFitBounds(props), size, edgePadding));
+  const [bounds] = useState(() => calculateFitBounds(props));
+  const [movedCamera, setMovedCamera] = useState<Camera>();
+  const camera = movedCamera ?? fitCamera(bounds, size, edgePadding);
   const [isDragging, setIsDragging] = useState(false);
 
   function dragMap({ buttons, movementX, movementY, currentTarget, pointerId }: PointerEvent): void {
     if (buttons === 0) return;
     currentTarget.setPointerCapture(pointerId);
     setIsDragging(true);
-    setCamera((current) => ({ ...current, x: current.x + movementX, y: current.y + movementY }));
+    setMovedCamera((current = camera) => ({
+      ...current,
+      x: current.x + movementX,
+      y: current.y + movementY,
+    }));
   }
 
   function finishDrag(): void {
@@ -72,7 +79,7 @@ function MapContent(props: MapProps & { size: Size }): ReactElement {
   function zoomMap({ clientX, clientY, currentTarget, deltaY }: WheelEvent): void {
     const { left, top } = currentTarget.getBoundingClientRect();
     const focus = onCenterChange ? center : { x: clientX - left, y: clientY - top };
-    setCamera((current) => zoomCamera(current, ZOOM_PER_WHEEL_PIXEL ** -deltaY, focus));
+    setMovedCamera((current = camera) => zoomCamera(current, ZOOM_PER_WHEEL_PIXEL ** -deltaY, focus));
   }
 
   function formatPoints(path: readonly Coordinates[]): string {
@@ -87,6 +94,11 @@ function MapContent(props: MapProps & { size: Size }): ReactElement {
       <div aria-hidden style={GESTURE_AREA_STYLE} onPointerMove={dragMap} onPointerUp={finishDrag}>
         <Svg {...size} fill="none" strokeLinecap="round" strokeLinejoin="round">
           <BaseMap camera={camera} size={size} />
+          <TownLabels
+            camera={camera}
+            size={size}
+            vehiclePoints={vehicles.map(({ position }) => projectToScreen(position, camera))}
+          />
           <Polyline
             points={formatPoints(remainingRoute)}
             stroke={colors.text}

@@ -161,3 +161,8 @@ html:has(#airplaneMode:checked) :is(#signal-icon, #wifi-icon) {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background: #ffffff !important;
 }
+
+/* react-native-web focuses the first element of a modal, which a phone does not outline. */
+[aria-modal] [tabindex='-1'] {
+  outline: none;
+}
