@@ -63,8 +63,8 @@ export function Button({
           styles.button,
           styles[size],
           styles[variant],
-          isUnavailable && styles.unavailable,
           isUnavailable && isFilled && styles.secondary,
+          isUnavailable && styles.unavailable,
         ]}
       >
         {isLoading ? <Spinner tone={tone} /> : icon && <Icon icon={icon} tone={tone} />}
@@ -137,5 +137,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   dangerText: { minHeight: sizes.touchTarget },
   driver: { minHeight: sizes.driverButton, borderRadius: radii.card, backgroundColor: colors.brand },
   driverLabel: { fontSize: 21, lineHeight: 27 },
-  unavailable: { opacity: 0.7 },
+  unavailable: { opacity: 0.8 },
 }));

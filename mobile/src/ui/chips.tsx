@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { Text } from './text';
 import { createStyles } from './theme';
 import { Touchable } from './touchable';
+
+/** The page and card margins on both sides of the line. */
+const SELECTED_CHIP_MARGIN = 64;
 
 interface ChipOption<Value extends string> {
   value: Value;
@@ -26,7 +29,8 @@ export function Chips<Value extends string>({
   options,
   value,
   onChange,
-}: ChipsProps<Value>): ReactElement {
+  onSelectedLayout,
+}: ChipsProps<Value> & { onSelectedLayout?: (layout: LayoutRectangle) => void }): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -38,6 +42,7 @@ export function Chips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={(event) => isSelected && onSelectedLayout?.(event.nativeEvent.layout)}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
@@ -55,15 +60,26 @@ export function Chips<Value extends string>({
 /** One scrolling line of chips. Its parent must have the page margin, over which it extends. */
 export function FilterChips<Value extends string>(props: ChipsProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({ x, width }: LayoutRectangle): void {
+    const overflow = x + width + SELECTED_CHIP_MARGIN - windowWidth;
+    if (overflow > 0) {
+      scrollViewRef.current?.scrollTo({ x: overflow, animated: false });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
-      <Chips {...props} />
+      <Chips {...props} onSelectedLayout={revealChip} />
     </ScrollView>
   );
 }

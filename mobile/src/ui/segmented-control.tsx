@@ -49,9 +49,9 @@ const useStyles = createStyles(({ colors, radii, scheme, sizes, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radii.button,
-    backgroundColor: scheme === 'light' ? colors.divider : colors.surfaceMuted,
+    backgroundColor: scheme === 'light' ? colors.divider : colors.surface,
   },
   target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm, borderRadius: radii.button - 3 },
-  selectedSegment: { backgroundColor: scheme === 'light' ? colors.surface : colors.background },
+  selectedSegment: { backgroundColor: scheme === 'light' ? colors.surface : colors.divider },
 }));

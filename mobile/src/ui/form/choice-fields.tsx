@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chips, type ChipsProps } from '../chips';
+import { FilterChips, type ChipsProps } from '../chips';
 import { SwitchRow, type SwitchRowProps } from '../switch-row';
 import { CustomField, type FieldLabelProps } from './field-frame';
 import { useFieldContext } from './form-context';
@@ -12,7 +12,7 @@ export function ChipsField({
   const field = useFieldContext<string>();
   return (
     <CustomField {...labelProps}>
-      <Chips
+      <FilterChips
         label={labelProps.accessibilityLabel ?? labelProps.label}
         options={options}
         value={field.state.value}

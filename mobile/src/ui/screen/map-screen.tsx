@@ -85,7 +85,7 @@ export function MapScreen({
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <ScreenBanner banner={banner} />
+          <ScreenBanner banner={banner} style={styles.banner} />
           {children}
         </BottomSheet>
       </View>
@@ -159,5 +159,6 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   headerGroup: { flexShrink: 1, minWidth: sizes.touchTarget, pointerEvents: 'box-none' },
+  banner: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   sheetContent: { paddingHorizontal: spacing.xl },
 }));

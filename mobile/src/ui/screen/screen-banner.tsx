@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { spacing } from '../tokens';
 
@@ -16,14 +16,20 @@ export function ScreenBannerProvider({ banner, children }: ScreenBannerProviderP
 }
 
 /** Shows `banner`, or the app-wide banner when `banner` is undefined. */
-export function ScreenBanner({ banner }: { banner: ReactNode }): ReactElement | null {
+export function ScreenBanner({
+  banner,
+  style,
+}: {
+  banner: ReactNode;
+  style?: ViewStyle;
+}): ReactElement | null {
   const appBanner = use(ScreenBannerContext);
   const visibleBanner = banner === undefined ? appBanner : banner;
   if (!visibleBanner) {
     return null;
   }
   return (
-    <View style={{ gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.sm }}>
+    <View style={[{ gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.sm }, style]}>
       {visibleBanner}
     </View>
   );

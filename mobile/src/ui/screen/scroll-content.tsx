@@ -7,7 +7,7 @@ import { useBottomInset } from './use-bottom-inset';
 
 export function useContentPadding(): ViewStyle {
   const paddingBottom = useBottomInset() + spacing.lg;
-  return { paddingHorizontal: spacing.page, paddingTop: spacing.xs, paddingBottom };
+  return { paddingLeft: spacing.page, paddingRight: spacing.page, paddingTop: spacing.xs, paddingBottom };
 }
 
 interface ScrollContentProps {

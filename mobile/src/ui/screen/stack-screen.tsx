@@ -47,7 +47,12 @@ export function StackScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.header, paddingHorizontal: spacing.page, paddingVertical: 6 },
+  header: {
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.page,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+  },
   side: { minWidth: sizes.touchTarget },
   title: { flex: 1 },
 });
