@@ -45,12 +45,18 @@ export const proofInputSchema = z
   });
 export type ProofInput = z.infer<typeof proofInputSchema>;
 
-export const proofSchema = z.object({
+const proofEntrySchema = z.object({
   recipient: z.string(),
   note: z.string().nullable(),
   photoIds: z.array(z.string()),
   signature: z.string().nullable(),
   at: z.string(),
+});
+export type ProofEntry = z.infer<typeof proofEntrySchema>;
+
+export const proofSchema = proofEntrySchema.extend({
+  /** The driver's own proof, when it arrived after the office had recorded the delivery. */
+  driverEntry: proofEntrySchema.optional(),
 });
 export type Proof = z.infer<typeof proofSchema>;
 
@@ -67,6 +73,9 @@ export const statusChangeInputSchema = z
     error: "Enter the recipient's name, with a photo or a note",
   });
 export type StatusChangeInput = z.infer<typeof statusChangeInputSchema>;
+
+export const tripClosureSchema = z.object({ reason: noteSchema.min(1, 'Say why it was not delivered') });
+export type TripClosure = z.infer<typeof tripClosureSchema>;
 
 /** Ranges are not checked here: the server discards an impossible ping and stores the rest of its batch. */
 const pingInputSchema = z.object({

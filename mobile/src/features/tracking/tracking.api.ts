@@ -6,6 +6,7 @@ import {
   type PingReceipt,
   pingReceiptSchema,
   type StatusChangeInput,
+  type TripClosure,
 } from '@fleetbook/domain/tracking/tracking.schemas';
 
 import type { ApiClient } from '../../sync/api-client';
@@ -42,5 +43,22 @@ export function sendLocationSharing(
     path: `/v1/deliveries/${deliveryId}/location-sharing`,
     body: input,
     responseSchema: emptyResponseSchema,
+  });
+}
+
+export function undoArrival(client: ApiClient, deliveryId: string): Promise<Delivery> {
+  return client.send({
+    method: 'POST',
+    path: `/v1/deliveries/${deliveryId}/undo-arrival`,
+    responseSchema: deliverySchema,
+  });
+}
+
+export function closeTrip(client: ApiClient, deliveryId: string, closure: TripClosure): Promise<Delivery> {
+  return client.send({
+    method: 'POST',
+    path: `/v1/deliveries/${deliveryId}/close`,
+    body: closure,
+    responseSchema: deliverySchema,
   });
 }
