@@ -1,15 +1,14 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { calculateGreatCircleKm, type Coordinates } from '@fleetbook/domain/places/distance';
 import { listDeliveries } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
-import type { Coordinates } from '@fleetbook/mobile/src/ports/coordinates';
 import type { ApiClient } from '@fleetbook/mobile/src/sync/api-client';
-import { geoDistance, geoInterpolate } from 'd3-geo';
+import { geoInterpolate } from 'd3-geo';
 
 import type { FakeLocation } from '../fakes/mobile/fake-location';
 import { repeatTask } from './repeat-task';
 
 const FIX_INTERVAL_MS = 2000;
 const SPEED_KPH = 90;
-const EARTH_RADIUS_KM = 6371;
 const MS_PER_HOUR = 3_600_000;
 
 /** While tracking is on, waits at the pickup until the job is in transit, then drives to the drop-off. */
@@ -47,7 +46,7 @@ export function startRouteSimulation(client: ApiClient, location: FakeLocation):
 }
 
 function moveTowards(start: Coordinates, end: Coordinates, distanceKm: number): Coordinates {
-  const remainingKm = geoDistance([start.lng, start.lat], [end.lng, end.lat]) * EARTH_RADIUS_KM;
+  const remainingKm = calculateGreatCircleKm(start, end);
   const fraction = distanceKm < remainingKm ? distanceKm / remainingKm : 1;
   const [lng, lat] = geoInterpolate([start.lng, start.lat], [end.lng, end.lat])(fraction);
   return { lat, lng };

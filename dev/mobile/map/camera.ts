@@ -1,9 +1,9 @@
-import type { Coordinates } from '@fleetbook/mobile/src/ports/coordinates';
+import type { Coordinates } from '@fleetbook/domain/places/distance';
 import type { EdgePadding } from '@fleetbook/mobile/src/ports/map';
 import type { Bounds } from '@fleetbook/mobile/src/ui/map/fit-bounds';
 import { geoMercator } from 'd3-geo';
 
-export const WORLD_SIZE = 4096;
+const WORLD_SIZE = 4096;
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 8192;
 

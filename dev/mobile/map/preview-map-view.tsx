@@ -1,4 +1,4 @@
-import type { Coordinates } from '@fleetbook/mobile/src/ports/coordinates';
+import type { Coordinates } from '@fleetbook/domain/places/distance';
 import type { MapProps } from '@fleetbook/mobile/src/ports/map';
 import { CenterPin } from '@fleetbook/mobile/src/ui/map/center-pin';
 import { calculateFitBounds, NO_PADDING } from '@fleetbook/mobile/src/ui/map/fit-bounds';

@@ -1,4 +1,4 @@
-import type { Coordinates } from './coordinates';
+import type { Coordinates } from '@fleetbook/domain/places/distance';
 
 export type RouteDestination = Coordinates | { address: string };
 

@@ -1,4 +1,5 @@
-import type { Coordinates } from './coordinates';
+import type { Coordinates } from '@fleetbook/domain/places/distance';
+
 import type { PermissionStatus } from './permission';
 
 /** One reading of the phone's position. A value that the phone does not know is null. */

@@ -1,6 +1,5 @@
+import type { Coordinates } from '@fleetbook/domain/places/distance';
 import type { StyleProp, ViewStyle } from 'react-native';
-
-import type { Coordinates } from './coordinates';
 
 export interface MapStop {
   /** A pickup is drawn as a ring, a drop-off as a square. */

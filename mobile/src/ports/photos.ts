@@ -3,7 +3,7 @@ export type PhotoSource = 'camera' | 'library';
 export type PhotoResult =
   { status: 'stored'; photoId: string } | { status: 'cancelled' } | { status: 'permissionDenied' };
 
-export interface PhotoUpload {
+interface PhotoUpload {
   photoId: string;
   url: string;
   /** `Content-Type: image/jpeg` is added. */
@@ -11,7 +11,7 @@ export interface PhotoUpload {
   timeoutMs: number;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   body: string;
 }

@@ -1,4 +1,4 @@
-export interface RemoteFile {
+interface RemoteFile {
   url: string;
   headers: Record<string, string>;
   /** The name that the recipient sees, with its extension. */

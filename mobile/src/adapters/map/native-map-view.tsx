@@ -1,9 +1,9 @@
+import type { Coordinates } from '@fleetbook/domain/places/distance';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { type LatLng, Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Coordinates } from '../../ports/coordinates';
 import type { MapProps } from '../../ports/map';
 import { CenterPin } from '../../ui/map/center-pin';
 import { calculateFitBounds, NO_PADDING } from '../../ui/map/fit-bounds';

@@ -1,7 +1,7 @@
+import type { Coordinates } from '@fleetbook/domain/places/distance';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Marker } from 'react-native-maps';
 
-import type { Coordinates } from '../../ports/coordinates';
 import type { MapStop, MapVehicle } from '../../ports/map';
 import { StopMarkerView } from '../../ui/map/stop-marker-view';
 import { VEHICLE_MARKER_LAYOUT, VehicleMarkerView } from '../../ui/map/vehicle-marker-view';

@@ -1,8 +1,7 @@
-import type { Coordinates } from '../../ports/coordinates';
 import type { EdgePadding, MapProps } from '../../ports/map';
 
 export interface Bounds {
-  center: Coordinates;
+  center: { lat: number; lng: number };
   latSpan: number;
   lngSpan: number;
 }

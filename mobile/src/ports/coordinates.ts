@@ -1,5 +1,0 @@
-/** WGS 84 degrees. */
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
