@@ -13,6 +13,8 @@ export function createFakeNotifier(onPush?: (message: PushMessage) => void): Fak
         pushes.push(message);
         onPush?.(message);
       }
+      return messages.map(() => ({ status: 'ok' }));
     },
+    getReceipts: async () => ({}),
   };
 }

@@ -1,12 +1,18 @@
 import type { ServerContext } from '../context';
 import { sweepUnansweredRequests } from '../features/bookings/bookings.jobs';
+import { sendEmail } from '../features/notifications/email.jobs';
+import { notify } from '../features/notifications/notifications.jobs';
+import { checkPushReceipts, sendPush } from '../features/notifications/push.jobs';
+import type { TaskPayloads } from './enqueue-task';
 
-type JobHandler = (context: ServerContext, payload: unknown) => Promise<void>;
+type Tasks = {
+  [Name in keyof TaskPayloads]: (context: ServerContext, payload: TaskPayloads[Name]) => Promise<void>;
+};
 
-/** Work that a transaction enqueues. A failed task is retried with backoff. */
-export const TASKS: Record<string, JobHandler> = {};
+/** Work that `enqueueTask` queues. A failed task is retried with backoff. */
+export const TASKS: Tasks = { notify, sendPush, sendEmail, checkPushReceipts };
 
 /** Periodic work. A sweep finds what is due in the tables, so a killed worker strands nothing. */
-export const SWEEPS: Record<string, JobHandler> = {
+export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> = {
   sweepUnansweredRequests,
 };

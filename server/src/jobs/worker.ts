@@ -11,8 +11,9 @@ function createRunnerOptions(context: ServerContext): RunnerOptions {
     pgPool: context.pool,
     // The worker's own signal handler would end the process while HTTP requests are draining.
     noHandleSignals: true,
+    // The cast is sound because only enqueueTask, which types each payload, writes to the queue.
     taskList: Object.fromEntries(
-      handlers.map(([name, handle]) => [name, (payload) => handle(context, payload)]),
+      handlers.map(([name, handle]) => [name, (payload) => handle(context, payload as never)]),
     ),
     logger: new Logger(() => (level, message) => {
       if (level === 'error' || level === 'warning') context.logger.error(message);

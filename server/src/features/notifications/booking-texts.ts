@@ -1,0 +1,111 @@
+import type { BookingNotification } from './notification';
+
+export interface BookingFacts {
+  shipperName: string;
+  carrierName: string;
+  driverName: string;
+  plate: string;
+  price: string;
+  pickupCity: string;
+  dropoffCity: string;
+  pickupWindow: string;
+  /** The reason that the member gave, with a leading space, or an empty string. */
+  reason: string;
+}
+
+export type Text = [title: string, body: string];
+
+/** A party without a text is not notified. A driver's text never has the price. */
+export type BookingTexts = Partial<Record<'shipper' | 'carrier' | 'driver' | 'replacedDriver', Text>>;
+
+function tellAll(text: Text): BookingTexts {
+  return { shipper: text, carrier: text, driver: text };
+}
+
+export function getBookingTexts(type: BookingNotification['type'], facts: BookingFacts): BookingTexts {
+  const {
+    shipperName,
+    carrierName,
+    driverName,
+    plate,
+    price,
+    pickupCity,
+    dropoffCity,
+    pickupWindow,
+    reason,
+  } = facts;
+  const newJob: Text = ['New job', `Pickup in ${pickupCity}, ${pickupWindow}, with ${plate}.`];
+  const lostJob: Text = ['Job reassigned', 'This job is no longer yours.'];
+
+  switch (type) {
+    case 'requested':
+      return {
+        carrier: ['New request', `${shipperName} asks for ${plate} at ${price}. Pickup ${pickupWindow}.`],
+      };
+    case 'accepted':
+      return {
+        shipper: ['Booking accepted', `${carrierName} is sending ${driverName} in ${plate}.`],
+        driver: newJob,
+      };
+    case 'declined':
+      return { shipper: ['Request declined', `${carrierName} cannot take this delivery.${reason}`] };
+    case 'requestOverdue':
+      return {
+        shipper: [
+          'No reply yet',
+          `${carrierName} has not replied. You can withdraw the request and find another truck.`,
+        ],
+        carrier: ['Reply overdue', `${shipperName} is still waiting for your answer.`],
+      };
+    case 'expired':
+      return {
+        shipper: ['Request expired', `${carrierName} did not reply. The delivery is a draft again.`],
+        carrier: ['Request expired', `The request from ${shipperName} was not answered in time.`],
+      };
+    case 'bookingCancelled':
+    case 'cancelled':
+      return {
+        carrier: ['Booking cancelled', `${shipperName} no longer needs ${plate}.`],
+        driver: ['Job cancelled', `Do not go to the pickup in ${pickupCity}.`],
+      };
+    case 'driverChanged':
+      return {
+        shipper: ['Driver changed', `${driverName} now drives this delivery.`],
+        driver: newJob,
+        replacedDriver: lostJob,
+      };
+    case 'driverRemoved':
+      return {
+        shipper: [
+          'Waiting for a driver',
+          `${carrierName} is choosing another driver. The truck stays booked.`,
+        ],
+        carrier: ['Choose a driver', `This job has no driver. Pickup ${pickupWindow}.`],
+        driver: lostJob,
+      };
+    case 'truckChanged':
+      return {
+        shipper: ['Truck changed', `${carrierName} is sending ${plate}. The price stays the same.`],
+        driver: ['Truck changed', `Take ${plate} for this job.`],
+      };
+    case 'atPickup':
+      return tellAll(['Arrived at pickup', `${driverName} is at the pickup in ${pickupCity}.`]);
+    case 'inTransit':
+      return tellAll(['Loaded', `${driverName} is on the way to ${dropoffCity}.`]);
+    case 'atDropoff':
+      return tellAll(['Arrived at drop-off', `${driverName} is at the drop-off in ${dropoffCity}.`]);
+    case 'delivered':
+      return tellAll(['Delivered', `The cargo was handed over in ${dropoffCity}.`]);
+    case 'arrivalUndone':
+      return tellAll(['Arrival undone', `${driverName} has not arrived at the pickup yet.`]);
+    case 'notDelivered':
+      return tellAll(['Not delivered', `${carrierName} closed the trip without delivering.${reason}`]);
+    case 'lateDriverReport': {
+      const text: Text = [
+        'Check with the driver',
+        `${driverName} reported progress after this job was cancelled or reassigned.`,
+      ];
+      return { shipper: text, carrier: text };
+    }
+  }
+}
