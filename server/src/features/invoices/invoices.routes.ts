@@ -65,7 +65,10 @@ export const invoiceRoutes: FastifyPluginAsyncZod = async (app) => {
   app.delete(
     '/v1/invoices/:id',
     { schema: { params: idParamsSchema, response: { 200: emptyResponseSchema } } },
-    (request) => deleteInvoice(getRequestContext(request), request.params.id),
+    async (request) => {
+      await deleteInvoice(getRequestContext(request), request.params.id);
+      return {};
+    },
   );
 
   app.post(

@@ -111,7 +111,7 @@ export function updateInvoice(
   });
 }
 
-export function deleteInvoice({ database, member }: RequestContext, invoiceId: string): Promise<object> {
+export function deleteInvoice({ database, member }: RequestContext, invoiceId: string): Promise<void> {
   requirePermission(member, 'invoices.manage');
 
   return database.transaction().execute(async (transaction) => {
@@ -121,7 +121,6 @@ export function deleteInvoice({ database, member }: RequestContext, invoiceId: s
     await deleteInvoiceRow(transaction, invoiceId);
     await saveBooking(transaction, draft.bookingId, { hasInvoice: false });
     await publishInvoiceChange(transaction, draft);
-    return {};
   });
 }
 
