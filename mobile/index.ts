@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { openDatabaseSync } from 'expo-sqlite';
 import { AsyncStorage } from 'expo-sqlite/kv-store';
 import { Platform } from 'react-native';
 
@@ -20,6 +21,7 @@ import { createHttpAuthService } from './src/adapters/http-auth-service';
 import { NativeMapView } from './src/adapters/map/native-map-view';
 import { nativeAppLifecycle } from './src/adapters/native-app-lifecycle';
 import { createNativeDialogs } from './src/adapters/native-dialogs';
+import { createSqliteOutboxStore } from './src/adapters/sqlite-outbox-store';
 import { createApp } from './src/create-app';
 import type { AppDependencies } from './src/ports/dependencies';
 
@@ -45,6 +47,7 @@ const dependencies: AppDependencies = {
   location: expoLocation,
   MapView: NativeMapView,
   network: createExpoNetwork(),
+  outboxStore: createSqliteOutboxStore(openDatabaseSync('outbox.db')),
   photos: expoPhotos,
   push: createExpoPush(),
   secureStorage: expoSecureStorage,

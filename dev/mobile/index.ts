@@ -10,6 +10,7 @@ import { createFakeClipboard } from '../fakes/mobile/fake-clipboard';
 import { createFakeDependencies } from '../fakes/mobile/fake-dependencies';
 import { createFakeLinks } from '../fakes/mobile/fake-links';
 import { createFakeNetwork, gateFetch } from '../fakes/mobile/fake-network';
+import { createFakeOutboxStore } from '../fakes/mobile/fake-outbox-store';
 import { createFakePhotos } from '../fakes/mobile/fake-photos';
 import { createFakePush } from '../fakes/mobile/fake-push';
 import { createFakeSharing } from '../fakes/mobile/fake-sharing';
@@ -52,6 +53,7 @@ const dependencies = createFakeDependencies({
     currency: 'EUR',
   },
   MapView: PreviewMapView,
+  outboxStore: createFakeOutboxStore(new SessionMap('outbox:')),
   photos: createFakePhotos({ fetch, files: new SessionMap('photo:'), captureJpegBase64: drawPhoto }),
   secureStorage: createFakeStorage(new SessionMap()),
   sharing: createFakeSharing(fetch, shareItem),

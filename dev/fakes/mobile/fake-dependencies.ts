@@ -12,6 +12,7 @@ import { createFakeLinks, type FakeLinks } from './fake-links';
 import { createFakeLocation, type FakeLocation } from './fake-location';
 import { FakeMapView } from './fake-map-view';
 import { createFakeNetwork, type FakeNetwork, gateFetch, gateWebSocket } from './fake-network';
+import { createFakeOutboxStore } from './fake-outbox-store';
 import { createFakePhotos, type FakePhotos } from './fake-photos';
 import { createFakePush, type FakePush } from './fake-push';
 import { createFakeSharing, type FakeSharing } from './fake-sharing';
@@ -56,6 +57,7 @@ export function createFakeDependencies(overrides: Partial<FakeDependencies> = {}
     localization: { locale: 'en-GB', country: 'PL', timeZone: 'Europe/Warsaw', currency: 'EUR' },
     location: createFakeLocation(),
     MapView: FakeMapView,
+    outboxStore: createFakeOutboxStore(),
     photos: createFakePhotos({ fetch }),
     push: createFakePush(),
     secureStorage: createFakeStorage(),

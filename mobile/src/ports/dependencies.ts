@@ -14,6 +14,7 @@ import type { Localization } from './localization';
 import type { Location } from './location';
 import type { MapProps } from './map';
 import type { Network } from './network';
+import type { OutboxStore } from './outbox-store';
 import type { Photos } from './photos';
 import type { Push } from './push';
 import type { Sharing } from './sharing';
@@ -40,6 +41,7 @@ export interface AppDependencies {
   location: Location;
   MapView: ComponentType<MapProps>;
   network: Network;
+  outboxStore: OutboxStore;
   photos: Photos;
   push: Push;
   secureStorage: SecureStorage;

@@ -1,4 +1,5 @@
 import { AppProviders } from '@fleetbook/mobile/src/app-providers';
+import { createTripRecorder } from '@fleetbook/mobile/src/features/trips/trip-recorder';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { Animated, FlatList, Modal, Pressable, RefreshControl, TextInput, View } from 'react-native';
@@ -33,11 +34,12 @@ interface RenderOptions {
 export async function renderApp({ user, path = '/', dependencies: overrides }: RenderOptions = {}) {
   const dependencies = createTestDependencies(overrides);
   if (user) await storeSession(dependencies, user);
+  const tripRecorder = createTripRecorder(dependencies);
 
   const app = renderRouter(ROUTE_DIRECTORY, {
     initialUrl: path,
     wrapper: ({ children }) => (
-      <AppProviders dependencies={dependencies}>
+      <AppProviders dependencies={dependencies} tripRecorder={tripRecorder}>
         <View testID="routes">{children}</View>
       </AppProviders>
     ),

@@ -18,7 +18,7 @@ interface QueueOptions {
   /** A held entry stops the queue until the next flush. */
   isHeld: (entry: OutboxEntry) => boolean;
   onChange: () => Promise<void>;
-  onJobLost: (deliveryId: string) => Promise<void>;
+  onTripEnded: (deliveryId: string) => Promise<void>;
   onFailure: (error: unknown, retryDelayMs: number) => void;
 }
 
@@ -37,18 +37,20 @@ export function createOutboxQueue(dependencies: AppDependencies, options: QueueO
   let rejectedToken: string | undefined;
 
   async function setAside(ownerId: string, batch: Batch, refusal: string): Promise<void> {
-    const { deliveryId } = batch[0].entry;
-    if (isJobLost(refusal)) await options.onJobLost(deliveryId);
-    const entries = appliesToWholeJob(refusal)
-      ? await outboxStore.readJobEntries(ownerId, deliveryId)
-      : batch;
+    const { deliveryId, kind } = batch[0].entry;
+    if (isJobLost(refusal)) await options.onTripEnded(deliveryId);
+    // After refused pings the job's next status is still sent: it makes the server tell the offices.
+    const entries =
+      kind === 'status' && appliesToWholeJob(refusal)
+        ? await outboxStore.readJobEntries(ownerId, deliveryId)
+        : batch;
     await outboxStore.setRefusal(entries, refusal);
   }
 
   async function submitBatch({ ownerId, token }: Credentials, batch: Batch): Promise<void> {
     const client = createApiClient({ baseUrl: serverUrl, fetch, getToken: async () => token });
     try {
-      await sendBatch(client, dependencies, batch);
+      await sendBatch(client, dependencies, batch, options.onTripEnded);
       await deleteEntries(dependencies, batch);
     } catch (error) {
       if (hasErrorCode(error, 'unauthenticated')) rejectedToken = token;

@@ -40,7 +40,7 @@ const CLOSED_STATE: OutboxState = { isLoaded: false, groups: [], acknowledgement
 
 export function createOutbox(
   dependencies: AppDependencies,
-  onJobLost: (deliveryId: string) => Promise<void>,
+  onTripEnded: (deliveryId: string) => Promise<void>,
 ): Outbox {
   const { outboxStore, keyValueStorage, network, appLifecycle } = dependencies;
   const store = createStore(() => CLOSED_STATE);
@@ -61,7 +61,7 @@ export function createOutbox(
       name,
       isHeld: (entry) => entry.kind === 'status' && entry.id === store.getState().heldStatus?.id,
       onChange: refreshState,
-      onJobLost,
+      onTripEnded,
       onFailure(error, retryDelayMs) {
         if (observer === null) return;
         clearTimeout(retryTimers.get(name));

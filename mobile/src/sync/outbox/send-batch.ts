@@ -1,3 +1,6 @@
+import { isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
+
+import { getDelivery } from '../../features/deliveries/deliveries.api';
 import { sendLocationSharing, sendPings, sendStatusChange } from '../../features/tracking/tracking.api';
 import type { AppDependencies } from '../../ports/dependencies';
 import type { StoredEntry } from '../../ports/outbox-store';
@@ -24,6 +27,7 @@ export async function sendBatch(
   client: ApiClient,
   { clock, keyValueStorage, photos }: Pick<AppDependencies, 'clock' | 'keyValueStorage' | 'photos'>,
   batch: Batch,
+  onTripEnded: (deliveryId: string) => Promise<void>,
 ): Promise<void> {
   const { entry } = batch[0];
   const sentAt = clock.now().toISOString();
@@ -36,7 +40,12 @@ export async function sendBatch(
     }
     case 'ping': {
       const pings = batch.flatMap((stored) => (stored.entry.kind === 'ping' ? [stored.entry.fix] : []));
-      return void (await sendPings(client, entry.deliveryId, { sentAt, pings }));
+      const { discardedCount } = await sendPings(client, entry.deliveryId, { sentAt, pings });
+      if (discardedCount === 0) return;
+      // In the background no socket is open, so discarded pings are the only sign that the office ended the trip.
+      const { status } = await getDelivery(client, entry.deliveryId);
+      if (!isInGroup(status, 'onTheRoad')) await onTripEnded(entry.deliveryId);
+      return;
     }
     case 'sharing':
       return void (await sendLocationSharing(client, entry.deliveryId, { state: entry.state }));
