@@ -28,6 +28,7 @@ CREATE TABLE sessions (
   last_used_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (last_used_at);
 
 CREATE TABLE rate_limits (
   key text PRIMARY KEY,

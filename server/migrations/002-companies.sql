@@ -25,3 +25,4 @@ CREATE TABLE members (
 );
 CREATE UNIQUE INDEX members_one_active_per_user ON members (user_id) WHERE active;
 CREATE INDEX ON members (company_id, display_name, id) WHERE active;
+CREATE INDEX ON members (user_id);

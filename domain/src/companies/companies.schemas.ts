@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { countryCodeSchema, createRequiredTextSchema, idSchema } from '../common/common.schemas';
+import {
+  countryCodeSchema,
+  createRequiredTextSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../common/common.schemas';
 import { currencySchema } from '../common/money';
 import { timeZoneSchema } from '../common/time-zones';
 import { ibanSchema } from './iban';
@@ -8,7 +13,7 @@ import { ibanSchema } from './iban';
 const companyTypeSchema = z.enum(['shipper', 'carrier'], 'Choose what your company does');
 export type CompanyType = z.infer<typeof companyTypeSchema>;
 
-export const roleSchema = z.enum(['admin', 'dispatcher', 'carrierManager', 'driver']);
+export const roleSchema = z.enum(['admin', 'dispatcher', 'carrierManager', 'driver'], 'Choose a role');
 export type Role = z.infer<typeof roleSchema>;
 
 export const addressSchema = z.object({
@@ -33,6 +38,9 @@ export const companyInputSchema = z.object({
   displayName: displayNameSchema,
 });
 export type CompanyInput = z.infer<typeof companyInputSchema>;
+
+export const companyUpdateSchema = companyInputSchema.omit({ id: true, displayName: true }).partial();
+export type CompanyUpdate = z.infer<typeof companyUpdateSchema>;
 
 export const companySchema = z.object({
   id: z.string(),
@@ -59,6 +67,15 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+export const listedMemberSchema = memberSchema.extend({ email: z.string() });
+export type ListedMember = z.infer<typeof listedMemberSchema>;
+
+export const memberUpdateSchema = z.object({ role: roleSchema });
+export type MemberUpdate = z.infer<typeof memberUpdateSchema>;
+
+export const driverLinkSchema = z.object({ driverId: idSchema });
+export type DriverLink = z.infer<typeof driverLinkSchema>;
+
 /** `member` and `company` are null until the user creates or joins a company. */
 export const profileSchema = z.object({
   id: z.string(),
@@ -68,11 +85,19 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const inviteInputSchema = z.object({
-  id: idSchema.optional(),
-  role: roleSchema,
-  driverId: idSchema.optional(),
-});
+export const profileUpdateSchema = z.object({ displayName: displayNameSchema });
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
+export const inviteInputSchema = z
+  .object({
+    id: idSchema.optional(),
+    role: roleSchema,
+    driverId: idSchema.optional(),
+  })
+  .refine((invite) => (invite.role === 'driver') === (invite.driverId !== undefined), {
+    path: ['driverId'],
+    error: 'Choose a driver for the Driver role, and none for another role',
+  });
 export type InviteInput = z.infer<typeof inviteInputSchema>;
 
 export const inviteSchema = z.object({
@@ -81,12 +106,17 @@ export const inviteSchema = z.object({
   companyId: z.string(),
   role: roleSchema,
   driverId: z.string().nullable(),
+  driverName: z.string().nullable(),
   expiresAt: z.string(),
   usedBy: z.string().nullable(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+export const inviteListQuerySchema = pageQuerySchema.extend({ driverId: idSchema.optional() });
+export type InviteListQuery = z.infer<typeof inviteListQuerySchema>;
+
 export const INVITE_CODE_LENGTH = 8;
+export const INVITE_LIFETIME_DAYS = 7;
 
 export const memberInputSchema = z.object({
   inviteCode: z

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { AuthenticatedSession } from '../../context';
@@ -65,21 +65,20 @@ export async function insertSession(
     .execute();
 }
 
-export function findSession(
-  database: Database,
-  tokenHash: Buffer,
-): Promise<(AuthenticatedSession & { lastUsedAt: string }) | undefined> {
+export type StoredSession = AuthenticatedSession & { tokenHash: Buffer; lastUsedAt: string };
+
+export function readSessions(database: Database, tokenHashes: Buffer[]): Promise<StoredSession[]> {
   return database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'sessions.userId', 'sessions.lastUsedAt', 'users.email'])
+    .select(['sessions.id', 'sessions.userId', 'sessions.tokenHash', 'sessions.lastUsedAt', 'users.email'])
     .select((builder) =>
       jsonObjectFrom(selectMembers(database).where('members.userId', '=', builder.ref('users.id'))).as(
         'member',
       ),
     )
-    .where('sessions.tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('sessions.tokenHash', '=', sql<Buffer>`any(${tokenHashes})`)
+    .execute();
 }
 
 export async function updateSessionLastUse(database: Database, sessionId: string, now: Date): Promise<void> {
@@ -90,6 +89,18 @@ export async function updateSessionLastUse(database: Database, sessionId: string
     .execute();
 }
 
-export async function deleteSession(transaction: Transaction, sessionId: string): Promise<void> {
-  await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+export async function deleteSessions(
+  transaction: Transaction,
+  filter: { id: string } | { userId: string },
+): Promise<void> {
+  await transaction
+    .deleteFrom('sessions')
+    .where((builder) => builder.and(filter))
+    .execute();
+}
+
+export async function deleteExpiredRows(database: Database, now: Date, oldestLastUse: Date): Promise<void> {
+  await database.deleteFrom('signInCodes').where('expiresAt', '<=', now.toISOString()).execute();
+  await database.deleteFrom('rateLimits').where('windowEnd', '<=', now.toISOString()).execute();
+  await database.deleteFrom('sessions').where('lastUsedAt', '<', oldestLastUse.toISOString()).execute();
 }

@@ -7,7 +7,7 @@ import { emptyResponseSchema } from '@fleetbook/domain/common/common.schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getSessionContext } from '../../http/access';
-import { signOut } from './sessions.service';
+import { signOut, signOutEverywhere } from './sessions.service';
 import { sendSignInCode, signIn } from './sign-in.service';
 
 export const authRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -27,6 +27,15 @@ export const authRoutes: FastifyPluginAsyncZod = async (app) => {
     '/v1/sessions',
     { config: { access: 'public' }, schema: { body: sessionInputSchema, response: { 200: sessionSchema } } },
     (request) => signIn(app.context, request.body, request.ip),
+  );
+
+  app.delete(
+    '/v1/sessions',
+    { config: { access: 'session' }, schema: { response: { 200: emptyResponseSchema } } },
+    async (request) => {
+      await signOutEverywhere(getSessionContext(request));
+      return {};
+    },
   );
 
   app.delete(

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { ApiError } from '@fleetbook/domain/common/errors';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
@@ -11,10 +13,12 @@ export async function consumeRateLimit(
   maxRequestsPerHour: number,
 ): Promise<void> {
   const now = clock.now();
+  // Hashed because `key` can hold an email or IP address.
+  const keyHash = createHash('sha256').update(key).digest('base64url');
   const hasWindowEnded = sql`rate_limits.window_end <= ${now}`;
   const { requestCount, windowEnd } = await database
     .insertInto('rateLimits')
-    .values({ key, requestCount: 1, windowEnd: addHours(now, 1).toISOString() })
+    .values({ key: keyHash, requestCount: 1, windowEnd: addHours(now, 1).toISOString() })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         requestCount: sql`case when ${hasWindowEnded} then 1 else rate_limits.request_count + 1 end`,

@@ -6,9 +6,10 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { AuthenticatedSession, ServerContext, SessionContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import { publishAccessChange } from '../events/publish';
-import { deleteSession, findSession, insertSession, updateSessionLastUse } from './auth.queries';
+import { deleteSessions, insertSession, updateSessionLastUse } from './auth.queries';
+import { loadSession } from './session-loader';
 
-const MAX_IDLE_TIME_MS = 90 * millisecondsInDay;
+export const MAX_IDLE_TIME_MS = 90 * millisecondsInDay;
 
 function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -24,7 +25,7 @@ export async function authenticateToken(
   { database, clock }: ServerContext,
   token: string,
 ): Promise<AuthenticatedSession | null> {
-  const session = await findSession(database, hashToken(token));
+  const session = await loadSession(database, hashToken(token));
   if (!session) return null;
 
   const now = clock.now();
@@ -37,7 +38,14 @@ export async function authenticateToken(
 
 export function signOut({ database, session }: SessionContext): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    await deleteSession(transaction, session.id);
+    await deleteSessions(transaction, { id: session.id });
+    await publishAccessChange(transaction, session.userId);
+  });
+}
+
+export function signOutEverywhere({ database, session }: SessionContext): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await deleteSessions(transaction, { userId: session.userId });
     await publishAccessChange(transaction, session.userId);
   });
 }

@@ -1,24 +1,21 @@
+import { idParamsSchema } from '@fleetbook/domain/common/common.schemas';
 import {
   companyInputSchema,
   companySchema,
-  inviteInputSchema,
-  inviteSchema,
-  memberInputSchema,
-  memberSchema,
-  profileSchema,
+  companyUpdateSchema,
 } from '@fleetbook/domain/companies/companies.schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext, getSessionContext } from '../../http/access';
-import { createCompany, getProfile } from './companies.service';
-import { createInvite, joinCompany } from './invites.service';
+import { accountRoutes } from './account.routes';
+import { createCompany, updateCompany } from './companies.service';
+import { inviteRoutes } from './invites.routes';
+import { memberRoutes } from './members.routes';
 
 export const companyRoutes: FastifyPluginAsyncZod = async (app) => {
-  app.get(
-    '/v1/me',
-    { config: { access: 'session' }, schema: { response: { 200: profileSchema } } },
-    (request) => getProfile(getSessionContext(request)),
-  );
+  app.register(accountRoutes);
+  app.register(memberRoutes);
+  app.register(inviteRoutes);
 
   app.post(
     '/v1/companies',
@@ -26,15 +23,9 @@ export const companyRoutes: FastifyPluginAsyncZod = async (app) => {
     (request) => createCompany(getSessionContext(request), request.body),
   );
 
-  app.post(
-    '/v1/invites',
-    { schema: { body: inviteInputSchema, response: { 200: inviteSchema } } },
-    (request) => createInvite(getRequestContext(request), request.body),
-  );
-
-  app.post(
-    '/v1/members',
-    { config: { access: 'session' }, schema: { body: memberInputSchema, response: { 200: memberSchema } } },
-    (request) => joinCompany(getSessionContext(request), request.body),
+  app.patch(
+    '/v1/companies/:id',
+    { schema: { params: idParamsSchema, body: companyUpdateSchema, response: { 200: companySchema } } },
+    (request) => updateCompany(getRequestContext(request), request.params.id, request.body),
   );
 };

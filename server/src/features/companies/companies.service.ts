@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError, requireFound } from '@fleetbook/domain/common/errors';
-import type { Company, CompanyInput, Profile } from '@fleetbook/domain/companies/companies.schemas';
+import { ApiError, createFieldError, requireFound } from '@fleetbook/domain/common/errors';
+import type { Company, CompanyInput, CompanyUpdate } from '@fleetbook/domain/companies/companies.schemas';
+import { requirePermission } from '@fleetbook/domain/companies/permissions';
 
-import type { SessionContext } from '../../context';
-import { getCompany, insertCompany } from './companies.queries';
-import { insertMember, lockMembership } from './members.queries';
-
-export async function getProfile({ database, session }: SessionContext): Promise<Profile> {
-  const { userId, email, member } = session;
-  return { id: userId, email, member, company: member && (await getCompany(database, member.companyId)) };
-}
+import type { RequestContext, SessionContext } from '../../context';
+import { publishAccessChange, publishChange } from '../events/publish';
+import { enqueueNotification } from '../notifications/enqueue-notification';
+import { getCompany, insertCompany, saveCompany } from './companies.queries';
+import { insertMember, lockActor, lockMembership } from './members.queries';
 
 export function createCompany(
   { database, clock, session }: SessionContext,
@@ -31,6 +29,31 @@ export function createCompany(
     });
     const createdCompany = requireFound(company, 'company', id);
     await insertMember(transaction, { userId: session.userId, companyId: id, role: 'admin', displayName });
+    await publishAccessChange(transaction, session.userId);
     return createdCompany;
+  });
+}
+
+export function updateCompany(
+  { database, member }: RequestContext,
+  companyId: string,
+  update: CompanyUpdate,
+): Promise<Company> {
+  requirePermission(member, 'company.manage');
+  if (companyId !== member.companyId) throw new ApiError('not-found', `Cannot find company ${companyId}`);
+  if (update.type !== undefined && update.type !== member.companyType) {
+    throw createFieldError('type', 'A company cannot change between shipper and carrier');
+  }
+
+  return database.transaction().execute(async (transaction) => {
+    requirePermission(await lockActor(transaction, member), 'company.manage');
+    const { iban: previousIban } = await getCompany(transaction, companyId);
+    const company = await saveCompany(transaction, companyId, update);
+
+    if (company.iban !== previousIban) {
+      await enqueueNotification(transaction, { type: 'ibanChanged', companyId, actorUid: member.uid });
+    }
+    await publishChange(transaction, 'profile', companyId, { companyIds: [companyId] });
+    return company;
   });
 }

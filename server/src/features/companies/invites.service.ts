@@ -1,48 +1,99 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
-import { ApiError } from '@fleetbook/domain/common/errors';
-import type { Invite, InviteInput, Member, MemberInput } from '@fleetbook/domain/companies/companies.schemas';
-import { requirePermission } from '@fleetbook/domain/companies/permissions';
-import { addDays } from 'date-fns/addDays';
+import type { Page } from '@fleetbook/domain/common/common.schemas';
+import { ApiError, requireFound } from '@fleetbook/domain/common/errors';
+import {
+  type Invite,
+  INVITE_CODE_LENGTH,
+  INVITE_LIFETIME_DAYS,
+  type InviteInput,
+  type InviteListQuery,
+  type Member,
+  type Role,
+} from '@fleetbook/domain/companies/companies.schemas';
+import { hasPermission, requirePermission } from '@fleetbook/domain/companies/permissions';
+import { assertRoleFitsCompany } from '@fleetbook/domain/companies/roles';
+import { addHours } from 'date-fns/addHours';
 
-import type { RequestContext, SessionContext } from '../../context';
-import { insertMember, selectMembers } from './members.queries';
+import type { RequestContext } from '../../context';
+import { publishChange } from '../events/publish';
+import { lockUnlinkedDriver } from './driver-link';
+import { deleteUnusedInvites, findInvite, insertInviteIfAbsent, readOpenInvitePage } from './invites.queries';
+import { lockActor } from './members.queries';
 
-// TODO(accounts): happy path only, so that the test factories work.
+/** Without the characters that people confuse: 0 and O, 1 and I and L, 2 and Z, 5 and S, 8 and B, U and V. */
+const CODE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
+
+function generateInviteCode(): string {
+  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
+  ).join('');
+}
+
+/** An admin manages every invite, and a carrier's manager only those of drivers. */
+function requireInvitePermission(member: Member, invitedRole: Role): void {
+  const isDriverInvite = invitedRole === 'driver' && member.companyType === 'carrier';
+  requirePermission(member, isDriverInvite ? 'fleet.manage' : 'company.manage');
+}
+
+export function listInvites(
+  { database, clock, member }: RequestContext,
+  query: InviteListQuery,
+): Promise<Page<Invite>> {
+  requireInvitePermission(member, 'driver');
+  const role = hasPermission(member, 'company.manage') ? undefined : 'driver';
+  return readOpenInvitePage(database, { companyId: member.companyId, role }, query, clock.now());
+}
+
+/** A driver's new invite replaces the earlier one. */
 export function createInvite(
   { database, clock, member }: RequestContext,
   input: InviteInput,
 ): Promise<Invite> {
-  requirePermission(member, 'company.manage');
-  return database
-    .insertInto('invites')
-    .values({
-      id: randomUUID(),
-      ...input,
-      code: randomBytes(4).toString('hex').toUpperCase(),
-      companyId: member.companyId,
-      expiresAt: addDays(clock.now(), 7).toISOString(),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const { id = randomUUID(), role, driverId } = input;
+  const { companyId } = member;
+
+  return database.transaction().execute(async (transaction) => {
+    const actor = await lockActor(transaction, member);
+    requireInvitePermission(actor, role);
+    assertRoleFitsCompany(role, member.companyType);
+
+    const replayedInvite = await findInvite(transaction, { companyId, id });
+    if (replayedInvite) {
+      requireInvitePermission(actor, replayedInvite.role);
+      return replayedInvite;
+    }
+
+    if (driverId !== undefined) {
+      await lockUnlinkedDriver(transaction, companyId, driverId);
+      await deleteUnusedInvites(transaction, { companyId, driverId });
+    }
+    await insertInviteIfAbsent(transaction, {
+      id,
+      code: generateInviteCode(),
+      companyId,
+      role,
+      driverId,
+      createdBy: member.uid,
+      expiresAt: addHours(clock.now(), INVITE_LIFETIME_DAYS * 24).toISOString(),
+    });
+    await publishChange(transaction, 'members', id, { companyIds: [companyId] });
+    return requireFound(await findInvite(transaction, { companyId, id }), 'invite', id);
+  });
 }
 
-export function joinCompany({ database, session }: SessionContext, input: MemberInput): Promise<Member> {
+export function revokeInvite({ database, member }: RequestContext, id: string): Promise<void> {
+  requireInvitePermission(member, 'driver');
+  const { companyId } = member;
+
   return database.transaction().execute(async (transaction) => {
-    const invite = await transaction
-      .selectFrom('invites')
-      .selectAll()
-      .where('code', '=', input.inviteCode)
-      .executeTakeFirst();
-    if (!invite)
-      throw new ApiError('invalid-invite-code', 'The invite code is wrong, expired or already used');
-    const memberId = await insertMember(transaction, {
-      userId: session.userId,
-      companyId: invite.companyId,
-      role: invite.role,
-      displayName: input.displayName,
-    });
-    await transaction.updateTable('drivers').set({ memberId }).where('id', '=', invite.driverId).execute();
-    return selectMembers(transaction).where('members.id', '=', memberId).executeTakeFirstOrThrow();
+    const actor = await lockActor(transaction, member);
+    const invite = requireFound(await findInvite(transaction, { companyId, id }), 'invite', id);
+    requireInvitePermission(actor, invite.role);
+    if (invite.usedBy !== null)
+      throw new ApiError('invalid-transition', `Invite ${id} has already been used`);
+
+    await deleteUnusedInvites(transaction, { companyId, id });
+    await publishChange(transaction, 'members', id, { companyIds: [companyId] });
   });
 }
