@@ -1,4 +1,4 @@
-import { parseNumber, toNumber } from '@fleetbook/mobile/src/ui/format/parse-number';
+import { parseNumber, toNumber, ungroupEditedText } from '@fleetbook/mobile/src/ui/format/parse-number';
 
 test.each(['8000', '8 000', '8\u00a0000', '8,000', '8.000', "8'000", ' 8000 '])(
   'reads %j as 8000 in an integer field',
@@ -44,6 +44,21 @@ test('refuses a mistyped group in an integer field', () => {
 
 test('keeps a fraction in an integer field for the schema to refuse', () => {
   expect(parseNumber('8,5', 'integer', 'en-GB')).toBe('8.5');
+});
+
+test.each([
+  ['en-GB', '8,000', '8,00', '800'],
+  ['en-GB', '8,000', '8,0000', '80000'],
+  ['de-DE', '1.104,60', '1.14,60', '114,60'],
+])('ungroups the %s number %j when it is edited to %j', (locale, formattedText, editedText, expected) => {
+  expect(ungroupEditedText(editedText, formattedText, locale)).toBe(expected);
+});
+
+test.each([
+  ['8,000', '1,50'],
+  ['1', '1,'],
+])('keeps a comma that the user typed when %j becomes %j', (formattedText, editedText) => {
+  expect(ungroupEditedText(editedText, formattedText, 'en-GB')).toBe(editedText);
 });
 
 test.each([

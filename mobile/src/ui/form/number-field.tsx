@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useDependencies } from '../../ports/dependencies';
 import { getNumberFormat } from '../format/intl-cache';
-import { getDecimalSeparator, isDecimalString, parseNumber, type NumberKind } from '../format/parse-number';
+import { isDecimalString, parseNumber, ungroupEditedText, type NumberKind } from '../format/parse-number';
 import { Input } from '../input';
 import { FieldFrame } from './field-frame';
 import { useFieldContext, useFieldFeedback } from './form-context';
@@ -10,7 +10,7 @@ import type { TextFieldProps } from './text-field';
 
 const MAX_TEXT_LENGTH = 20;
 
-interface NumberFieldProps extends Omit<TextFieldProps, 'transformText' | 'onFocus'> {
+interface NumberFieldProps extends Omit<TextFieldProps, 'transformText'> {
   kind: NumberKind;
   /** Pads the formatted value: 2 shows a price of 1.5 as 1.50. */
   minimumFractionDigits?: number;
@@ -52,9 +52,11 @@ export function NumberField({
         maxLength={MAX_TEXT_LENGTH}
         selectTextOnFocus
         value={typedText ?? formattedText}
-        // Editing starts without group separators, so adding or deleting a digit cannot turn one into a decimal point.
-        onFocus={() => setTypedText(isNumber ? value.replace('.', getDecimalSeparator(locale)) : value)}
-        onChangeText={(text) => {
+        onChangeText={(editedText) => {
+          const text =
+            typedText === null && isNumber
+              ? ungroupEditedText(editedText, formattedText, locale)
+              : editedText;
           setTypedText(text);
           field.handleChange(parseNumber(text, kind, locale) ?? text.trim());
         }}

@@ -11,7 +11,7 @@ const SPACE_GROUP_PATTERN = /(\d)[\s'’](?=\d{3}(?!\d))/g;
 
 export type NumberKind = 'integer' | 'decimal';
 
-export function getDecimalSeparator(locale: string): string {
+function getDecimalSeparator(locale: string): string {
   return getNumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
 }
 
@@ -49,6 +49,24 @@ export function parseNumber(typedText: string, kind: NumberKind, locale: string)
   const integerDigits = digits[0].replace(/[.,]/g, '').replace(/^0+/, '') || '0';
   const fractionDigits = digits[1].replace(/^(\d{2}\d*?)0+$/, '$1');
   return sign + integerDigits + (fractionDigits === '' ? '' : `.${fractionDigits}`);
+}
+
+function isOneCharacterShorter(text: string, longerText: string): boolean {
+  return Array.from(longerText).some(
+    (_, index) => longerText.slice(0, index) + longerText.slice(index + 1) === text,
+  );
+}
+
+/**
+ * Removes the group separators of `formattedText` once the user adds or deletes one character in it.
+ * Otherwise, deleting a zero of 8,000 would leave 8,00, which reads as 8.
+ */
+export function ungroupEditedText(editedText: string, formattedText: string, locale: string): string {
+  const groupSeparators = getDecimalSeparator(locale) === ',' ? /[.\s]/g : /[,\s]/g;
+  const isSingleEdit =
+    isOneCharacterShorter(editedText, formattedText) || isOneCharacterShorter(formattedText, editedText);
+  const isGrouped = formattedText.search(groupSeparators) !== -1;
+  return isSingleEdit && isGrouped ? editedText.replace(groupSeparators, '') : editedText;
 }
 
 export function isDecimalString(value: string): boolean {

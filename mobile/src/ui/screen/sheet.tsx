@@ -55,17 +55,17 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={panelProps.onClose}
-          style={StyleSheet.absoluteFill}
-        />
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.keyboardArea, { paddingTop: insets.top + spacing.xxl }]}
         >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={panelProps.onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <SheetPanel {...panelProps} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -159,7 +159,7 @@ function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1 },
   fullHeight: { flexGrow: 1, flexBasis: 0 },
   header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
