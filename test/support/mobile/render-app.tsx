@@ -1,17 +1,16 @@
 import { AppProviders } from '@fleetbook/mobile/src/app-providers';
 import { createTripRecorder } from '@fleetbook/mobile/src/features/trips/trip-recorder';
-import { render, screen, waitFor } from '@testing-library/react-native';
-import { getMockContext, renderRouter } from 'expo-router/testing-library';
-import { Animated, FlatList, Modal, Pressable, RefreshControl, TextInput, View } from 'react-native';
+import { render, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, usePathname } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { Animated, FlatList, Modal, Pressable, RefreshControl, TextInput } from 'react-native';
 
 import type { FakeDependencies } from '../../../dev/fakes/mobile/fake-dependencies';
 import { createTestDependencies, storeSession } from './test-dependencies';
 
-const ROUTE_DIRECTORY = 'mobile/src/app';
-
 // The router and React Native load modules on first use. With a cold transform cache that takes longer than a
 // query's timeout, so they are loaded before the tests start.
-const routes = getMockContext(ROUTE_DIRECTORY);
+const routes = getMockContext('mobile/src/app');
 routes.keys().forEach((key) => routes(key));
 render(
   <Modal>
@@ -36,22 +35,24 @@ export async function renderApp({ user, path = '/', dependencies: overrides }: R
   if (user) await storeSession(dependencies, user);
   const tripRecorder = createTripRecorder(dependencies);
 
-  const app = renderRouter(ROUTE_DIRECTORY, {
-    initialUrl: path,
-    wrapper: ({ children }) => (
-      <AppProviders dependencies={dependencies} tripRecorder={tripRecorder}>
-        <View testID="routes">{children}</View>
-      </AppProviders>
-    ),
-  });
-  // renderRouter turns on fake timers, under which no request completes.
-  jest.useRealTimers();
-  await screen.findByTestId('routes');
+  let pathname: string | undefined;
+  function PathnameRecorder({ children }) {
+    pathname = usePathname();
+    return children;
+  }
+
+  // expo-router's renderRouter would turn on fake timers, under which no request completes.
+  const { unmount } = render(
+    <AppProviders dependencies={dependencies}>
+      <ExpoRoot context={routes} location={path} wrapper={PathnameRecorder} />
+    </AppProviders>,
+  );
+  await waitFor(() => expect(pathname).toBeDefined());
 
   return {
     dependencies,
-    unmount: app.unmount,
-    getPathname: app.getPathname,
-    waitForPathname: (pathname: string) => waitFor(() => expect(app.getPathname()).toBe(pathname)),
+    unmount,
+    getPathname: () => pathname,
+    waitForPathname: (expected: string) => waitFor(() => expect(pathname).toBe(expected)),
   };
 }

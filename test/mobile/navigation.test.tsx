@@ -1,0 +1,91 @@
+import { deleteCurrentSession } from '@fleetbook/mobile/src/features/auth/auth.api';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '../support/mobile/render-app';
+import { createTestDependencies, storeSession } from '../support/mobile/test-dependencies';
+import { server } from '../support/running-server';
+import {
+  addDraft,
+  addDriver,
+  createCarrier,
+  createPendingBooking,
+  createShipper,
+} from '../support/server/factories';
+
+async function findTabLabels() {
+  return (await screen.findAllByRole('tab')).map((tab) => tab.props.accessibilityLabel);
+}
+
+test('shows a shipper its four tabs', async () => {
+  await renderApp({ user: await createShipper(server) });
+
+  expect(await findTabLabels()).toEqual(['Deliveries', 'Map', 'Invoices', 'Account']);
+});
+
+test('shows a carrier its four tabs', async () => {
+  await renderApp({ user: await createCarrier(server) });
+
+  expect(await findTabLabels()).toEqual(['Requests', 'Fleet', 'Jobs', 'Invoices']);
+});
+
+test("counts a carrier's pending requests on its tab", async () => {
+  const { carrier } = await createPendingBooking(server);
+
+  await renderApp({ user: carrier });
+
+  expect(await screen.findByRole('tab', { name: 'Requests, 1 waiting' })).toBeOnTheScreen();
+});
+
+test("opens a driver's jobs without a tab bar", async () => {
+  const driver = await addDriver(await createCarrier(server));
+
+  const app = await renderApp({ user: driver });
+
+  await app.waitForPathname('/today');
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+test("sends a member home from a link to another role's screen", async () => {
+  await renderApp({ user: await createCarrier(server), path: '/deliveries/new' });
+
+  expect(await screen.findByRole('tab', { name: 'Requests', selected: true })).toBeOnTheScreen();
+});
+
+test('goes back to the tabs from a screen that a link opened', async () => {
+  const shipper = await createShipper(server);
+  const draft = await addDraft(shipper);
+  const app = await renderApp({ user: shipper, path: `/deliveries/${draft.id}` });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  await app.waitForPathname('/deliveries');
+});
+
+test('offers the way home from an unknown link', async () => {
+  const app = await renderApp({ user: await createShipper(server), path: '/no/such/screen' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Back to Fleetbook' }));
+
+  await app.waitForPathname('/deliveries');
+});
+
+test('returns to sign-in with an explanation when the session was revoked', async () => {
+  const shipper = await createShipper(server);
+  const dependencies = createTestDependencies();
+  await storeSession(dependencies, shipper);
+  await deleteCurrentSession(shipper);
+
+  await renderApp({ dependencies });
+
+  expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
+});
+
+test('removes the Offline banner when the connection returns', async () => {
+  const app = await renderApp({ user: await createShipper(server) });
+  act(() => app.dependencies.network.setOnline(false));
+  await screen.findByText('Offline.');
+
+  act(() => app.dependencies.network.setOnline(true));
+
+  await waitFor(() => expect(screen.queryByText('Offline.')).toBeNull());
+});
