@@ -1,9 +1,16 @@
 import { z } from 'zod';
 
+import { pageQuerySchema } from '../common/common.schemas';
 import { currencySchema } from '../common/money';
 import { truckTypeSchema } from '../fleet/trucks.schemas';
 
 export const SEARCH_RADIUS_KM = 150;
+
+const offerSortSchema = z.enum(['price', 'distance']);
+export type OfferSort = z.infer<typeof offerSortSchema>;
+
+export const capacityQuerySchema = pageQuerySchema.extend({ sort: offerSortSchema.default('price') });
+export type CapacityQuery = z.infer<typeof capacityQuerySchema>;
 
 export const offerSchema = z.object({
   slotId: z.string(),

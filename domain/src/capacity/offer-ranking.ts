@@ -1,13 +1,17 @@
 import type { Currency } from '../common/money';
-import type { Offer } from './capacity.schemas';
+import type { Offer, OfferSort } from './capacity.schemas';
 
 type RankedFields = Pick<Offer, 'slotId' | 'truckId' | 'price' | 'currency' | 'distanceToPickupKm'>;
 
 /**
  * Lists each truck once, at its lowest price. Prices in different currencies are never compared:
- * offers are grouped by currency, with `shipperCurrency` first.
+ * offers are grouped by currency, with `shipperCurrency` first, unless `sort` is `distance`.
  */
-export function rankOffers<Item extends RankedFields>(offers: Item[], shipperCurrency: Currency): Item[] {
+export function rankOffers<Item extends RankedFields>(
+  offers: Item[],
+  shipperCurrency: Currency,
+  sort: OfferSort = 'price',
+): Item[] {
   const getCurrencyKey = ({ currency }: Item): string => (currency === shipperCurrency ? '' : currency);
   const sortedOffers = [...offers].sort(
     (left, right) =>
@@ -21,7 +25,10 @@ export function rankOffers<Item extends RankedFields>(offers: Item[], shipperCur
   for (const offer of sortedOffers) {
     if (!offersByTruckId.has(offer.truckId)) offersByTruckId.set(offer.truckId, offer);
   }
-  return [...offersByTruckId.values()];
+  const rankedOffers = [...offersByTruckId.values()];
+  return sort === 'price'
+    ? rankedOffers
+    : rankedOffers.sort((left, right) => left.distanceToPickupKm - right.distanceToPickupKm);
 }
 
 function compareText(left: string, right: string): number {

@@ -1,5 +1,5 @@
-import { offerSchema } from '@fleetbook/domain/capacity/capacity.schemas';
-import { createPageSchema, idParamsSchema, pageQuerySchema } from '@fleetbook/domain/common/common.schemas';
+import { capacityQuerySchema, offerSchema } from '@fleetbook/domain/capacity/capacity.schemas';
+import { createPageSchema, idParamsSchema } from '@fleetbook/domain/common/common.schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext } from '../../http/access';
@@ -11,7 +11,7 @@ export const capacityRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       schema: {
         params: idParamsSchema,
-        querystring: pageQuerySchema,
+        querystring: capacityQuerySchema,
         response: { 200: createPageSchema(offerSchema) },
       },
     },

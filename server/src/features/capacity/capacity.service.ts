@@ -1,8 +1,12 @@
 import { assertPickupWindowOpen } from '@fleetbook/domain/bookings/booking-rules';
-import { type Offer, SEARCH_RADIUS_KM } from '@fleetbook/domain/capacity/capacity.schemas';
+import {
+  type CapacityQuery,
+  type Offer,
+  SEARCH_RADIUS_KM,
+} from '@fleetbook/domain/capacity/capacity.schemas';
 import { rankOffers } from '@fleetbook/domain/capacity/offer-ranking';
 import { calculatePrice } from '@fleetbook/domain/capacity/price';
-import type { Page, PageQuery } from '@fleetbook/domain/common/common.schemas';
+import type { Page } from '@fleetbook/domain/common/common.schemas';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import { calculateGreatCircleKm } from '@fleetbook/domain/places/distance';
 import { z } from 'zod';
@@ -19,7 +23,7 @@ const offsetSchema = z.string().regex(/^\d{1,9}$/);
 export async function searchCapacity(
   { database, clock, member }: RequestContext,
   deliveryId: string,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, sort }: CapacityQuery,
 ): Promise<Page<Offer>> {
   requirePermission(member, 'deliveries.manage');
   const delivery = await readDeliveryRow(database, member, deliveryId);
@@ -31,7 +35,7 @@ export async function searchCapacity(
   ]);
   // The ranking is computed for each request, so the cursor holds an offset into it.
   const offset = cursor === undefined ? 0 : Number(decodeCursor(cursor, offsetSchema).value);
-  const rankedOffers = rankOffers(offers, shipper.currency).slice(offset, offset + limit + 1);
+  const rankedOffers = rankOffers(offers, shipper.currency, sort).slice(offset, offset + limit + 1);
   return createPage(rankedOffers, limit, (offer) => ({ value: String(offset + limit), id: offer.slotId }));
 }
 

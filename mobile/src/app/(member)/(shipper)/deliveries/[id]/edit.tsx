@@ -1,0 +1,1 @@
+export { EditDeliveryScreen as default } from '../../../../../features/deliveries/form/edit-delivery-screen';

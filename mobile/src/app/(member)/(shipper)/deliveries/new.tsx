@@ -1,0 +1,1 @@
+export { NewDeliveryScreen as default } from '../../../../features/deliveries/form/new-delivery-screen';
