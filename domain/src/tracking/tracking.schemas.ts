@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createRequiredTextSchema, idSchema, noteSchema, timestampSchema } from '../common/common.schemas';
 import { DRIVER_STATUSES } from '../deliveries/delivery-status';
+import { createLargePageQuerySchema } from './large-page';
 
 export const MAX_PINGS_PER_BATCH = 500;
 export const MAX_PROOF_PHOTO_COUNT = 5;
@@ -99,3 +100,16 @@ export type PingBatch = z.infer<typeof pingBatchSchema>;
 
 export const pingReceiptSchema = z.object({ acceptedCount: z.number(), discardedCount: z.number() });
 export type PingReceipt = z.infer<typeof pingReceiptSchema>;
+
+/** `at` is as the phone sent it. */
+export const pingSchema = positionSchema.extend({
+  driverUid: z.string(),
+  accuracyMeters: z.number().nullable(),
+  receivedAt: z.string(),
+});
+export type Ping = z.infer<typeof pingSchema>;
+
+export const pingListQuerySchema = createLargePageQuerySchema(MAX_PINGS_PER_BATCH);
+
+export const trailSchema = z.object({ points: z.array(z.object({ lat: z.number(), lng: z.number() })) });
+export type Trail = z.infer<typeof trailSchema>;

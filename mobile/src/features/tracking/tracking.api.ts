@@ -1,13 +1,17 @@
-import { emptyResponseSchema } from '@fleetbook/domain/common/common.schemas';
+import { createPageSchema, type Page, emptyResponseSchema } from '@fleetbook/domain/common/common.schemas';
 import { type Delivery, deliverySchema } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { type PhotoList, photoListSchema } from '@fleetbook/domain/tracking/photos.schemas';
 import {
   type LocationSharingInput,
   type PingBatch,
   type PingReceipt,
   pingReceiptSchema,
   type StatusChangeInput,
+  type Trail,
+  trailSchema,
   type TripClosure,
 } from '@fleetbook/domain/tracking/tracking.schemas';
+import { type Vehicle, vehicleSchema } from '@fleetbook/domain/tracking/vehicles.schemas';
 
 import type { ApiClient } from '../../sync/api-client';
 
@@ -61,4 +65,34 @@ export function closeTrip(client: ApiClient, deliveryId: string, closure: TripCl
     body: closure,
     responseSchema: deliverySchema,
   });
+}
+
+export function listVehicles(client: ApiClient, cursor?: string): Promise<Page<Vehicle>> {
+  return client.send({
+    method: 'GET',
+    path: '/v1/vehicles',
+    query: { cursor },
+    responseSchema: createPageSchema(vehicleSchema),
+  });
+}
+
+export function getTrail(client: ApiClient, deliveryId: string): Promise<Trail> {
+  return client.send({
+    method: 'GET',
+    path: `/v1/deliveries/${deliveryId}/trail`,
+    responseSchema: trailSchema,
+  });
+}
+
+export function listPhotos(client: ApiClient, deliveryId: string): Promise<PhotoList> {
+  return client.send({
+    method: 'GET',
+    path: `/v1/deliveries/${deliveryId}/photos`,
+    responseSchema: photoListSchema,
+  });
+}
+
+/** PUT uploads the image, and GET downloads it. */
+export function getPhotoPath(deliveryId: string, photoId: string): string {
+  return `/v1/deliveries/${deliveryId}/photos/${photoId}`;
 }

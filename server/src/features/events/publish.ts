@@ -1,9 +1,13 @@
 import type { Resource } from '@fleetbook/domain/events/events.schemas';
+import type { Position } from '@fleetbook/domain/tracking/tracking.schemas';
 import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../../database/database';
 
-const EVENT_CHANNEL = 'fleetbook_events';
+export const EVENT_CHANNEL = 'fleetbook_events';
+
+/** A NOTIFY payload must be under 8,000 bytes, and an update serializes to at most 420. */
+const MAX_UPDATES_PER_PAYLOAD = 18;
 
 /** The office members of `companyIds`, and the members linked to `driverIds`. */
 export interface Audience {
@@ -11,12 +15,21 @@ export interface Audience {
   driverIds?: string[];
 }
 
-type InstanceEvent =
+export interface PositionUpdate {
+  position: Position & { deliveryId: string };
+  audience: Audience;
+}
+
+export type InstanceEvent =
+  | { type: 'positions'; updates: PositionUpdate[] }
   | { type: 'changed'; resource: Resource; id: string; audience: Audience }
   | { type: 'accessChanged'; userId: string };
 
-async function publishEvent(database: Database, event: InstanceEvent): Promise<void> {
-  await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(database);
+async function publishEvents(database: Database, events: InstanceEvent[]): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await sql`select pg_notify(${EVENT_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+    database,
+  );
 }
 
 /** Tells the audience's sockets, on every instance, to refetch. PostgreSQL delivers it at commit. */
@@ -26,10 +39,18 @@ export function publishChange(
   id: string,
   audience: Audience,
 ): Promise<void> {
-  return publishEvent(transaction, { type: 'changed', resource, id, audience });
+  return publishEvents(transaction, [{ type: 'changed', resource, id, audience }]);
 }
 
 /** Makes the user's sockets authenticate again, after a change of session, membership, role or driver link. */
 export function publishAccessChange(transaction: Transaction, userId: string): Promise<void> {
-  return publishEvent(transaction, { type: 'accessChanged', userId });
+  return publishEvents(transaction, [{ type: 'accessChanged', userId }]);
+}
+
+export function publishPositions(database: Database, updates: PositionUpdate[]): Promise<void> {
+  const events: InstanceEvent[] = [];
+  for (let index = 0; index < updates.length; index += MAX_UPDATES_PER_PAYLOAD) {
+    events.push({ type: 'positions', updates: updates.slice(index, index + MAX_UPDATES_PER_PAYLOAD) });
+  }
+  return publishEvents(database, events);
 }

@@ -49,3 +49,22 @@ export async function deleteLocationData(transaction: Transaction, deliveryIds: 
   await transaction.deleteFrom('lastPositions').where('deliveryId', 'in', deliveryIds).execute();
   await transaction.deleteFrom('pings').where('deliveryId', 'in', deliveryIds).execute();
 }
+
+/** Returns the delivery ids of the deleted rows. */
+export async function deleteEndedTrips(
+  transaction: Transaction,
+  endedBy: Date,
+  limit: number,
+): Promise<string[]> {
+  const dueIds = transaction
+    .selectFrom('endedTrips')
+    .select('deliveryId')
+    .where('endedAt', '<=', endedBy.toISOString())
+    .limit(limit);
+  const trips = await transaction
+    .deleteFrom('endedTrips')
+    .where('deliveryId', 'in', dueIds)
+    .returning('deliveryId')
+    .execute();
+  return trips.map((trip) => trip.deliveryId);
+}

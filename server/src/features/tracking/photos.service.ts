@@ -1,0 +1,88 @@
+import { ApiError, requireFound } from '@fleetbook/domain/common/errors';
+import type { Member } from '@fleetbook/domain/companies/companies.schemas';
+import { MAX_PHOTOS_PER_JOB, type PhotoList } from '@fleetbook/domain/tracking/photos.schemas';
+
+import type { RequestContext } from '../../context';
+import type { Database } from '../../database/database';
+import {
+  type DeliveryRow,
+  findDeliveryRow,
+  lockDelivery,
+  readDeliveryRow,
+} from '../deliveries/deliveries.queries';
+import { publishDeliveryChange } from '../deliveries/delivery-events';
+import { encodePhoto } from './encode-photo';
+import { findLostJob } from './former-driver';
+import { findPhoto, insertPhotoIfAbsent, readPhotoIds } from './photos.queries';
+import { readTrackedDeliveries } from './pings.queries';
+
+interface PhotoKey {
+  id: string;
+  photoId: string;
+}
+
+/** The first upload of a photo id is kept, so a proof cannot be altered afterwards. */
+export async function savePhoto(
+  { database, clock, member }: RequestContext,
+  { id: deliveryId, photoId }: PhotoKey,
+  image: Buffer,
+): Promise<void> {
+  getJobBookingId(member, await readUploadTarget(database, member, deliveryId));
+  const jpeg = await encodePhoto(image);
+
+  await database.transaction().execute(async (transaction) => {
+    const delivery = await lockDelivery(transaction, member, deliveryId);
+    const bookingId = getJobBookingId(member, delivery);
+    const photoIds = await readPhotoIds(transaction, bookingId);
+    if (photoIds.includes(photoId)) return;
+    if (photoIds.length >= MAX_PHOTOS_PER_JOB) {
+      throw new ApiError('invalid-photo', `A job holds at most ${MAX_PHOTOS_PER_JOB} photos`);
+    }
+
+    const createdAt = clock.now().toISOString();
+    await insertPhotoIfAbsent(transaction, { id: photoId, deliveryId, bookingId, jpeg, createdAt });
+    await publishDeliveryChange(transaction, delivery);
+  });
+}
+
+/** Tells a former driver why the job is gone, so that the phone stops retrying. */
+async function readUploadTarget(
+  database: Database,
+  member: Member,
+  deliveryId: string,
+): Promise<DeliveryRow> {
+  const delivery = await findDeliveryRow(database, member, deliveryId);
+  if (delivery) return delivery;
+
+  const [tracked] = await readTrackedDeliveries(database, [deliveryId]);
+  const lostJob = tracked && findLostJob(tracked, tracked.timeline, member.driverId);
+  throw lostJob?.error ?? new ApiError('not-found', `Cannot find delivery ${deliveryId}`);
+}
+
+function getJobBookingId(member: Member, { id, bookingId, status }: DeliveryRow): string {
+  if (member.companyType !== 'carrier')
+    throw new ApiError('forbidden', 'Only the carrier can upload a photo');
+  if (bookingId === null || status === 'requested') {
+    throw new ApiError('invalid-transition', `Delivery ${id} has no accepted booking`);
+  }
+  return bookingId;
+}
+
+export async function listPhotos(
+  { database, member }: RequestContext,
+  deliveryId: string,
+): Promise<PhotoList> {
+  const { bookingId } = await readDeliveryRow(database, member, deliveryId);
+  return { photoIds: bookingId === null ? [] : await readPhotoIds(database, bookingId) };
+}
+
+export async function getPhoto(
+  { database, member }: RequestContext,
+  { id, photoId }: PhotoKey,
+): Promise<Buffer> {
+  const delivery = await readDeliveryRow(database, member, id);
+  const photo = await findPhoto(database, id, photoId);
+  // A carrier does not see the photos of a carrier that had the delivery earlier.
+  const isVisible = member.companyType === 'shipper' || photo?.bookingId === delivery.bookingId;
+  return requireFound(isVisible ? photo : undefined, 'photo', photoId).jpeg;
+}

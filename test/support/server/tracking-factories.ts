@@ -1,0 +1,44 @@
+import { createPageSchema } from '@fleetbook/domain/common/common.schemas';
+import { pingSchema } from '@fleetbook/domain/tracking/tracking.schemas';
+import { getPhotoPath, sendPings } from '@fleetbook/mobile/src/features/tracking/tracking.api';
+
+import { getTimeAfter } from './factories';
+
+/** A ping west of Warsaw, recorded now. */
+export function buildPing(server, overrides = {}) {
+  return { lat: 52.2, lng: 20.6, speedKph: 80, heading: 270, at: getTimeAfter(server, 0), ...overrides };
+}
+
+/** Sends one batch for `job`. Each item of `pings` overrides the fields of `buildPing`. */
+export function postPings({ driver, delivery }, pings = [{}], sentAt = getTimeAfter(driver.server, 0)) {
+  return sendPings(driver, delivery.id, {
+    sentAt,
+    pings: pings.map((ping) => buildPing(driver.server, ping)),
+  });
+}
+
+/** Returns the pings of every page. */
+export async function listPings(user, deliveryId, query = {}) {
+  const { items, nextCursor } = await user.send({
+    method: 'GET',
+    path: `/v1/deliveries/${deliveryId}/pings`,
+    query,
+    responseSchema: createPageSchema(pingSchema),
+  });
+  if (nextCursor === null) return items;
+  return [...items, ...(await listPings(user, deliveryId, { ...query, cursor: nextCursor }))];
+}
+
+export function putPhoto(user, deliveryId, photoId, body, contentType = 'image/jpeg') {
+  return user.fetch(user.baseUrl + getPhotoPath(deliveryId, photoId), {
+    method: 'PUT',
+    headers: { Authorization: `Bearer ${user.token}`, 'Content-Type': contentType },
+    body,
+  });
+}
+
+export function fetchPhoto(user, deliveryId, photoId) {
+  return user.fetch(user.baseUrl + getPhotoPath(deliveryId, photoId), {
+    headers: { Authorization: `Bearer ${user.token}` },
+  });
+}
