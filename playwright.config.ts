@@ -12,6 +12,7 @@ function findChromium() {
 }
 
 export default defineConfig({
+  tsconfig: './test/browser/tsconfig.json',
   globalSetup: './test/support/browser/global-setup.ts',
   reporter: [['list'], ['./test/support/browser/screenshot-reporter.ts']],
   forbidOnly: Boolean(process.env.CI),
