@@ -68,12 +68,7 @@ export function Button({
         ]}
       >
         {isLoading ? <Spinner tone={tone} /> : icon && <Icon icon={icon} tone={tone} />}
-        <Text
-          variant="bodyStrong"
-          tone={tone}
-          align="center"
-          style={variant === 'driver' && styles.driverLabel}
-        >
+        <Text variant={variant === 'driver' ? 'driverButton' : 'bodyStrong'} tone={tone} align="center">
           {label}
         </Text>
       </Touchable>
@@ -136,6 +131,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   text: { minHeight: sizes.touchTarget },
   dangerText: { minHeight: sizes.touchTarget },
   driver: { minHeight: sizes.driverButton, borderRadius: radii.card, backgroundColor: colors.brand },
-  driverLabel: { fontSize: 21, lineHeight: 27 },
   unavailable: { opacity: 0.8 },
 }));

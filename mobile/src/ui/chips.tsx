@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'rea
 
 import { Text } from './text';
 import { createStyles } from './theme';
-import { Touchable } from './touchable';
+import { RadioTouchable } from './touchable';
 
 /** The page and card margins on both sides of the line. */
 const SELECTED_CHIP_MARGIN = 64;
@@ -37,10 +37,9 @@ export function Chips<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioTouchable
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             onLayout={(event) => isSelected && onSelectedLayout?.(event.nativeEvent.layout)}
             style={styles.target}
@@ -50,7 +49,7 @@ export function Chips<Value extends string>({
                 {option.count ? `${option.label} ${option.count}` : option.label}
               </Text>
             </View>
-          </Touchable>
+          </RadioTouchable>
         );
       })}
     </View>

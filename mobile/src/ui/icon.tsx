@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Row } from './layout';
-import { Text } from './text';
+import { Text, useLineHeight } from './text';
 import { createStyles, useTheme, type TextTone, type Tone } from './theme';
 
 interface IconProps {
@@ -20,6 +20,16 @@ export function Icon({ icon: Glyph, size = 20, tone = 'primary', strokeWidth = 2
     <View aria-hidden>
       <Glyph size={size} color={color} strokeWidth={strokeWidth} />
     </View>
+  );
+}
+
+/** An icon centred on the first line of the caption beside it. */
+export function CaptionIcon(props: IconProps): ReactElement {
+  const height = useLineHeight('caption');
+  return (
+    <Row style={{ height }}>
+      <Icon {...props} />
+    </Row>
   );
 }
 
@@ -45,9 +55,7 @@ export function IconText({ icon, text, tone = 'secondary', iconTone = tone }: Ic
   const styles = useStyles();
   return (
     <Row align="flex-start" style={styles.line}>
-      <View style={styles.lineIcon}>
-        <Icon icon={icon} size={16} tone={iconTone} />
-      </View>
+      <CaptionIcon icon={icon} size={16} tone={iconTone} />
       <Text variant="caption" tone={tone}>
         {text}
       </Text>
@@ -64,5 +72,4 @@ const useStyles = createStyles(({ sizes, radii }) => ({
     justifyContent: 'center',
   },
   line: { gap: 6, flexShrink: 1 },
-  lineIcon: { paddingTop: 2 },
 }));

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './icon';
+import { CaptionIcon } from './icon';
 import { Text } from './text';
 import { createStyles, useTheme, type Tone } from './theme';
 import { Touchable } from './touchable';
@@ -45,7 +45,7 @@ export function Notice({ tone, title, text, icon, action, isInline = false }: No
 
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
-      <Icon icon={icon ?? defaultIcon} size={19} tone={colorTone} />
+      <CaptionIcon icon={icon ?? defaultIcon} size={19} tone={colorTone} />
       <View style={styles.content}>
         {(!isInline || text === undefined) && titleText}
         {text !== undefined && (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RowContent, useRowStyles, type RowContentProps } from './list-row';
 import { createStyles } from './theme';
-import { Touchable } from './touchable';
+import { RadioTouchable } from './touchable';
 
 export function RadioGroup({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -28,16 +28,15 @@ export function RadioRow({
   const rowStyles = useRowStyles();
   const styles = useStyles();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioTouchable
+      isSelected={isSelected}
       disabled={isDisabled}
       onPress={() => onSelect()}
       style={[rowStyles.row, isDisabled && rowStyles.disabled]}
     >
       <RowContent {...contentProps} />
       <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-    </Touchable>
+    </RadioTouchable>
   );
 }
 

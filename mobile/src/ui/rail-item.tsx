@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useLineHeight } from './text';
 import { createStyles } from './theme';
-import { typography } from './tokens';
 
 interface RailItemProps {
   marker: ReactNode;
@@ -15,7 +15,7 @@ interface RailItemProps {
 /** One item of a vertical sequence: a marker centred on the first text line, and a connector to the next item. */
 export function RailItem({ marker, markerWidth, gapAfter, children }: RailItemProps): ReactElement {
   const styles = useStyles();
-  const lineHeight = typography.bodyStrong.lineHeight * Math.min(useWindowDimensions().fontScale, 2);
+  const lineHeight = useLineHeight('bodyStrong');
   const markerInset = (lineHeight - markerWidth) / 2;
   return (
     <View style={styles.item}>

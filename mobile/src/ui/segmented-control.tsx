@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from './text';
 import { createStyles } from './theme';
-import { Touchable } from './touchable';
+import { RadioTouchable } from './touchable';
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -25,10 +25,9 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioTouchable
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
@@ -37,7 +36,7 @@ export function SegmentedControl<Value extends string>({
                 {option.label}
               </Text>
             </View>
-          </Touchable>
+          </RadioTouchable>
         );
       })}
     </View>

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useTheme, type TextTone } from './theme';
 import { typography } from './tokens';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,13 +19,25 @@ interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+const MAX_FONT_SCALE = 2;
+
 // Display sizes are already large: at 200% one amount or word would not fit on a 320 pt line.
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   amount: 1.15,
-  title: 1.4,
-  price: 1.5,
+  title: 1.2,
+  price: 1.4,
   heading: 1.7,
+  driverButton: 1.7,
 };
+
+function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE;
+}
+
+/** Returns the height of one line at the phone's text size, to centre an icon on it. */
+export function useLineHeight(variant: TextVariant): number {
+  return typography[variant].lineHeight * Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+}
 
 export function Text({
   variant = 'body',
@@ -33,7 +50,7 @@ export function Text({
   const color = useTheme().textColors[tone];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         { color, textAlign: align },

@@ -77,6 +77,7 @@ export const typography = {
   title: { fontFamily: fontFamilies.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.8 },
   price: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 21, lineHeight: 27, letterSpacing: -0.4 },
+  driverButton: { fontFamily: fontFamilies.semiBold, fontSize: 21, lineHeight: 27, letterSpacing: -0.3 },
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   bodyMedium: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },

@@ -16,4 +16,13 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
   );
 }
 
+interface RadioTouchableProps extends TouchableProps {
+  isSelected: boolean;
+}
+
+/** One option of a `radiogroup`. */
+export function RadioTouchable({ isSelected, ...touchableProps }: RadioTouchableProps): ReactElement {
+  return <Touchable role="radio" aria-checked={isSelected} {...touchableProps} />;
+}
+
 const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,8 +16,8 @@ import { Column, Row } from '../layout';
 import { Heading, Text } from '../text';
 import { createStyles } from '../theme';
 import { MOTION_DURATION_MS, spacing } from '../tokens';
-import { ScrollIntoViewContext, useScrollIntoView } from './scroll-into-view';
 import { SheetGrabber, useSheetStyles } from './sheet-parts';
+import { SheetScrollView } from './sheet-scroll-view';
 
 const DISMISS_DISTANCE = 96;
 const SLIDE_ANIMATION = { duration: MOTION_DURATION_MS };
@@ -138,25 +138,6 @@ function SheetPanel({
   );
 }
 
-function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const scrollIntoView = useScrollIntoView(scrollViewRef, contentRef);
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-    >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
-      </View>
-    </ScrollView>
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   keyboardArea: { flex: 1, justifyContent: 'flex-end' },
@@ -165,11 +146,5 @@ const useStyles = createStyles(({ colors }) => ({
   header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   closeButton: { marginVertical: -spacing.sm, marginRight: -10 },
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
 }));
