@@ -6,6 +6,13 @@ import {
 
 import { createJobInStatus } from './factories';
 
+export const GERMAN_COMPANY = {
+  name: 'Spree Handel GmbH',
+  taxId: 'DE136695976',
+  timeZone: 'Europe/Berlin',
+  address: { street: 'Beusselstraße 44', postalCode: '10553', city: 'Berlin', country: 'DE' },
+};
+
 /**
  * Returns a delivered job with its `invoice`. `given` is that of createJobInStatus,
  * and `given.invoiceUpdate` sets lines, taxRate or dueDate.

@@ -19,6 +19,7 @@ import {
   createInvoice,
   deleteInvoice,
   getInvoice,
+  getInvoicePdf,
   getInvoiceSummary,
   issueInvoice,
   listInvoices,
@@ -49,6 +50,15 @@ export const invoiceRoutes: FastifyPluginAsyncZod = async (app) => {
     { schema: { params: idParamsSchema, response: { 200: invoiceSchema } } },
     (request) => getInvoice(getRequestContext(request), request.params.id),
   );
+
+  app.get('/v1/invoices/:id/pdf', { schema: { params: idParamsSchema } }, async (request, reply) => {
+    const { filename, content } = await getInvoicePdf(getRequestContext(request), request.params.id);
+    return reply
+      .type('application/pdf')
+      .header('Content-Disposition', `attachment; filename="${filename}"`)
+      .header('Cache-Control', 'no-store')
+      .send(content);
+  });
 
   app.post(
     '/v1/invoices',

@@ -7,7 +7,7 @@ import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { applyDraftUpdate } from '@fleetbook/domain/invoices/invoice-draft';
-import { formatInvoiceNumber } from '@fleetbook/domain/invoices/invoice-names';
+import { formatInvoiceNumber } from '@fleetbook/domain/invoices/invoice-labels';
 import { assertDraft, assertSettleable } from '@fleetbook/domain/invoices/invoice-states';
 import type {
   Invoice,
@@ -33,6 +33,7 @@ import {
   readInvoice,
   readInvoicePage,
 } from './invoices.queries';
+import { type InvoicePdf, renderInvoicePdf } from './pdf/render-invoice-pdf';
 import { prefillDraft } from './prefill-draft';
 import { readInvoiceSummary, readUninvoicedJobPage } from './summary.queries';
 
@@ -47,6 +48,11 @@ export function listInvoices(
 export function getInvoice({ database, member }: RequestContext, invoiceId: string): Promise<Invoice> {
   requirePermission(member, 'prices.read');
   return readInvoice(database, member, invoiceId);
+}
+
+export async function getInvoicePdf(context: RequestContext, invoiceId: string): Promise<InvoicePdf> {
+  const invoice = await getInvoice(context, invoiceId);
+  return renderInvoicePdf(context.database, invoice.id);
 }
 
 export function getInvoiceSummary({ database, member }: RequestContext): Promise<InvoiceSummary> {
