@@ -1,4 +1,4 @@
-import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
+import { electronicFormatIBAN, friendlyFormatIBAN, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 
 export const ibanSchema = z
@@ -6,3 +6,8 @@ export const ibanSchema = z
   .max(64)
   .overwrite((text) => electronicFormatIBAN(text.replace(/\s/g, '')) ?? '')
   .refine((iban) => isValidIBAN(iban), 'Check the IBAN: it is not a valid account number');
+
+/** Groups the characters in fours, as banks print them. */
+export function formatIban(iban: string): string {
+  return friendlyFormatIBAN(iban) ?? iban;
+}

@@ -1,0 +1,1 @@
+export { DrivingScreen as default } from '../../../../features/companies/account/driving-screen';

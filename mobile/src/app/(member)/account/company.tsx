@@ -1,0 +1,1 @@
+export { CompanyDetailsScreen as default } from '../../../features/companies/details/company-details-screen';

@@ -1,0 +1,1 @@
+export { DeleteMemberAccountScreen as default } from '../../../features/companies/account/delete-account-screen';

@@ -1,0 +1,1 @@
+export { LeaveCompanyScreen as default } from '../../../features/companies/account/leave-company-screen';

@@ -1,0 +1,1 @@
+export { CreateCompanyScreen as default } from '../../features/companies/setup/create-company-screen';

@@ -1,0 +1,97 @@
+import { useStore } from '@tanstack/react-form';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { QueryFallback } from '../../../sync/components/query-fallback';
+import { Avatar } from '../../../ui/avatar';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { IconBadge } from '../../../ui/icon';
+import { RadioGroup, RadioRow } from '../../../ui/radio-row';
+import { RowListSkeleton } from '../../../ui/skeleton';
+import { type DriverChoice, useUnlinkedDrivers } from './use-driver-choice';
+
+interface DriverChoiceFieldsProps extends DriverChoice {
+  label: string;
+  newDriverLabel: string;
+}
+
+export function DriverChoiceFields({
+  form,
+  newDriverId,
+  label,
+  newDriverLabel,
+}: DriverChoiceFieldsProps): ReactNode {
+  const drivers = useUnlinkedDrivers();
+  const isNewDriver = useStore(form.store, (state) => state.values.driverId === newDriverId);
+
+  return (
+    <Card>
+      <form.AppField name="driverId">
+        {(field) => (
+          <field.CustomField label={label}>
+            <RadioGroup label={label}>
+              {drivers.data
+                ?.filter((driver) => driver.id !== newDriverId)
+                .map(({ id, name, phone }) => (
+                  <RadioRow
+                    key={id}
+                    leading={<Avatar name={name} />}
+                    title={name}
+                    subtitle={phone}
+                    isSelected={field.state.value === id}
+                    onSelect={() => field.handleChange(id)}
+                  />
+                ))}
+              {drivers.data && (
+                <RadioRow
+                  leading={<IconBadge icon={Plus} />}
+                  title={newDriverLabel}
+                  isSelected={isNewDriver}
+                  onSelect={() => field.handleChange(newDriverId)}
+                />
+              )}
+            </RadioGroup>
+          </field.CustomField>
+        )}
+      </form.AppField>
+      {!drivers.data && (
+        <QueryFallback
+          query={drivers}
+          subject="your drivers"
+          skeleton={<RowListSkeleton count={2} />}
+          isCompact
+        />
+      )}
+      {drivers.hasNextPage && (
+        <Button
+          label="Show more drivers"
+          variant="text"
+          isLoading={drivers.isFetchingNextPage}
+          onPress={() => void drivers.fetchNextPage()}
+        />
+      )}
+      {isNewDriver && (
+        <>
+          <form.AppField name="newDriver.name">
+            {(field) => <field.TextField label="Name" autoCapitalize="words" autoCorrect={false} />}
+          </form.AppField>
+          <form.AppField name="newDriver.licenceNo">
+            {(field) => (
+              <field.TextField label="Licence number" autoCapitalize="characters" autoCorrect={false} />
+            )}
+          </form.AppField>
+          <form.AppField name="newDriver.phone">
+            {(field) => (
+              <field.TextField
+                label="Phone"
+                hint="Shippers see it once you accept their job"
+                inputMode="tel"
+              />
+            )}
+          </form.AppField>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Invite } from '@fleetbook/domain/companies/companies.schemas';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactNode, useState } from 'react';
+
+import { useDependencies } from '../../../ports/dependencies';
+import { useCompany } from '../../../sync/use-session';
+import { Button, ButtonRow } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { useFormatter } from '../../../ui/format/use-formatter';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { spacing } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { ROLE_LABELS } from '../company-labels';
+import { createInviteMessage, formatInviteCode } from './invite-message';
+
+export function getInviteTitle({ driverName, role }: Invite): string {
+  return driverName === null ? `${ROLE_LABELS[role]} invite` : `Invite for ${driverName}`;
+}
+
+export function InviteCode({ invite, variant }: { invite: Invite; variant: 'surface' | 'muted' }): ReactNode {
+  const formatter = useFormatter();
+
+  return (
+    <>
+      <Card variant={variant}>
+        <Column align="center" gap="xs" style={{ paddingVertical: spacing.md }}>
+          <Text
+            testID="invite-code"
+            variant="amount"
+            align="center"
+            selectable
+            aria-label={`Invite code ${invite.code.split('').join(' ')}`}
+            maxFontSizeMultiplier={1.3}
+          >
+            {formatInviteCode(invite.code)}
+          </Text>
+          <Text variant="caption" tone="secondary" align="center">
+            Works once, until {formatter.formatDayTime(invite.expiresAt)}
+          </Text>
+        </Column>
+      </Card>
+      <Text tone="secondary" align="center">
+        {invite.driverName ?? 'Your colleague'} signs in to Fleetbook, chooses “Join with an invite code” and
+        enters it. Anyone who has the code can use it, so send it to one person only.
+      </Text>
+    </>
+  );
+}
+
+export function InviteActions({ invite }: { invite: Invite }): ReactNode {
+  const { clipboard, haptics, sharing } = useDependencies();
+  const formatter = useFormatter();
+  const message = createInviteMessage(
+    useCompany().name,
+    invite.code,
+    formatter.formatDayTime(invite.expiresAt),
+  );
+  const [isCopied, setIsCopied] = useState(false);
+  useAnnouncement(isCopied ? 'Code copied' : undefined);
+
+  async function copyCode(): Promise<void> {
+    await clipboard.copyText(invite.code);
+    haptics.play('success');
+    setIsCopied(true);
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        label={isCopied ? 'Copied' : 'Copy'}
+        icon={isCopied ? Check : Copy}
+        variant="secondary"
+        onPress={() => void copyCode()}
+      />
+      <Button label="Share invite" icon={Share} onPress={() => void sharing.shareText(message)} />
+    </ButtonRow>
+  );
+}
