@@ -61,7 +61,7 @@ test('sign-in', async ({ page }) => {
 test('sign-in after a revoked session', async ({ page }) => {
   const user = await createUser(server);
   await deleteCurrentSession(user);
-  await openApp(page, { user });
+  await openApp(page, { storage: { 'session-token': user.token } });
   await expect(page.getByText('You were signed out')).toBeVisible();
   await capture(page, 'sign-in', 'signed-out');
 });
@@ -106,12 +106,12 @@ test('sign-in code at the extremes', async ({ page }) => {
 test('connecting', async ({ page }) => {
   const user = await createUser(server);
   await holdRequests(page, 'GET /v1/me');
-  await openApp(page, { user });
+  await openApp(page, { storage: { 'session-token': user.token } });
   await expect(page.getByText('Opening your account')).toBeVisible();
   await capture(page, 'connecting', 'loading');
 
   await dropRequests(page, 'GET /v1/me');
-  await openApp(page, { user });
+  await openApp(page, { storage: { 'session-token': user.token } });
   await expect(page.getByText('No connection')).toBeVisible();
   await capture(page, 'connecting', 'offline');
 });

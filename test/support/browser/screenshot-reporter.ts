@@ -30,7 +30,7 @@ export default class ScreenshotReporter implements Reporter {
     }
 
     const specCount = readdirSync(SPEC_DIRECTORY).filter((file) => file.endsWith('.spec.ts')).length;
-    if (this.screenshotSuite.suites.length < specCount) return;
+    if (captures.length === 0 || this.screenshotSuite.suites.length < specCount) return;
 
     const uncapturedRoutes = findUncapturedRoutes(captures.map(({ pathname }) => pathname));
     if (uncapturedRoutes.length === 0) return;
