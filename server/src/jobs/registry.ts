@@ -1,5 +1,7 @@
 import type { ServerContext } from '../context';
+import { sweepExpiredCredentials } from '../features/auth/auth.jobs';
 import { sweepUnansweredRequests } from '../features/bookings/bookings.jobs';
+import { sweepOverdueInvoices } from '../features/invoices/invoices.jobs';
 import { sendEmail } from '../features/notifications/email.jobs';
 import { notify } from '../features/notifications/notifications.jobs';
 import { checkPushReceipts, sendPush } from '../features/notifications/push.jobs';
@@ -14,5 +16,7 @@ export const TASKS: Tasks = { notify, sendPush, sendEmail, checkPushReceipts };
 
 /** Periodic work. A sweep finds what is due in the tables, so a killed worker strands nothing. */
 export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> = {
+  sweepExpiredCredentials,
   sweepUnansweredRequests,
+  sweepOverdueInvoices,
 };

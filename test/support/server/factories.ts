@@ -2,9 +2,7 @@
 // `server` is { url, fetch, clock }. A user is an ApiClient: pass it to the app's route functions.
 import { randomUUID } from 'node:crypto';
 
-import { sessionSchema } from '@fleetbook/domain/auth/auth.schemas';
 import { calculatePrice } from '@fleetbook/domain/capacity/price';
-import { emptyResponseSchema } from '@fleetbook/domain/common/common.schemas';
 import { DRIVER_STATUSES } from '@fleetbook/domain/deliveries/delivery-status';
 import { acceptBooking, createBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import { searchCapacity } from '@fleetbook/mobile/src/features/capacity/capacity.api';
@@ -19,35 +17,19 @@ import { createDriver } from '@fleetbook/mobile/src/features/fleet/drivers.api';
 import { createSlot } from '@fleetbook/mobile/src/features/fleet/slots.api';
 import { createTruck } from '@fleetbook/mobile/src/features/fleet/trucks.api';
 import { sendStatusChange } from '@fleetbook/mobile/src/features/tracking/tracking.api';
-import { createApiClient } from '@fleetbook/mobile/src/sync/api-client';
 
-import { FIXED_SIGN_IN_CODE } from '../../../dev/fakes/server/fixed-code-generator';
 import { PLACES } from '../../../dev/fakes/server/fixed-places';
+import { createClient, signIn } from '../../../dev/sign-in';
 
 /** Returns the ISO timestamp `hours` after the server's current time. */
 export function getTimeAfter(server, hours) {
   return new Date((server.clock?.now() ?? new Date()).getTime() + hours * 3_600_000).toISOString();
 }
 
-export function createClient(server, token = null) {
-  return createApiClient({ baseUrl: server.url, fetch: server.fetch ?? fetch, getToken: async () => token });
-}
+export { createClient };
 
 export async function createUser(server, email = `${randomUUID().slice(0, 13)}@example.com`) {
-  const client = createClient(server);
-  await client.send({
-    method: 'POST',
-    path: '/v1/sign-in-codes',
-    body: { email },
-    responseSchema: emptyResponseSchema,
-  });
-  const { token } = await client.send({
-    method: 'POST',
-    path: '/v1/sessions',
-    body: { email, code: FIXED_SIGN_IN_CODE },
-    responseSchema: sessionSchema,
-  });
-  return { ...createClient(server, token), server, email, token };
+  return { ...(await signIn(server, email)), server, email };
 }
 
 async function addProfile(user) {

@@ -6,6 +6,7 @@ import { getMembershipKey } from '../../sync/session';
 import { useIsOffline } from '../../sync/use-is-offline';
 import { useMember, useProfile } from '../../sync/use-session';
 import { ScreenBannerProvider } from '../../ui/screen/screen-banner';
+import { PushRegistration } from '../notifications/push-registration';
 import { getRouteAccess } from './route-access';
 
 /** A component rendered beside the stack runs for as long as the user is a member, on every screen. */
@@ -32,6 +33,7 @@ export function MemberLayout(): ReactNode {
           <Stack.Screen name="(driver)" />
         </Stack.Protected>
       </Stack>
+      <PushRegistration />
     </ScreenBannerProvider>
   );
 }

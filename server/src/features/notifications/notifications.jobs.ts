@@ -3,6 +3,7 @@ import type { Database } from '../../database/database';
 import { enqueueTask } from '../../jobs/enqueue-task';
 import { createBookingMessages } from './booking-messages';
 import { createIbanMessages } from './company-messages';
+import { createInvoiceMessages } from './invoice-messages';
 import type { AddressedMessage, Notification } from './notification';
 import { readRecipients, type Recipient } from './notifications.queries';
 
@@ -32,7 +33,7 @@ export function notify({ database }: ServerContext, notification: Notification):
 
 function createMessages(database: Database, notification: Notification): Promise<AddressedMessage[]> {
   if ('bookingId' in notification) return createBookingMessages(database, notification);
-  if ('invoiceId' in notification) return Promise.resolve([]);
+  if ('invoiceId' in notification) return createInvoiceMessages(database, notification);
   return createIbanMessages(database, notification.companyId, notification.actorUid);
 }
 

@@ -1,0 +1,54 @@
+import { screenLinkSchema } from '@fleetbook/domain/notifications/notifications.schemas';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useDependencies } from '../../ports/dependencies';
+import { useApiClient } from '../../sync/sync-provider';
+import { useIsOffline } from '../../sync/use-is-offline';
+import { useMember } from '../../sync/use-session';
+import { listCategories } from './notification-categories';
+import { registerPushToken } from './notifications.api';
+
+/** Keeps the server's copy of this phone's push token current, and opens the screen of a tapped push. */
+export function PushRegistration(): null {
+  const { push, appLifecycle } = useDependencies();
+  const client = useApiClient();
+  const { role } = useMember();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (isOffline) return undefined;
+
+    let registeredToken: string | undefined;
+    const register = async (): Promise<void> => {
+      await push.createChannels(listCategories(role));
+      if ((await push.getPermission()) === 'undetermined') await push.requestPermission();
+      if ((await push.getPermission()) !== 'granted') return;
+
+      const token = await push.getToken();
+      if (token === registeredToken) return;
+      await registerPushToken(client, { token });
+      registeredToken = token;
+    };
+    // The lists stay correct without pushes, and the next return to the app tries again.
+    const tryRegister = (): void => void register().catch(() => undefined);
+
+    tryRegister();
+    const unsubscribes = [
+      push.subscribeToTokenChanges(tryRegister),
+      appLifecycle.subscribe((isForeground) => isForeground && tryRegister()),
+    ];
+    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+  }, [push, appLifecycle, client, role, isOffline]);
+
+  useEffect(
+    () =>
+      push.subscribeToTaps((data) => {
+        const link = screenLinkSchema.safeParse(data);
+        if (link.success) router.navigate(link.data.path);
+      }),
+    [push],
+  );
+
+  return null;
+}
