@@ -24,6 +24,9 @@ export function StackScreen({
   onBack,
   ...slots
 }: StackScreenProps): ReactElement {
+  if (title === undefined && !action && !hasBackButton) {
+    return <ScreenFrame header={<View style={styles.spacer} />} {...slots} />;
+  }
   return (
     <ScreenFrame
       header={
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: spacing.sm,
   },
+  spacer: { height: spacing.md },
   side: { minWidth: sizes.touchTarget },
   title: { flex: 1 },
 });
