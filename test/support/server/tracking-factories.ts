@@ -1,8 +1,9 @@
 import { createPageSchema } from '@fleetbook/domain/common/common.schemas';
 import { pingSchema } from '@fleetbook/domain/tracking/tracking.schemas';
+import { reassignBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import { getPhotoPath, sendPings } from '@fleetbook/mobile/src/features/tracking/tracking.api';
 
-import { getTimeAfter } from './factories';
+import { addDriver, getTimeAfter } from './factories';
 
 /** A ping west of Warsaw, recorded now. */
 export function buildPing(server, overrides = {}) {
@@ -41,4 +42,11 @@ export function fetchPhoto(user, deliveryId, photoId) {
   return user.fetch(user.baseUrl + getPhotoPath(deliveryId, photoId), {
     headers: { Authorization: `Bearer ${user.token}` },
   });
+}
+
+/** Gives `job` to a new driver of its carrier, and returns the job as that driver has it. */
+export async function handOver(job) {
+  const driver = await addDriver(job.carrier, { name: 'Piotr Sowa' });
+  await reassignBooking(job.carrier, job.booking.id, { driverId: driver.member.driverId });
+  return { ...job, driver };
 }

@@ -1,6 +1,9 @@
 import { ApiError } from '@fleetbook/domain/common/errors';
+import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 
-import type { DeliveryRow } from '../deliveries/deliveries.queries';
+import type { Database } from '../../database/database';
+import { type DeliveryRow, findDeliveryRow } from '../deliveries/deliveries.queries';
+import { readTrackedDeliveries } from './pings.queries';
 import type { EventRow } from './trips.queries';
 
 export interface LostJob {
@@ -26,4 +29,14 @@ export function findLostJob(
       ? new ApiError('job-cancelled', `Booking ${bookingId} of delivery ${delivery.id} is cancelled`)
       : new ApiError('job-reassigned', `Delivery ${delivery.id} is no longer assigned to driver ${driverId}`);
   return { bookingId, driverId, error };
+}
+
+/** Like `readDeliveryRow`, but tells a former driver why the job is gone, so that the phone stops retrying. */
+export async function readJob(database: Database, member: Member, deliveryId: string): Promise<DeliveryRow> {
+  const delivery = await findDeliveryRow(database, member, deliveryId);
+  if (delivery) return delivery;
+
+  const [tracked] = await readTrackedDeliveries(database, [deliveryId]);
+  const lostJob = tracked && findLostJob(tracked, tracked.timeline, member.driverId);
+  throw lostJob?.error ?? new ApiError('not-found', `Cannot find delivery ${deliveryId}`);
 }

@@ -3,18 +3,11 @@ import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 import { MAX_PHOTOS_PER_JOB, type PhotoList } from '@fleetbook/domain/tracking/photos.schemas';
 
 import type { RequestContext } from '../../context';
-import type { Database } from '../../database/database';
-import {
-  type DeliveryRow,
-  findDeliveryRow,
-  lockDelivery,
-  readDeliveryRow,
-} from '../deliveries/deliveries.queries';
+import { type DeliveryRow, lockDelivery, readDeliveryRow } from '../deliveries/deliveries.queries';
 import { publishDeliveryChange } from '../deliveries/delivery-events';
 import { encodePhoto } from './encode-photo';
-import { findLostJob } from './former-driver';
+import { readJob } from './former-driver';
 import { findPhoto, insertPhotoIfAbsent, readPhotoIds } from './photos.queries';
-import { readTrackedDeliveries } from './pings.queries';
 
 interface PhotoKey {
   id: string;
@@ -27,7 +20,8 @@ export async function savePhoto(
   { id: deliveryId, photoId }: PhotoKey,
   image: Buffer,
 ): Promise<void> {
-  getJobBookingId(member, await readUploadTarget(database, member, deliveryId));
+  // Refuse before the costly decoding.
+  getJobBookingId(member, await readJob(database, member, deliveryId));
   const jpeg = await encodePhoto(image);
 
   await database.transaction().execute(async (transaction) => {
@@ -43,20 +37,6 @@ export async function savePhoto(
     await insertPhotoIfAbsent(transaction, { id: photoId, deliveryId, bookingId, jpeg, createdAt });
     await publishDeliveryChange(transaction, delivery);
   });
-}
-
-/** Tells a former driver why the job is gone, so that the phone stops retrying. */
-async function readUploadTarget(
-  database: Database,
-  member: Member,
-  deliveryId: string,
-): Promise<DeliveryRow> {
-  const delivery = await findDeliveryRow(database, member, deliveryId);
-  if (delivery) return delivery;
-
-  const [tracked] = await readTrackedDeliveries(database, [deliveryId]);
-  const lostJob = tracked && findLostJob(tracked, tracked.timeline, member.driverId);
-  throw lostJob?.error ?? new ApiError('not-found', `Cannot find delivery ${deliveryId}`);
 }
 
 function getJobBookingId(member: Member, { id, bookingId, status }: DeliveryRow): string {

@@ -9,6 +9,7 @@ import { saveBooking } from '../bookings/bookings.queries';
 import { lockDelivery, saveDelivery } from '../deliveries/deliveries.queries';
 import { readDelivery } from '../deliveries/delivery-details';
 import { applyDeliveryEvent, publishDeliveryChange } from '../deliveries/delivery-events';
+import { readJob } from './former-driver';
 import { deleteLocationData, insertEndedTrip } from './trips.queries';
 
 /** Takes back a mistaken arrival at pickup. No trip took place, so its pings are deleted. */
@@ -65,6 +66,7 @@ export function setLocationSharing(
   { state }: LocationSharingInput,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
+    await readJob(transaction, member, deliveryId);
     const delivery = await lockDelivery(transaction, member, deliveryId);
     if (member.driverId === null || delivery.driverId !== member.driverId) {
       throw new ApiError('forbidden', `Member ${member.uid} is not the driver of delivery ${deliveryId}`);
