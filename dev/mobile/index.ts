@@ -46,12 +46,8 @@ const dependencies = createFakeDependencies({
   clock: { now: () => new Date() },
   keyValueStorage: createFakeStorage(new SessionMap('storage:')),
   links: createFakeLinks(openLink),
-  localization: {
-    locale: navigator.language,
-    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-    country: 'PL',
-    currency: 'EUR',
-  },
+  // The phone is where the demo data is, so its times need no zone labels.
+  localization: { locale: navigator.language, timeZone: 'Europe/Warsaw', country: 'PL', currency: 'EUR' },
   MapView: PreviewMapView,
   outboxStore: createFakeOutboxStore(new SessionMap('outbox:')),
   photos: createFakePhotos({ fetch, files: new SessionMap('photo:'), captureJpegBase64: drawPhoto }),

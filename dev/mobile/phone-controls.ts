@@ -21,7 +21,7 @@ declare global {
 
 /** Connects the fakes to the switches and the status bar of public/index.html, and to the browser's state. */
 export function connectPhoneControls(dependencies: FakeDependencies): void {
-  const { appLifecycle, location, network, photos } = dependencies;
+  const { appLifecycle, localization, location, network, photos } = dependencies;
 
   function updateNetwork(): void {
     network.setOnline(navigator.onLine && !isSwitchOn('airplaneMode'));
@@ -63,8 +63,8 @@ export function connectPhoneControls(dependencies: FakeDependencies): void {
   });
   document.addEventListener('visibilitychange', () => appLifecycle.setForeground(!document.hidden));
 
-  updateStatusBarTime();
-  setInterval(updateStatusBarTime, CLOCK_INTERVAL_MS);
+  updateStatusBarTime(localization.timeZone);
+  setInterval(() => updateStatusBarTime(localization.timeZone), CLOCK_INTERVAL_MS);
   window.fleetbookPreview = { dependencies, setSwitch };
 }
 
@@ -72,7 +72,7 @@ function isSwitchOn(name: SwitchName): boolean {
   return sessionStorage.getItem(name) === 'true';
 }
 
-function updateStatusBarTime(): void {
-  const time = new Date().toLocaleTimeString('en-GB', { hour: 'numeric', minute: '2-digit' });
+function updateStatusBarTime(timeZone: string): void {
+  const time = new Date().toLocaleTimeString('en-GB', { hour: 'numeric', minute: '2-digit', timeZone });
   getElement('status-bar-time', HTMLElement).textContent = time;
 }

@@ -37,7 +37,7 @@
 
     <aside id="controls" aria-label="Phone simulation">
       <h2>Fleetbook preview</h2>
-      <p>The phone is simulated and the server is real. Each browser tab keeps its own sign-in.</p>
+      <p>A simulated phone in Warsaw, with the real server. Each browser tab keeps its own sign-in.</p>
       <label>Airplane mode <input type="checkbox" role="switch" id="airplaneMode" /></label>
       <label>Deny location <input type="checkbox" role="switch" id="denyLocation" /></label>
       <label
