@@ -29,7 +29,8 @@ CREATE TABLE deliveries (
   updated_at timestamptz NOT NULL,
   search_text text NOT NULL GENERATED ALWAYS AS (
     normalize_text(
-      reference || ' ' || coalesce(order_number, '') || ' ' || (pickup ->> 'city') || ' ' || (dropoff ->> 'city')
+      reference || ' ' || replace(reference, '-', '') || ' ' || coalesce(order_number, '')
+        || ' ' || (pickup ->> 'city') || ' ' || (dropoff ->> 'city')
     )
   ) STORED,
   UNIQUE (shipper_id, reference)
@@ -38,6 +39,8 @@ CREATE INDEX ON deliveries (shipper_id, status, pickup_start, id);
 CREATE INDEX ON deliveries (carrier_id, status, pickup_start, id);
 CREATE INDEX ON deliveries (driver_id, status, pickup_start, id);
 CREATE INDEX ON deliveries USING gin (search_text gin_trgm_ops);
+-- A delivery is also found by the other company's name.
+CREATE INDEX ON companies USING gin (normalize_text(name) gin_trgm_ops);
 CREATE INDEX ON deliveries (booking_id);
 CREATE UNIQUE INDEX deliveries_one_trip_per_driver ON deliveries (driver_id)
   WHERE status IN ('atPickup', 'inTransit', 'atDropoff');

@@ -11,7 +11,7 @@ import { currencySchema } from '../common/money';
 import { truckTypeSchema, weightKgSchema } from '../fleet/trucks.schemas';
 import { locationSharingSchema, positionSchema, proofSchema } from '../tracking/tracking.schemas';
 import { deliveryGroupSchema, deliveryStatusSchema } from './delivery-status';
-import { stopFieldsSchema, stopInputSchema, stopSchema } from './stops.schemas';
+import { isInOrder, stopFieldsSchema, stopInputSchema, stopSchema } from './stops.schemas';
 import { timelineEventSchema } from './timeline.schemas';
 
 const cargoFieldsSchema = z.object({
@@ -27,7 +27,7 @@ const cargoFieldsSchema = z.object({
 
 export const deliveryInputSchema = cargoFieldsSchema
   .extend({ id: idSchema.optional(), pickup: stopInputSchema, dropoff: stopInputSchema })
-  .refine(({ pickup, dropoff }) => Date.parse(dropoff.windowStart) > Date.parse(pickup.windowStart), {
+  .refine(({ pickup, dropoff }) => isInOrder(pickup.windowStart, dropoff.windowStart), {
     path: ['dropoff', 'windowStart'],
     error: 'Choose a time after the pickup window starts',
   });
@@ -88,7 +88,7 @@ export type Delivery = z.infer<typeof deliverySchema>;
 
 export const deliveryListQuerySchema = pageQuerySchema.extend({
   group: deliveryGroupSchema.optional(),
-  /** Matches the reference, the order number, either town or the other company's name. */
+  /** Each word must match the reference, the order number, either town or the other company's name. */
   query: shortTextSchema.optional(),
   /** Restricts an office member who also drives to their own jobs. */
   assignedToMe: z.stringbool().optional(),

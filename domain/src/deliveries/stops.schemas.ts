@@ -26,9 +26,15 @@ export const stopFieldsSchema = z.object({
   notes: noteSchema.nullish(),
 });
 
+/** Also true for an invalid timestamp, which has an error of its own. */
+export function isInOrder(earlier: string, later: string): boolean {
+  const isComparable = [earlier, later].every((time) => timestampSchema.safeParse(time).success);
+  return !isComparable || Date.parse(earlier) < Date.parse(later);
+}
+
 export const stopInputSchema = stopFieldsSchema
   .refine(isKnownPosition, { path: ['address'], error: 'Choose a place from the list' })
-  .refine((stop) => Date.parse(stop.windowEnd) > Date.parse(stop.windowStart), {
+  .refine((stop) => isInOrder(stop.windowStart, stop.windowEnd), {
     path: ['windowEnd'],
     error: 'Choose a time after the start',
   });

@@ -1,6 +1,7 @@
 import { distance } from '@turf/distance';
 
 const ROAD_DETOUR_FACTOR = 1.2;
+const ANTIPODAL_DISTANCE_KM = 20_015.1;
 
 export interface Coordinates {
   lat: number;
@@ -8,7 +9,9 @@ export interface Coordinates {
 }
 
 export function calculateGreatCircleKm(from: Coordinates, to: Coordinates): number {
-  return distance([from.lng, from.lat], [to.lng, to.lat]);
+  const distanceKm = distance([from.lng, from.lat], [to.lng, to.lat]);
+  // Between antipodes, a rounding error can make Turf take the square root of a negative number.
+  return Number.isNaN(distanceKm) ? ANTIPODAL_DISTANCE_KM : distanceKm;
 }
 
 /** Estimates the road distance, rounded to 0.1 km. */

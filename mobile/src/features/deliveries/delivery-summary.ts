@@ -1,6 +1,8 @@
 import { hasWindowEnded } from '@fleetbook/domain/bookings/booking-rules';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { DRIVER_STATUSES, type DriverStatus } from '@fleetbook/domain/deliveries/delivery-status';
 import type { TimelineEventType } from '@fleetbook/domain/deliveries/timeline.schemas';
+import { getStatusTime } from '@fleetbook/domain/tracking/trip-history';
 
 import type { Formatter } from '../../ui/format/use-formatter';
 import type { TextTone } from '../../ui/theme';
@@ -16,7 +18,7 @@ const RETURN_TO_DRAFT_TEXTS: Partial<Record<TimelineEventType, string>> = {
   expired: 'did not reply',
 };
 
-const STOP_EVENTS: Partial<Record<TimelineEventType, { kind: StopKind; label: string }>> = {
+const STOP_EVENTS: Record<DriverStatus, { kind: StopKind; label: string }> = {
   atPickup: { kind: 'pickup', label: 'Arrived' },
   inTransit: { kind: 'pickup', label: 'Loaded' },
   atDropoff: { kind: 'dropoff', label: 'Arrived' },
@@ -29,12 +31,11 @@ export function describeStopTimes(
   formatter: Formatter,
 ): Partial<Record<StopKind, string>> {
   const times: Partial<Record<StopKind, string>> = {};
-  for (const { type, at } of delivery.timeline) {
-    if (type === 'arrivalUndone') delete times.pickup;
-    const event = STOP_EVENTS[type];
-    if (event) {
-      times[event.kind] = `${event.label} ${formatter.formatShortDayTime(at, delivery[event.kind].timeZone)}`;
-    }
+  for (const status of DRIVER_STATUSES) {
+    const { kind, label } = STOP_EVENTS[status];
+    const at = getStatusTime(delivery.timeline, status);
+    if (at !== undefined)
+      times[kind] = `${label} ${formatter.formatShortDayTime(at, delivery[kind].timeZone)}`;
   }
   return times;
 }

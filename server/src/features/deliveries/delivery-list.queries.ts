@@ -20,6 +20,7 @@ export async function readDeliveryRowPage(
 ): Promise<Page<DeliveryRow>> {
   const { group, cursor, limit } = query;
   const statuses = group === undefined ? deliveryStatusSchema.options : STATUSES_BY_GROUP[group];
+  const searchWords = query.query?.match(/\S+/g) ?? [];
   const direction = group === undefined || group === 'delivered' || group === 'cancelled' ? 'desc' : 'asc';
   const ordering = {
     column: 'pickupStart',
@@ -35,7 +36,7 @@ export async function readDeliveryRowPage(
     .where(isVisibleTo(member))
     .where('status', '=', sql<DeliveryStatus>`listed_status`)
     .where(query.assignedToMe ? sql<SqlBool>`driver_id = ${member.driverId}` : sql<SqlBool>`true`)
-    .where(matchesSearch(member, query.query))
+    .where(({ and }) => and(searchWords.map((word) => matchesWord(member, word))))
     .where(isAfterCursor(cursor, ordering))
     .orderBy('pickupStart', direction)
     .orderBy('id', direction)
@@ -52,11 +53,9 @@ export async function readDeliveryRowPage(
   return createPage(rows, limit, (row) => ({ value: row.pickupStart, id: row.id }));
 }
 
-function matchesSearch(member: Member, searchText: string | undefined): Expression<SqlBool> {
-  if (!searchText) return sql`true`;
-
+function matchesWord(member: Member, word: string): Expression<SqlBool> {
   // Escaped after normalization, which can turn a full-width character into a wildcard.
-  const pattern = sql`'%' || regexp_replace(normalize_text(${searchText}), '([\\\\%_])', '\\\\\\1', 'g') || '%'`;
+  const pattern = sql`'%' || regexp_replace(normalize_text(${word}), '([\\\\%_])', '\\\\\\1', 'g') || '%'`;
   const otherCompanyId = sql.ref(member.companyType === 'shipper' ? 'carrierId' : 'shipperId');
   return sql`(
     search_text like ${pattern}

@@ -1,5 +1,6 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
+import type { TruckType } from '@fleetbook/domain/fleet/trucks.schemas';
 import type { Place } from '@fleetbook/domain/places/places.schemas';
 
 import { toNumber } from '../../../ui/format/parse-number';
@@ -23,7 +24,7 @@ export interface DeliveryValues {
   cargo: string;
   weightKg: string;
   pallets: string;
-  truckType: string;
+  truckType: TruckType;
   orderNumber: string;
 }
 
@@ -36,8 +37,11 @@ export const FIELD_NAME_BY_PATH = Object.fromEntries(
 
 export function createNewValues(today: string): DeliveryValues {
   const pickup = createStopValues(suggestPickupStart(today));
-  const dropoff = createStopValues(suggestDropoffStart(pickup, null));
-  return { pickup, dropoff, cargo: '', weightKg: '', pallets: '', truckType: 'rigid', orderNumber: '' };
+  const truckType = 'rigid';
+  const dropoff = createStopValues(
+    suggestDropoffStart(pickup.windowStart, { pickup: null, dropoff: null, truckType }),
+  );
+  return { pickup, dropoff, cargo: '', weightKg: '', pallets: '', truckType, orderNumber: '' };
 }
 
 function createStopValues(windowStart: string): StopValues {

@@ -21,8 +21,9 @@ export function createWindowFollower(form: AppForm<DeliveryValues>, isNew: boole
   }
 
   function suggestDropoff(earlierTime?: string): void {
-    const { pickup, dropoff } = form.state.values;
-    suggestTime('dropoff.windowStart', suggestDropoffStart(pickup, dropoff.place), earlierTime);
+    const { pickup, dropoff, truckType } = form.state.values;
+    const haul = { pickup: pickup.place, dropoff: dropoff.place, truckType };
+    suggestTime('dropoff.windowStart', suggestDropoffStart(pickup.windowStart, haul), earlierTime);
   }
 
   return {

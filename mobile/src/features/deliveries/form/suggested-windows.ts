@@ -1,4 +1,7 @@
-import { calculateRoadDistanceKm, type Coordinates } from '@fleetbook/domain/places/distance';
+import type { TruckType } from '@fleetbook/domain/fleet/trucks.schemas';
+import { calculateRoadDistanceKm } from '@fleetbook/domain/places/distance';
+import type { Place } from '@fleetbook/domain/places/places.schemas';
+import { calculateTravelHours } from '@fleetbook/domain/tracking/driving-time';
 
 import { addCalendarDays } from '../../../ui/format/wall-clock';
 
@@ -7,9 +10,6 @@ import { addCalendarDays } from '../../../ui/format/wall-clock';
 const HOUR_MS = 3_600_000;
 const WINDOW_HOURS = 4;
 const LOADING_HOURS = 2;
-const DAILY_DRIVING_HOURS = 9;
-const DAILY_REST_HOURS = 11;
-const AVERAGE_SPEED_KPH = 65;
 const OPENING_TIME = '08:00';
 const LATEST_START_TIME = '16:00';
 
@@ -26,15 +26,14 @@ export function suggestWindowEnd(windowStart: string): string {
 
 /** The first time in working hours at which the truck can be there. */
 export function suggestDropoffStart(
-  pickup: { windowStart: string; place: Coordinates | null },
-  destination: Coordinates | null,
+  pickupStart: string,
+  { pickup, dropoff, truckType }: { pickup: Place | null; dropoff: Place | null; truckType: TruckType },
 ): string {
-  const drivingHours =
-    pickup.place && destination
-      ? calculateRoadDistanceKm(pickup.place, destination) / AVERAGE_SPEED_KPH
+  const travelHours =
+    pickup && dropoff
+      ? calculateTravelHours({ pickup, dropoff, truckType }, calculateRoadDistanceKm(pickup, dropoff))
       : WINDOW_HOURS;
-  const restHours = Math.floor(drivingHours / DAILY_DRIVING_HOURS) * DAILY_REST_HOURS;
-  const arrival = addHours(pickup.windowStart, Math.ceil(LOADING_HOURS + drivingHours + restHours));
+  const arrival = addHours(pickupStart, Math.ceil(LOADING_HOURS + travelHours));
 
   const [date, time] = [arrival.slice(0, 10), arrival.slice(11)];
   if (time < OPENING_TIME) return `${date}T${OPENING_TIME}`;
