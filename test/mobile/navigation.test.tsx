@@ -1,12 +1,15 @@
 import { deleteCurrentSession } from '@fleetbook/mobile/src/features/auth/auth.api';
+import { linkDriver } from '@fleetbook/mobile/src/features/companies/account.api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeDialogs } from '../../dev/fakes/mobile/fake-dialogs';
 import { renderApp } from '../support/mobile/render-app';
 import { createTestDependencies, storeSession } from '../support/mobile/test-dependencies';
 import { server } from '../support/running-server';
 import {
   addDraft,
   addDriver,
+  addDriverRecord,
   createCarrier,
   createPendingBooking,
   createShipper,
@@ -26,6 +29,15 @@ test('shows a carrier its four tabs', async () => {
   await renderApp({ user: await createCarrier(server) });
 
   expect(await findTabLabels()).toEqual(['Requests', 'Fleet', 'Jobs', 'Invoices']);
+});
+
+test('adds the Drive tab for an admin who also drives', async () => {
+  const carrier = await createCarrier(server);
+  await linkDriver(carrier, { driverId: (await addDriverRecord(carrier)).id });
+
+  await renderApp({ user: carrier });
+
+  expect(await findTabLabels()).toEqual(['Requests', 'Fleet', 'Jobs', 'Invoices', 'Drive']);
 });
 
 test("counts a carrier's pending requests on its tab", async () => {
@@ -88,4 +100,22 @@ test('removes the Offline banner when the connection returns', async () => {
   act(() => app.dependencies.network.setOnline(true));
 
   await waitFor(() => expect(screen.queryByText('Offline.')).toBeNull());
+});
+
+test('recovers from a rendering error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const Host = jest.fn(() => {
+    throw new Error('Injected rendering error');
+  });
+  await renderApp({
+    user: await createShipper(server),
+    dependencies: { dialogs: { ...createFakeDialogs(), Host } },
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  consoleError.mockRestore();
+  Host.mockReturnValue(null);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('tab', { name: 'Deliveries' })).toBeOnTheScreen();
 });

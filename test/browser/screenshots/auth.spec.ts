@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { deleteCurrentSession } from '@fleetbook/mobile/src/features/auth/auth.api';
 import { expect, test } from '@playwright/test';
 
@@ -97,7 +95,7 @@ test('sign-in code', async ({ page }) => {
 
 test('sign-in code at the extremes', async ({ page }) => {
   await setNarrowViewport(page);
-  await openCodeScreen(page, `dispatch.${randomUUID()}@mazoviafoods.example`);
+  await openCodeScreen(page, 'aleksandra.wojciechowska@dispatch.mazoviafoods.example');
   await capture(page, 'sign-in-code', 'narrow');
   await doubleTextSize(page);
   await capture(page, 'sign-in-code', 'large-text');

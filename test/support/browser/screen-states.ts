@@ -47,17 +47,23 @@ export function setNarrowViewport(page: Page) {
   return page.setViewportSize({ width: 320, height: 640 });
 }
 
-/** Doubles the text that is on the page now. A browser has no equivalent of the phone's font scale. */
+/** Scales the text that is on the page now, as a phone at 200% does. A browser has no such setting. */
 export function doubleTextSize(page: Page) {
   return page.evaluate(() => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
-    const sizes = elements.map((element) => {
+    // A browser ignores `maxFontSizeMultiplier`, which limits display sizes, tab labels and avatars.
+    const maxScaleByFontSize = { '42px': 1.15, '30px': 1.4, '26px': 1.5, '21px': 1.7 };
+    const elements = document.querySelectorAll<HTMLElement>(
+      '[dir="auto"], [dir="auto"] span, input, textarea',
+    );
+    const sizes = [...elements].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight };
+      const scale =
+        maxScaleByFontSize[fontSize] ?? (element.closest('[role="tab"], [aria-hidden="true"]') ? 1.2 : 2);
+      return { element, fontSize, lineHeight, scale };
     });
-    for (const { element, fontSize, lineHeight } of sizes) {
-      element.style.fontSize = `calc(2 * ${fontSize})`;
-      element.style.lineHeight = `calc(2 * ${lineHeight})`;
+    for (const { element, fontSize, lineHeight, scale } of sizes) {
+      element.style.fontSize = `calc(${scale} * ${fontSize})`;
+      element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
     }
   });
 }

@@ -1,20 +1,19 @@
 import { SIGN_IN_CODE_LENGTH } from '@fleetbook/domain/auth/auth.schemas';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import Mail from 'lucide-react-native/icons/mail';
 import { type ReactNode, useState } from 'react';
 
 import { useDependencies } from '../../ports/dependencies';
 import { hasErrorCode } from '../../sync/error-checks';
 import { useSync } from '../../sync/sync-provider';
 import { Button } from '../../ui/button';
-import { IconBadge } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { navigateBack } from '../../ui/screen/back-button';
 import { FormScreen } from '../../ui/screen/form-screen';
 import { Spinner } from '../../ui/spinner';
 import { Heading, Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { CodeInput } from './code-input';
 import { ResendCodeButton } from './resend-code-button';
 import { SignInErrorNotice } from './sign-in-error-notice';
@@ -58,9 +57,8 @@ function CodeEntry({ email }: { email: string }): ReactNode {
 
   return (
     <FormScreen>
-      <Column gap="xl">
+      <Column gap="xxl" style={{ paddingTop: spacing.md }}>
         <Column gap="sm">
-          <IconBadge icon={Mail} tone="accent" />
           <Heading variant="title">Check your email</Heading>
           <Text tone="secondary">
             We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Text variant="bodyMedium">{email}</Text>. It works

@@ -19,7 +19,7 @@ export function SignInErrorNotice({
       tone="warning"
       icon={CloudOff}
       title="Sign-in unavailable, retry"
-      text="Fleetbook cannot be reached. Check your connection."
+      text="Fleetbook cannot be reached right now."
       action={onRetry && { label: 'Retry', onPress: onRetry }}
     />
   );
