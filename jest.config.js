@@ -1,11 +1,11 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
-function createProject(displayName, { watchPlugins, ...preset }, testDirectory) {
+function createProject(displayName, { watchPlugins, ...preset }, testDirectories) {
   return {
     ...preset,
     displayName,
-    testMatch: [`<rootDir>/test/${testDirectory}/**/*.test.{ts,tsx}`],
+    testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
     setupFiles: [...preset.setupFiles, '<rootDir>/test/support/mobile/native-modules.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mobile/test-setup.ts'],
     moduleNameMapper: {
@@ -20,9 +20,9 @@ export default {
   globalSetup: '<rootDir>/test/support/mobile/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/mobile/global-teardown.ts',
   testTimeout: 60_000,
+  // One project per platform, because each project transforms React Native again.
   projects: [
-    createProject('mobile', iosPreset, 'mobile'),
-    createProject('acceptance-ios', iosPreset, 'acceptance'),
-    createProject('acceptance-android', androidPreset, 'acceptance'),
+    createProject('ios', iosPreset, ['mobile', 'acceptance']),
+    createProject('android', androidPreset, ['acceptance']),
   ],
 };
