@@ -11,6 +11,7 @@ export default defineConfig({
           globalSetup: 'test/support/server/global-setup.ts',
           // Each file has a database and server of its own, so files can share loaded modules.
           isolate: false,
+          expect: { poll: { timeout: 20_000 } },
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },

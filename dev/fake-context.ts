@@ -1,6 +1,6 @@
 import type { ServerContext } from '@fleetbook/server/context';
 import { connectDatabase } from '@fleetbook/server/database/database';
-import { pino } from 'pino';
+import { createLogger } from '@fleetbook/server/logger';
 
 import { createFakeMailer, type FakeMailer } from './fakes/server/fake-mailer';
 import { createFakeNotifier, type FakeNotifier } from './fakes/server/fake-notifier';
@@ -14,7 +14,7 @@ export interface FakeContext extends ServerContext {
 
 /** A real database, and a fake for every outside service. */
 export function createFakeContext(databaseUrl: string, clock: ServerContext['clock']): FakeContext {
-  const logger = pino({ level: 'warn' });
+  const logger = createLogger('warn');
   return {
     ...connectDatabase(databaseUrl, logger, 6),
     logger,

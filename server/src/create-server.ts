@@ -2,7 +2,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { ApiError } from '@fleetbook/domain/common/errors';
 import { MAX_JSON_BODY_BYTES } from '@fleetbook/domain/common/limits';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from './context';
@@ -21,6 +21,10 @@ import { trackingRoutes } from './features/tracking/tracking.routes';
 import { checkAccess } from './http/access';
 import { handleError } from './http/error-handler';
 import { healthRoutes } from './http/health.routes';
+import { logRequest } from './http/request-log';
+
+/** Long enough to upload a photo on a weak signal. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 const ROUTES = [
   healthRoutes,
@@ -43,6 +47,8 @@ export function createServer(context: ServerContext): FastifyInstance {
   const logger: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: (_address, hopIndex) => hopIndex < context.settings.trustedProxyCount,
     frameworkErrors: handleError,
@@ -58,6 +64,7 @@ export function createServer(context: ServerContext): FastifyInstance {
   });
   // Later than onRequest, so that a refusal still gets the headers that plugins set there.
   app.addHook('preParsing', checkAccess);
+  app.addHook('onResponse', logRequest);
 
   app.register(helmet);
   app.register(swagger, {

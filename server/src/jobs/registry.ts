@@ -5,7 +5,9 @@ import { sweepOverdueInvoices } from '../features/invoices/invoices.jobs';
 import { sendEmail } from '../features/notifications/email.jobs';
 import { notify } from '../features/notifications/notifications.jobs';
 import { checkPushReceipts, sendPush } from '../features/notifications/push.jobs';
+import { sweepExpiredPings } from '../features/tracking/tracking.jobs';
 import type { TaskPayloads } from './enqueue-task';
+import { unlockAbandonedTasks } from './unlock-abandoned-tasks';
 
 type Tasks = {
   [Name in keyof TaskPayloads]: (context: ServerContext, payload: TaskPayloads[Name]) => Promise<void>;
@@ -18,5 +20,7 @@ export const TASKS: Tasks = { notify, sendPush, sendEmail, checkPushReceipts };
 export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> = {
   sweepExpiredCredentials,
   sweepUnansweredRequests,
+  sweepExpiredPings,
   sweepOverdueInvoices,
+  unlockAbandonedTasks,
 };

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context';
 import type { TaskPayloads } from '../../jobs/enqueue-task';
+import { renderInvoicePdf } from '../invoices/pdf/render-invoice-pdf';
 import { renderEmail } from './email-layout';
 import { findEmailAddress } from './notifications.queries';
 
@@ -15,5 +16,10 @@ export async function sendEmail(
     button: { label: 'Open in Fleetbook', url: `${settings.publicUrl}/open?path=${message.path}` },
     footnote: 'Choose which emails you get in the app, under Account, then Notifications.',
   });
-  await mailer.sendEmail({ ...email, to });
+  const pdf = message.attachedInvoiceId && (await renderInvoicePdf(database, message.attachedInvoiceId));
+  await mailer.sendEmail({
+    ...email,
+    to,
+    attachments: pdf ? [{ ...pdf, contentType: 'application/pdf' }] : [],
+  });
 }
