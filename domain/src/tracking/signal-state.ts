@@ -24,3 +24,9 @@ export function getSignalState(
   if (position === null) return 'noPosition';
   return isPositionLive(position, now) ? 'live' : 'stale';
 }
+
+/** A pushed position and a fetched one can arrive in either order. */
+export function getNewerPosition(fetched: Position | null, pushed: Position | undefined): Position | null {
+  if (pushed === undefined) return fetched;
+  return fetched !== null && Date.parse(fetched.at) > Date.parse(pushed.at) ? fetched : pushed;
+}

@@ -32,7 +32,6 @@ export const vehicleSchema = deliverySchema
     pickup: townSchema,
     dropoff: townSchema,
     timeline: z.array(timelineEventSchema.pick({ type: true, at: true })),
-    booking: z.object({ truck: z.object({ plate: z.string() }) }).nullable(),
   });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { promisify } from 'node:util';
 
 import { HEARTBEAT_INTERVAL_MS, UNAUTHENTICATED_CLOSE_CODE } from '@fleetbook/domain/events/events.schemas';
 import { deleteCurrentSession } from '@fleetbook/mobile/src/features/auth/auth.api';
@@ -233,15 +234,16 @@ describe('connection', () => {
     const shipper = await createShipper(server);
     const { app, url } = await startSecondInstance();
     const { socket } = await subscribe(shipper, { url });
+    const countConnections = promisify(app.server.getConnections.bind(app.server));
     const updates = buildLongestUpdates(2000, shipper.company.id);
 
     socket.pause();
 
     // The kernel buffers several megabytes before the server has to.
-    for (let round = 0; round < 100 && app.websocketServer.clients.size > 0; round += 1) {
+    for (let round = 0; round < 100 && (await countConnections()) > 0; round += 1) {
       await publishPositions(server.context.database, updates);
     }
-    expect(app.websocketServer.clients.size).toBe(0);
+    expect(await countConnections()).toBe(0);
   });
 
   describe('when the LISTEN connection is lost', () => {

@@ -1,0 +1,1 @@
+export { VehicleMapScreen as default } from '../../../../features/tracking/map/vehicle-map-screen';

@@ -1,0 +1,35 @@
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import type { ReactElement } from 'react';
+
+import { useFormatter } from '../../ui/format/use-formatter';
+import { Column } from '../../ui/layout';
+import { Heading, Text } from '../../ui/text';
+import { formatStopWindow } from '../deliveries/delivery-labels';
+import { useArrivalEstimate } from './use-arrival-estimate';
+
+/** Renders nothing unless the delivery is at pickup or in transit. */
+export function ArrivalHeadline({ delivery }: { delivery: Delivery }): ReactElement | null {
+  const formatter = useFormatter();
+  const estimate = useArrivalEstimate(delivery);
+  if (estimate === null) return null;
+
+  const { time, remainingDistance, punctuality } = estimate;
+  const window = formatStopWindow(delivery.dropoff, formatter);
+  return (
+    <Column gap="xs">
+      <Heading variant="title" tabular>
+        {time === undefined ? punctuality.text : `Arrives about ${time}`}
+      </Heading>
+      {time === undefined ? (
+        <Text variant="caption" tone="secondary">{`Drop-off window ${window}`}</Text>
+      ) : (
+        <Text variant="caption" tone="secondary">
+          <Text variant="captionStrong" tone={punctuality.tone}>
+            {punctuality.text}
+          </Text>
+          {` · window ${window} · ${remainingDistance} to go`}
+        </Text>
+      )}
+    </Column>
+  );
+}
