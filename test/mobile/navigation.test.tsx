@@ -99,7 +99,7 @@ test('removes the Offline banner when the connection returns', async () => {
 
   act(() => app.dependencies.network.setOnline(true));
 
-  await waitFor(() => expect(screen.queryByText('Offline.')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Offline.')).not.toBeOnTheScreen());
 });
 
 test('recovers from a rendering error', async () => {
