@@ -71,7 +71,7 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   try {
     await migrateDatabase(connection);
   } finally {
-    await connection.database.destroy();
+    await connection.pool.end();
   }
   return databaseUrl;
 }

@@ -47,7 +47,7 @@ function createContext(environment: Environment): ServerContext {
 
 async function runServer(environment: Environment): Promise<void> {
   const context = createContext(environment);
-  const { logger, pool, database } = context;
+  const { logger, pool } = context;
   await pool.query('SELECT').catch((error: NodeJS.ErrnoException) => {
     throw new Error(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
@@ -66,7 +66,7 @@ async function runServer(environment: Environment): Promise<void> {
   // close() would wait for the keep-alive timeout of a connection whose request is still in progress.
   setInterval(() => app.server.closeIdleConnections(), 100).unref();
   await Promise.all([app.close(), worker.stop(), metricsServer?.close()]);
-  await database.destroy();
+  await pool.end();
 }
 
 try {

@@ -17,7 +17,7 @@ console.log(url);
 async function stopServer() {
   app.server.closeAllConnections();
   await Promise.all([app.close(), worker.stop()]);
-  await context.database.destroy();
+  await context.pool.end();
   await dropDatabase(databaseUrl);
   process.exit();
 }

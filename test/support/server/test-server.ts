@@ -24,7 +24,7 @@ export async function startTestServer(configure?) {
   beforeEach(() => clock.setTime(START_TIME));
   afterAll(async () => {
     await app.close();
-    await context.database.destroy();
+    await context.pool.end();
     await dropDatabase(databaseUrl);
   });
 
