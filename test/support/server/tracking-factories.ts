@@ -3,7 +3,7 @@ import { pingSchema } from '@fleetbook/domain/tracking/tracking.schemas';
 import { reassignBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import { getPhotoPath, sendPings } from '@fleetbook/mobile/src/features/tracking/tracking.api';
 
-import { addDriver, getTimeAfter } from './factories';
+import { addDriver, createAssignedJob, getTimeAfter, recordStatus } from './factories';
 
 /** A ping west of Warsaw, recorded now. */
 export function buildPing(server, overrides = {}) {
@@ -49,4 +49,13 @@ export async function handOver(job) {
   const driver = await addDriver(job.carrier, { name: 'Piotr Sowa' });
   await reassignBooking(job.carrier, job.booking.id, { driverId: driver.member.driverId });
   return { ...job, driver };
+}
+
+/** A job in transit whose trip began `hours` ago, so that it accepts pings from the past. */
+export async function createJobLoadedAgo(server, hours, given = {}) {
+  const job = await createAssignedJob(server, given);
+  for (const status of ['atPickup', 'inTransit']) {
+    await recordStatus(job.driver, job.delivery.id, status, { at: getTimeAfter(server, -hours) });
+  }
+  return job;
 }

@@ -2,6 +2,7 @@ import { createPageSchema, idParamsSchema } from '@fleetbook/domain/common/commo
 import {
   pingBatchSchema,
   pingListQuerySchema,
+  type PingReceipt,
   pingReceiptSchema,
   pingSchema,
   trailSchema,
@@ -20,8 +21,8 @@ export const pingRoutes: FastifyPluginAsyncZod = async (app) => {
   app.addHook('onClose', publisher.flush);
 
   // The requests of one event loop iteration share their statements and their commit.
-  const pingLoader = new DataLoader(
-    (requests: readonly PingRequest[]) => recordPings(app.context, publisher, requests),
+  const pingLoader = new DataLoader<PingRequest, PingReceipt>(
+    (requests) => recordPings(app.context, publisher, requests),
     { cache: false, maxBatchSize: MAX_COALESCED_REQUEST_COUNT, batchScheduleFn: setImmediate },
   );
 
