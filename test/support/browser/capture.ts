@@ -38,8 +38,8 @@ async function findAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    // A phone scrolls by touch or screen reader gestures; this rule is about a desktop's Tab key.
-    .disableRules('scrollable-region-focusable')
+    // These apply only to a browser: scrolling with the Tab key, and HTML's autofill tokens in place of Android's.
+    .disableRules(['scrollable-region-focusable', 'autocomplete-valid'])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -43,7 +43,7 @@ export async function renderApp({ user, path = '/', dependencies: overrides }: R
 
   // expo-router's renderRouter would turn on fake timers, under which no request completes.
   const { unmount } = render(
-    <AppProviders dependencies={dependencies}>
+    <AppProviders dependencies={dependencies} tripRecorder={tripRecorder}>
       <ExpoRoot context={routes} location={path} wrapper={PathnameRecorder} />
     </AppProviders>,
   );
