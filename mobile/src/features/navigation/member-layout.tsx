@@ -7,6 +7,7 @@ import { useIsOffline } from '../../sync/use-is-offline';
 import { useMember, useProfile } from '../../sync/use-session';
 import { ScreenBannerProvider } from '../../ui/screen/screen-banner';
 import { PushRegistration } from '../notifications/push-registration';
+import { TripSupervisor } from '../trips/trip-supervisor';
 import { getRouteAccess } from './route-access';
 
 /** A component rendered beside the stack runs for as long as the user is a member, on every screen. */
@@ -34,6 +35,7 @@ export function MemberLayout(): ReactNode {
         </Stack.Protected>
       </Stack>
       <PushRegistration />
+      {isDriver && <TripSupervisor />}
     </ScreenBannerProvider>
   );
 }

@@ -6,6 +6,8 @@ import type { AppDependencies } from '../../ports/dependencies';
 import type { LocationAccess, LocationFix } from '../../ports/location';
 import type { Outbox } from '../../sync/outbox/outbox';
 import { fixSchema, type JobIdentity, jobIdentitySchema } from '../../sync/outbox/outbox-entry';
+import { getOwnerId } from '../../sync/outbox/outbox-owner';
+import { readProfile } from '../../sync/session-storage';
 import { createStoredValue } from '../../sync/stored-value';
 
 const activeTripSchema = z.object({
@@ -55,11 +57,12 @@ export function createTripTracker(dependencies: AppDependencies, append: Outbox[
   }
 
   async function startSharing(trip: ActiveTrip): Promise<ActiveTrip> {
-    store.setState({ access: await location.getAccess() });
-    const state = await location.startTracking().then(
-      () => 'on' as const,
-      () => 'off' as const,
-    );
+    const access = await location.getAccess();
+    store.setState({ access });
+    // The outcome is read back: Android also rejects a start from the background while tracking runs.
+    await location.startTracking().catch(() => undefined);
+    const isAvailable = access.foreground === 'granted' && access.areServicesEnabled;
+    const state = isAvailable && (await location.isTracking()) ? 'on' : 'off';
     if (state === trip.sharing?.state) return trip;
 
     await append(trip.ownerId, [{ ...trip.job, kind: 'sharing', state }]);
@@ -83,7 +86,8 @@ export function createTripTracker(dependencies: AppDependencies, append: Outbox[
     resumeTrip: () => updateTrip(async (trip) => trip && startSharing(trip)),
     recordFixes: (fixes) =>
       updateTrip(async (trip) => {
-        if (trip === null) return null;
+        const member = (await readProfile(keyValueStorage))?.member;
+        if (trip === null || !member || getOwnerId(member) !== trip.ownerId) return null;
         // The system's first fix can be a cached one from before the trip.
         const tripFixes = fixes.filter(
           (fix) => trip.lastKeptFix !== null || Date.parse(fix.at) >= Date.parse(trip.startedAt),

@@ -16,6 +16,8 @@ export interface OutboxState {
   acknowledgements: Acknowledgement[];
   /** A stored status that is not sent yet, so that the driver can undo it. The next `flush` releases it. */
   heldStatus: StatusEntry | null;
+  /** True from a failed request until nothing is pending. */
+  isDelayed: boolean;
 }
 
 export interface Outbox {
@@ -36,7 +38,13 @@ export interface Outbox {
   ) => Promise<void>;
 }
 
-const CLOSED_STATE: OutboxState = { isLoaded: false, groups: [], acknowledgements: [], heldStatus: null };
+const CLOSED_STATE: OutboxState = {
+  isLoaded: false,
+  groups: [],
+  acknowledgements: [],
+  heldStatus: null,
+  isDelayed: false,
+};
 
 export function createOutbox(
   dependencies: AppDependencies,
@@ -53,7 +61,9 @@ export function createOutbox(
     // An acknowledgement is written before its entry is deleted, so this order never misses both.
     const groups = await outboxStore.readGroups(ownerId);
     const acknowledgements = await createAcknowledgements(keyValueStorage).read();
-    if (observer?.ownerId === ownerId) store.setState({ isLoaded: true, groups, acknowledgements });
+    if (observer?.ownerId !== ownerId) return;
+    const isDelayed = store.getState().isDelayed && groups.some(({ refusal }) => refusal === null);
+    store.setState({ isLoaded: true, groups, acknowledgements, isDelayed });
   });
 
   function createQueue(name: QueueName): OutboxQueue {
@@ -64,6 +74,7 @@ export function createOutbox(
       onTripEnded,
       onFailure(error, retryDelayMs) {
         if (observer === null) return;
+        store.setState({ isDelayed: true });
         clearTimeout(retryTimers.get(name));
         retryTimers.set(name, setTimeout(queue.flush, retryDelayMs));
         // A slow photo upload does not mean that the server is unreachable.

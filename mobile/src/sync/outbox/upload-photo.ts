@@ -1,5 +1,6 @@
 import { emptyResponseSchema } from '@fleetbook/domain/common/common.schemas';
 
+import { getPhotoPath } from '../../features/tracking/tracking.api';
 import type { Photos } from '../../ports/photos';
 import { type ApiClient, createApiClient } from '../api-client';
 import { MissingPhotoError } from './refusal';
@@ -28,7 +29,7 @@ export async function uploadPhoto(
 
   await createApiClient({ ...client, fetch: sendFile }).send({
     method: 'PUT',
-    path: `/v1/deliveries/${deliveryId}/photos/${photoId}`,
+    path: getPhotoPath(deliveryId, photoId),
     responseSchema: emptyResponseSchema,
   });
 }

@@ -1,0 +1,1 @@
+export { UnsentUpdatesScreen as default } from '../../../../features/trips/unsent-updates-screen';

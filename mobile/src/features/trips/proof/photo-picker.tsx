@@ -1,0 +1,134 @@
+import { MAX_PROOF_PHOTO_COUNT } from '@fleetbook/domain/tracking/tracking.schemas';
+import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDependencies } from '../../../ports/dependencies';
+import type { PhotoSource } from '../../../ports/photos';
+import { Button } from '../../../ui/button';
+import { Icon } from '../../../ui/icon';
+import { IconButton } from '../../../ui/icon-button';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Spinner } from '../../../ui/spinner';
+import { Text } from '../../../ui/text';
+import { createStyles } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+
+interface PhotoPickerProps {
+  photoIds: string[];
+  onChange: (update: (photoIds: string[]) => string[]) => void;
+}
+
+export function PhotoPicker({ photoIds, onChange }: PhotoPickerProps): ReactElement {
+  const styles = useStyles();
+  const { links, photos } = useDependencies();
+  const addition = useMutation({
+    mutationFn: (source: PhotoSource) => photos.addPhoto(source),
+    onSuccess: (result) => {
+      if (result.status === 'stored') onChange((current) => [...current, result.photoId]);
+    },
+  });
+  const hasRoom = photoIds.length < MAX_PROOF_PHOTO_COUNT;
+  const isEmpty = photoIds.length === 0;
+
+  function removePhoto(photoId: string): void {
+    onChange((current) => current.filter((id) => id !== photoId));
+    void photos.deletePhoto(photoId);
+  }
+
+  return (
+    <Column gap="xs">
+      {addition.data?.status === 'permissionDenied' && (
+        <Notice
+          tone="warning"
+          title="Camera not allowed"
+          text="Allow the camera to photograph the delivery, or write a note instead."
+          action={{ label: 'Open Settings', onPress: () => void links.openSettings() }}
+        />
+      )}
+      {addition.isError && (
+        <Notice tone="danger" title="Could not save the photo" text="Try again, or write a note." />
+      )}
+      <View style={styles.grid}>
+        {photoIds.map((photoId, index) => (
+          <View key={photoId} style={styles.tile}>
+            <Image
+              source={{ uri: photos.getPhotoUri(photoId) }}
+              accessible
+              alt={`Photo ${index + 1}`}
+              style={StyleSheet.absoluteFill}
+            />
+            <View style={styles.removeButton}>
+              <IconButton icon={X} label={`Remove photo ${index + 1}`} onPress={() => removePhoto(photoId)} />
+            </View>
+          </View>
+        ))}
+        {hasRoom && (
+          <Touchable
+            aria-label="Take a photo"
+            disabled={addition.isPending}
+            onPress={() => addition.mutate('camera')}
+            style={[styles.cameraButton, isEmpty ? styles.firstPhoto : styles.tile]}
+          >
+            {addition.isPending ? <Spinner /> : <Icon icon={Camera} size={isEmpty ? 30 : 24} />}
+            <Text variant={isEmpty ? 'bodyStrong' : 'label'} align="center">
+              {isEmpty ? 'Take a photo' : 'Add'}
+            </Text>
+            {isEmpty && (
+              <Text variant="caption" tone="secondary" align="center">
+                The signed note or the unloaded goods
+              </Text>
+            )}
+          </Touchable>
+        )}
+      </View>
+      {hasRoom ? (
+        <Button
+          variant="text"
+          size="small"
+          icon={Images}
+          label="Choose from your photos"
+          isDisabled={addition.isPending}
+          onPress={() => addition.mutate('library')}
+        />
+      ) : (
+        <Text
+          variant="caption"
+          tone="secondary"
+        >{`A proof holds up to ${MAX_PROOF_PHOTO_COUNT} photos.`}</Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: '2.5%' },
+  tile: {
+    width: '31.6%',
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  cameraButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+  },
+  firstPhoto: {
+    width: '100%',
+    minHeight: 148,
+    padding: spacing.lg,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+}));
