@@ -10,10 +10,10 @@ export const ROLE_LABELS: Record<Role, string> = {
 };
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
-  admin: 'Does everything, and manages members and billing details',
-  dispatcher: 'Books trucks, follows deliveries and pays invoices',
-  carrierManager: 'Answers requests, runs the fleet and sends invoices',
-  driver: 'Sees only their own jobs, and never prices',
+  admin: 'Everything, plus members and billing',
+  dispatcher: 'Deliveries, bookings and invoices',
+  carrierManager: 'Requests, fleet, jobs and invoices',
+  driver: 'Own jobs only, without prices',
 };
 
 export function describeRole({ role, driverId }: Member): string {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '../../ui/card';
-import { RowListSkeleton } from '../../ui/skeleton';
+import { Column, Row } from '../../ui/layout';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { spacing } from '../../ui/tokens';
 
 /** A card around a single ListRow, which brings part of the vertical padding itself. */
@@ -11,8 +12,19 @@ export function RowCard({ children }: { children: ReactNode }): ReactNode {
 
 export function RowCardSkeleton(): ReactNode {
   return (
-    <RowCard>
-      <RowListSkeleton count={4} />
-    </RowCard>
+    <Skeleton>
+      {[0, 1, 2].map((index) => (
+        <Card key={index}>
+          <Row gap="md">
+            <SkeletonBlock width={44} height={44} radius={22} />
+            <Column fill gap="sm">
+              <SkeletonBlock width="50%" />
+              <SkeletonBlock width="25%" height={12} />
+              <SkeletonBlock width="70%" height={12} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
   );
 }

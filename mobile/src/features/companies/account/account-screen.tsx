@@ -11,16 +11,13 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { useSync } from '../../../sync/sync-provider';
-import { useCompany, useMember, useProfile } from '../../../sync/use-session';
-import { Avatar } from '../../../ui/avatar';
+import { useCompany, useMember } from '../../../sync/use-session';
 import { ListRow } from '../../../ui/list-row';
 import { ScrollContent } from '../../../ui/screen/scroll-content';
 import { StackScreen } from '../../../ui/screen/stack-screen';
 import { TabScreen } from '../../../ui/screen/tab-screen';
 import { Section } from '../../../ui/section';
-import { Text } from '../../../ui/text';
-import { describeRole } from '../company-labels';
-import { RowCard } from '../row-card';
+import { ProfileCard } from './profile-card';
 import { SignOutSection } from './sign-out-section';
 
 /** The shipper's tab. */
@@ -43,24 +40,10 @@ export function AccountScreen(): ReactNode {
 
 function AccountContent(): ReactNode {
   const { refetchResources } = useSync();
-  const { email } = useProfile();
-  const member = useMember();
 
   return (
     <ScrollContent onRefresh={() => refetchResources(['profile'])}>
-      <RowCard>
-        <ListRow
-          leading={<Avatar name={member.displayName} size="large" />}
-          title={member.displayName}
-          subtitle={describeRole(member)}
-          subtitleTone="primary"
-          onPress={() => router.push('/account/profile')}
-        >
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {email}
-          </Text>
-        </ListRow>
-      </RowCard>
+      <ProfileCard />
       <CompanySection />
       <Section title="App">
         <ListRow icon={Bell} title="Notifications" onPress={() => router.push('/account/notifications')} />

@@ -21,9 +21,10 @@ export function DrivingScreen(): ReactNode {
 function StartDrivingScreen(): ReactNode {
   const linkDriver = useLinkDriver();
   const offlineReason = useOfflineReason('turn this on');
-  const { form, newDriverId } = useDriverChoice(useMember().displayName, (driverId) =>
+  const driverChoice = useDriverChoice(useMember().displayName, (driverId) =>
     linkDriver.mutateAsync({ driverId }),
   );
+  const { form } = driverChoice;
 
   return (
     <form.AppForm>
@@ -39,8 +40,7 @@ function StartDrivingScreen(): ReactNode {
           text="You keep your office screens and get a Drive tab with your own trips."
         />
         <DriverChoiceFields
-          form={form}
-          newDriverId={newDriverId}
+          {...driverChoice}
           label="Which driver are you?"
           newDriverLabel="Add me as a driver"
         />

@@ -9,7 +9,7 @@ import { Card } from '../../../ui/card';
 import { IconBadge } from '../../../ui/icon';
 import { RadioGroup, RadioRow } from '../../../ui/radio-row';
 import { RowListSkeleton } from '../../../ui/skeleton';
-import { type DriverChoice, useUnlinkedDrivers } from './use-driver-choice';
+import type { DriverChoice } from './use-driver-choice';
 
 interface DriverChoiceFieldsProps extends DriverChoice {
   label: string;
@@ -18,11 +18,11 @@ interface DriverChoiceFieldsProps extends DriverChoice {
 
 export function DriverChoiceFields({
   form,
+  drivers,
   newDriverId,
   label,
   newDriverLabel,
 }: DriverChoiceFieldsProps): ReactNode {
-  const drivers = useUnlinkedDrivers();
   const isNewDriver = useStore(form.store, (state) => state.values.driverId === newDriverId);
 
   return (

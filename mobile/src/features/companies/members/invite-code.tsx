@@ -2,6 +2,8 @@ import type { Invite } from '@fleetbook/domain/companies/companies.schemas';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 
 import { useDependencies } from '../../../ports/dependencies';
@@ -9,6 +11,7 @@ import { useCompany } from '../../../sync/use-session';
 import { Button, ButtonRow } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { useFormatter } from '../../../ui/format/use-formatter';
+import { IconText } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
@@ -42,10 +45,16 @@ export function InviteCode({ invite, variant }: { invite: Invite; variant: 'surf
           </Text>
         </Column>
       </Card>
-      <Text tone="secondary" align="center">
-        {invite.driverName ?? 'Your colleague'} signs in to Fleetbook, chooses “Join with an invite code” and
-        enters it. Anyone who has the code can use it, so send it to one person only.
-      </Text>
+      <Column gap="sm" style={{ padding: spacing.xs }}>
+        <IconText
+          icon={Smartphone}
+          text="They sign in to Fleetbook, choose “Join with an invite code” and enter it."
+        />
+        <IconText
+          icon={ShieldCheck}
+          text="Anyone who has the code can use it, so send it to one person only."
+        />
+      </Column>
     </>
   );
 }

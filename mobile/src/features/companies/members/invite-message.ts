@@ -1,4 +1,4 @@
-const CODE_IN_MESSAGE = /enter the code (\w{4} \w{4})/;
+const CODE_IN_MESSAGE = /enter the code (\w{4} \w{4})/i;
 
 /** Groups a code in fours, as people read it aloud. */
 export function formatInviteCode(code: string): string {

@@ -27,9 +27,10 @@ export function InviteScreen(): ReactNode {
   const createInvite = useCreateInvite();
   const offlineReason = useOfflineReason('create a code');
   const [role, setRole] = useState<Role>(companyType === 'shipper' ? 'dispatcher' : 'driver');
-  const { form, newDriverId } = useDriverChoice('', (driverId) =>
+  const driverChoice = useDriverChoice('', (driverId) =>
     createInvite.mutateAsync({ id, role: 'driver', driverId }),
   );
+  const { form } = driverChoice;
 
   if (createInvite.data) return <CreatedInviteScreen invite={createInvite.data} />;
 
@@ -61,12 +62,7 @@ export function InviteScreen(): ReactNode {
           <RolePicker roles={ROLES_BY_COMPANY_TYPE[companyType]} value={role} onChange={setRole} />
         </Card>
         {role === 'driver' && (
-          <DriverChoiceFields
-            form={form}
-            newDriverId={newDriverId}
-            label="Which driver?"
-            newDriverLabel="A new driver"
-          />
+          <DriverChoiceFields {...driverChoice} label="Which driver?" newDriverLabel="A new driver" />
         )}
       </FormScreen>
     </form.AppForm>

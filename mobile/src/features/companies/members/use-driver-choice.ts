@@ -1,4 +1,5 @@
 import { MAX_PAGE_SIZE } from '@fleetbook/domain/common/limits';
+import { hasPermission } from '@fleetbook/domain/companies/permissions';
 import { type Driver, driverInputSchema } from '@fleetbook/domain/fleet/drivers.schemas';
 import { z } from 'zod';
 
@@ -6,6 +7,7 @@ import { describeError } from '../../../sync/describe-error';
 import { useApiMutation } from '../../../sync/use-api-mutation';
 import { type PagedQuery, usePagedQuery } from '../../../sync/use-api-query';
 import { useClientId } from '../../../sync/use-client-id';
+import { useMember } from '../../../sync/use-session';
 import { type AppForm, useAppForm } from '../../../ui/form/use-app-form';
 import { createDriver, listDrivers } from '../../fleet/drivers.api';
 
@@ -21,6 +23,8 @@ interface DriverChoiceValues {
 
 export interface DriverChoice {
   form: AppForm<DriverChoiceValues>;
+  /** The records that nobody is linked to. */
+  drivers: PagedQuery<Driver>;
   /** The `driverId` that stands for a new record, which is then created with this id. */
   newDriverId: string;
 }
@@ -31,9 +35,14 @@ export function useDriverChoice(
   onSubmit: (driverId: string) => Promise<unknown>,
 ): DriverChoice {
   const { id: newDriverId } = useClientId();
+  const drivers = useUnlinkedDrivers();
+  const hasNoChoice = drivers.data?.length === 0 && !drivers.hasNextPage;
   const addDriver = useApiMutation(createDriver, { invalidates: ['drivers'] });
   const form = useAppForm({
-    defaultValues: { driverId: '', newDriver: { name: defaultName, licenceNo: '', phone: '' } },
+    defaultValues: {
+      driverId: hasNoChoice ? newDriverId : '',
+      newDriver: { name: defaultName, licenceNo: '', phone: '' },
+    },
     schema: driverChoiceSchema,
     toInput: (values) => (values.driverId === newDriverId ? values : { driverId: values.driverId }),
     describeError,
@@ -42,16 +51,21 @@ export function useDriverChoice(
       await onSubmit(driverId);
     },
   });
-  return { form, newDriverId };
+  return { form, drivers, newDriverId };
 }
 
-export function useUnlinkedDrivers(): PagedQuery<Driver> {
-  return usePagedQuery(['drivers', 'unlinked'], async (client, cursor) => {
-    const { items, nextCursor } = await listDrivers(client, {
-      archived: false,
-      limit: MAX_PAGE_SIZE,
-      cursor,
-    });
-    return { items: items.filter((driver) => driver.memberUid === null), nextCursor };
-  });
+function useUnlinkedDrivers(): PagedQuery<Driver> {
+  const enabled = hasPermission(useMember(), 'fleet.manage');
+  return usePagedQuery(
+    ['drivers', 'unlinked'],
+    async (client, cursor) => {
+      const { items, nextCursor } = await listDrivers(client, {
+        archived: false,
+        limit: MAX_PAGE_SIZE,
+        cursor,
+      });
+      return { items: items.filter((driver) => driver.memberUid === null), nextCursor };
+    },
+    { enabled },
+  );
 }

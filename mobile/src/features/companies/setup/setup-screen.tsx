@@ -29,14 +29,14 @@ export function SetupScreen(): ReactNode {
             Welcome to Fleetbook
           </Heading>
           <Text tone="secondary" align="center">
-            Set up your company, or join your colleagues.
+            Set up a company, or join your team.
           </Text>
         </Column>
         <RowCard>
           <ListRow
             leading={<IconBadge icon={Building2} tone="accent" />}
             title="Create a company"
-            subtitle="For shippers, carriers and owner-drivers"
+            subtitle="As a shipper or a carrier"
             onPress={() => router.push('/setup/company')}
           />
         </RowCard>
@@ -44,7 +44,7 @@ export function SetupScreen(): ReactNode {
           <ListRow
             leading={<IconBadge icon={KeyRound} tone="accent" />}
             title="Join with an invite code"
-            subtitle="For drivers and office staff who were invited"
+            subtitle="As a driver or office staff"
             onPress={() => router.push('/setup/join')}
           />
         </RowCard>
