@@ -1,5 +1,5 @@
+import { formatIban } from '@fleetbook/domain/companies/iban';
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
-import { friendlyFormatIBAN } from 'ibantools';
 import QRCode from 'qrcode';
 
 import { COLORS, CONTENT_WIDTH, createField, MARGIN, PANEL_PADDING, writePanel } from './layout';
@@ -40,7 +40,7 @@ export function writeBankDetails(document: PDFKit.PDFDocument, invoice: Invoice)
         width: 220,
         paragraphs: [
           ...createField('Account holder', name),
-          ...createField('IBAN', friendlyFormatIBAN(iban) ?? iban, FIELD_GAP),
+          ...createField('IBAN', formatIban(iban), FIELD_GAP),
         ],
       },
       {

@@ -14,9 +14,12 @@ type TaxCategory = UblLine['cac:Item']['cac:ClassifiedTaxCategory'];
 const VAT_SCHEME = { 'cac:TaxScheme': { 'cbc:ID': 'VAT' } };
 const UNIT_CODES = { hour: 'HUR', km: 'KMT', count: 'C62' } as const;
 
-/** The XML writer leaves an ampersand unescaped when it resembles an entity, as in "R&D;". */
+/**
+ * Escapes an ampersand twice: the XML builder decodes entities once, and then writes
+ * anything that resembles one unescaped, so "R&D;" would make the document malformed.
+ */
 function formatXmlText(text: string): string {
-  return normalizeText(text).replaceAll('&', '&amp;');
+  return normalizeText(text).replaceAll('&', '&amp;amp;');
 }
 
 function buildParty({

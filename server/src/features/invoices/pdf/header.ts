@@ -4,6 +4,7 @@ import type { Invoice, InvoiceParty } from '@fleetbook/domain/invoices/invoices.
 
 import { formatCountry, formatDate, formatMoney } from './formats';
 import {
+  COLORS,
   type Column,
   CONTENT_WIDTH,
   createField,
@@ -17,17 +18,25 @@ import { findVatId } from './vat-id';
 const QUARTER_WIDTH = CONTENT_WIDTH / 4;
 const COLUMN_GAP = 14;
 
-function describeState({ state, dueDate, paidAt, carrier }: Invoice): Paragraph {
-  if (state === 'draft') return { text: 'DRAFT. Not a tax invoice.', style: 'strong', color: '#8F5400' };
-  if (state === 'void') return { text: 'VOID. Do not pay this invoice.', style: 'strong', color: '#BE2525' };
-  if (state === 'paid' && paidAt !== null) {
-    return {
-      text: `Paid on ${formatDate(getLocalDate(paidAt, carrier.timeZone))}`,
-      style: 'strong',
-      color: '#0B7445',
-    };
+const STATE_MARKS = {
+  draft: { title: 'DRAFT', text: 'Not a tax invoice', color: COLORS.warning },
+  void: { title: 'VOID', text: 'Do not pay this invoice', color: COLORS.danger },
+};
+
+function describeState({ state, total, currency, dueDate, paidAt, carrier }: Invoice): Paragraph[] {
+  if (state === 'draft' || state === 'void') {
+    const { title, text, color } = STATE_MARKS[state];
+    return [
+      { text: title, style: 'title', color },
+      { text, style: 'strong', color },
+    ];
   }
-  return { text: `Due ${formatDate(dueDate)}`, style: 'secondary' };
+
+  const amount: Paragraph = { text: formatMoney(total, currency), style: 'title' };
+  if (state !== 'paid' || paidAt === null)
+    return [amount, { text: `Due ${formatDate(dueDate)}`, style: 'secondary' }];
+  const paidDate = formatDate(getLocalDate(paidAt, carrier.timeZone));
+  return [amount, { text: `Paid on ${paidDate}`, style: 'strong', color: COLORS.success }];
 }
 
 function describeParty(label: string, party: InvoiceParty): Paragraph[] {
@@ -58,10 +67,7 @@ export function writeHeader(document: PDFKit.PDFDocument, invoice: Invoice): voi
       offset: 2 * QUARTER_WIDTH,
       width: 2 * QUARTER_WIDTH,
       align: 'right',
-      paragraphs: [
-        { text: formatMoney(invoice.total, invoice.currency), style: 'title' },
-        describeState(invoice),
-      ],
+      paragraphs: describeState(invoice),
     },
   ]);
   document.y += 14;

@@ -12,6 +12,9 @@ export const COLORS = {
   divider: '#E3E6EC',
   panel: '#F4F5F7',
   brand: '#1F5AF0',
+  success: '#0B7445',
+  warning: '#8F5400',
+  danger: '#BE2525',
 };
 
 const TEXT_STYLES = {

@@ -16,6 +16,7 @@ import {
 } from './layout';
 
 const CELL_PADDING = 6;
+const TABLE_HEADER_HEIGHT = 16;
 const TOTALS_OFFSET = CONTENT_WIDTH / 2;
 const TOTALS_HEIGHT = 80;
 
@@ -35,10 +36,10 @@ function createCells(
   [label, qty, unitPrice, amount]: [string, string, string, string],
 ): Column[] {
   return [
-    { offset: 0, width: 220, paragraphs: [{ text: label, style }] },
-    { offset: 224, width: 76, align: 'right', paragraphs: [{ text: qty, style }] },
-    { offset: 300, width: 100, align: 'right', paragraphs: [{ text: unitPrice, style }] },
-    { offset: 400, width: CONTENT_WIDTH - 400, align: 'right', paragraphs: [{ text: amount, style }] },
+    { offset: 0, width: 204, paragraphs: [{ text: label, style }] },
+    { offset: 208, width: 70, align: 'right', paragraphs: [{ text: qty, style }] },
+    { offset: 278, width: 110, align: 'right', paragraphs: [{ text: unitPrice, style }] },
+    { offset: 388, width: CONTENT_WIDTH - 388, align: 'right', paragraphs: [{ text: amount, style }] },
   ];
 }
 
@@ -89,14 +90,16 @@ export function writeLineTable(document: PDFKit.PDFDocument, invoice: Invoice): 
   const taxNotes = [{ offset: 0, width: TOTALS_OFFSET - 24, paragraphs: listTaxNotes(invoice) }];
   const totalsHeight = Math.max(TOTALS_HEIGHT, measureRow(document, taxNotes) + 2 * CELL_PADDING);
 
-  writeTableHeader(document);
   lines.forEach((line, index) => {
     const cells = createLineCells(line, invoice);
     // The last line moves to the next page with the totals, so they never stand alone.
     const followingHeight = index === lines.length - 1 ? totalsHeight : 0;
-    if (reserveHeight(document, measureRow(document, cells) + 2 * CELL_PADDING + followingHeight)) {
-      writeTableHeader(document);
-    }
+    const headerHeight = index === 0 ? TABLE_HEADER_HEIGHT : 0;
+    const isNewPage = reserveHeight(
+      document,
+      headerHeight + measureRow(document, cells) + 2 * CELL_PADDING + followingHeight,
+    );
+    if (index === 0 || isNewPage) writeTableHeader(document);
     document.y += CELL_PADDING + 1;
     writeRow(document, cells);
     document.y += CELL_PADDING - 2;

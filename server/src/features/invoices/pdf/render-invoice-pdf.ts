@@ -1,3 +1,6 @@
+import { createRequire } from 'node:module';
+
+import type * as EInvoiceCore from '@e-invoice-eu/core';
 import { getInvoiceTitle, getPdfFilename } from '@fleetbook/domain/invoices/invoice-labels';
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 import sharp from 'sharp';
@@ -44,13 +47,17 @@ export async function renderInvoicePdf(database: Database, invoiceId: string): P
   const electronicInvoice = buildElectronicInvoice(invoice);
   if (electronicInvoice === undefined) return { filename, content };
 
-  // Imported on first use, because loading the package delays the server's start.
-  const { InvoiceService } = await import('@e-invoice-eu/core');
+  // The package's ES module calls `require` on Node and fails, so this loads its CommonJS build.
+  const { InvoiceService }: typeof EInvoiceCore = createRequire(import.meta.url)('@e-invoice-eu/core');
   const facturX = await new InvoiceService(console).generate(electronicInvoice, {
     format: 'Factur-X-EN16931',
     lang: 'en-gb',
     pdf: { buffer: content, filename, mimetype: 'application/pdf' },
-    customMetadata: { title: getInvoiceTitle(invoice), creator: 'Fleetbook' },
+    customMetadata: {
+      title: getInvoiceTitle(invoice),
+      subject: `Delivery ${invoice.delivery.reference}`,
+      creator: 'Fleetbook',
+    },
   });
   return { filename, content: Buffer.from(facturX) };
 }
