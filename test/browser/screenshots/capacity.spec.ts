@@ -74,7 +74,7 @@ test('offers in two currencies for a requested delivery', async ({ page }) => {
 
   await setOffline(page);
   await setNarrowViewport(page);
-  await expect(page.getByText('Offline.')).toBeVisible();
+  await expect(page.getByText(/^Connect to the internet/)).toBeVisible();
   await capture(page, 'capacity', 'offline-narrow');
 
   await page.setViewportSize({ width: 390, height: 844 });

@@ -196,6 +196,6 @@ test('edit delivery', async ({ page }) => {
   await expect(page.getByLabel('Cargo')).toBeVisible();
   await setOffline(page);
   await setNarrowViewport(page);
-  await expect(page.getByText('Offline.')).toBeVisible();
+  await expect(page.getByText(/^Connect to the internet/)).toBeVisible();
   await capture(page, 'delivery-form', 'offline-narrow');
 });
