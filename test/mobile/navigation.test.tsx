@@ -1,5 +1,6 @@
 import { deleteCurrentSession } from '@fleetbook/mobile/src/features/auth/auth.api';
 import { linkDriver } from '@fleetbook/mobile/src/features/companies/account.api';
+import { removeMember } from '@fleetbook/mobile/src/features/companies/companies.api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDialogs } from '../../dev/fakes/mobile/fake-dialogs';
@@ -10,6 +11,7 @@ import {
   addDraft,
   addDriver,
   addDriverRecord,
+  addMember,
   createCarrier,
   createPendingBooking,
   createShipper,
@@ -118,4 +120,14 @@ test('recovers from a rendering error', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByRole('tab', { name: 'Deliveries' })).toBeOnTheScreen();
+});
+
+test('moves a removed member from an open screen to company setup', async () => {
+  const admin = await createShipper(server);
+  const dispatcher = await addMember(admin, { role: 'dispatcher' });
+  const app = await renderApp({ user: dispatcher, path: '/deliveries/new' });
+
+  await removeMember(admin, dispatcher.member.uid);
+
+  await app.waitForPathname('/setup');
 });
