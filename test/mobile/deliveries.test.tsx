@@ -82,7 +82,7 @@ test("shows the carrier's reason on a declined draft", async () => {
 test('shows the arrival estimate once the first position arrives', async () => {
   const { shipper, driver, delivery } = await createJobInStatus(server, 'inTransit');
   await renderApp({ user: shipper });
-  await screen.findByText('Waiting for the first location');
+  await screen.findByText('No position yet');
 
   const now = getTimeAfter(server, 0);
   await sendPings(driver, delivery.id, { sentAt: now, pings: [{ lat: 52.4, lng: 16.9, at: now }] });

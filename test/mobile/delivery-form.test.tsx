@@ -122,6 +122,22 @@ test('keeps a chosen drop-off time when the pickup moves', async () => {
   expect(screen.getByRole('button', { name: /^Drop-off from, .*9 Mar 2090, 10:00$/ })).toBeOnTheScreen();
 });
 
+test('keeps the street line of a whole address', async () => {
+  // The test server's geocoder knows towns only.
+  const places = { items: [{ ...PLACES.warsaw, street: 'Annopol 17' }], nextCursor: null };
+  const fetch = async (url, options) =>
+    url.includes('/v1/places')
+      ? { ok: true, status: 200, json: async () => places }
+      : server.fetch(url, options);
+  await openNewDelivery({ fetch });
+  await pressButton('Pickup, Town or address');
+  await typeText('Town or address', 'Annopol 17, 03-236 Warszawa');
+
+  fireEvent.press(await screen.findByText('Annopol 17, Warsaw'));
+
+  expect(await screen.findByRole('button', { name: 'Pickup, Annopol 17, Warsaw' })).toBeOnTheScreen();
+});
+
 test('says when no place matches', async () => {
   await openNewDelivery();
   await pressButton('Pickup, Town or address');

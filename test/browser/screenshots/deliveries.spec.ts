@@ -108,6 +108,21 @@ test('delivery list', async ({ page }) => {
   await capture(page, 'deliveries', 'large-text');
 });
 
+test('long delivery list', async ({ page }) => {
+  const user = await createShipper(server);
+  await Promise.all(Array.from({ length: 40 }, () => addDraft(user)));
+  const lastDraft = await addDraft(user, buildWindows(server, 5));
+  await openApp(page, { user, path: '/deliveries?group=draft' });
+  await expect(page.getByRole('radio', { name: 'Drafts 41' })).toBeVisible();
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText(lastDraft.reference)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await capture(page, 'deliveries', 'last-page');
+});
+
 test('delivery list without data', async ({ page }) => {
   const user = await createShipper(server);
   await openApp(page, { user });

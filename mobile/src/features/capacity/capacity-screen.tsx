@@ -39,7 +39,7 @@ export function CapacityScreen(): ReactElement {
     >
       {(delivery) =>
         delivery.status === 'draft' || delivery.status === 'requested' ? (
-          <CapacitySearch delivery={delivery} />
+          <CapacitySearch key={countRequestOutcomes(delivery)} delivery={delivery} />
         ) : (
           <DeliveryClosedScreen
             deliveryId={id}
@@ -53,6 +53,11 @@ export function CapacityScreen(): ReactElement {
       }
     </QueryScreen>
   );
+}
+
+/** Once a request has ended, the search starts again with a new booking id: the old one would be a replay. */
+function countRequestOutcomes({ timeline }: Delivery): number {
+  return timeline.filter(({ type }) => type !== 'requested').length;
 }
 
 function CapacitySearch({ delivery }: { delivery: Delivery }): ReactElement {

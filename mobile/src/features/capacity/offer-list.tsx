@@ -9,7 +9,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { useFormatter } from '../../ui/format/use-formatter';
 import { Column } from '../../ui/layout';
 import { SectionTitle } from '../../ui/section';
-import { TRUCK_TYPE_LABELS } from '../fleet/truck-type-labels';
 import { useOffers } from './capacity.queries';
 import { OfferCard } from './offer-card';
 import type { OfferBooking } from './use-book-offer';
@@ -47,8 +46,7 @@ export function OfferList({ delivery, header, booking, canBook, editAction }: Of
     return offers[index + 1]?.currency === currency ? `Lowest price in ${currency}` : undefined;
   }
 
-  const { pickup, truckType, weightKg } = delivery;
-  const truck = `${TRUCK_TYPE_LABELS[truckType].toLowerCase()} for ${formatter.formatWeight(weightKg)}`;
+  const { pickup } = delivery;
   const area = `${formatter.formatDistance(SEARCH_RADIUS_KM, 0)} of ${pickup.city}`;
   const day = formatter.formatDay(pickup.windowStart, pickup.timeZone);
 
@@ -81,7 +79,7 @@ export function OfferList({ delivery, header, booking, canBook, editAction }: Of
         <EmptyState
           illustration="search"
           title="No trucks available"
-          text={`No ${truck} is free within ${area} on ${day}. Try another day or truck type, or check again later.`}
+          text={`No truck that fits is free within ${area} on ${day}. Try another day or truck type, or check again later.`}
           action={editAction}
         />
       }

@@ -1,11 +1,9 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { type DeliveryStatus, isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
-import { estimateArrival } from '@fleetbook/domain/tracking/arrival-estimate';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLivePosition } from '../../sync/use-live-position';
 import { useCompany } from '../../sync/use-session';
 import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/format/use-formatter';
@@ -13,9 +11,10 @@ import { useNow } from '../../ui/format/use-now';
 import { Column, SplitRow } from '../../ui/layout';
 import { ProgressSteps } from '../../ui/progress-steps';
 import { Text } from '../../ui/text';
-import { formatLoad } from './delivery-labels';
+import { SignalText } from '../tracking/signal-text';
+import { useArrivalEstimate } from '../tracking/use-arrival-estimate';
 import { DeliveryRoute } from './delivery-route';
-import { describePunctuality, describeRemark, describeStopTimes } from './delivery-summary';
+import { describeParties, describeRemark, describeStopTimes } from './delivery-summary';
 import { StatusPill } from './status-pill';
 
 const REFRESH_INTERVAL_MS = 30_000;
@@ -26,22 +25,16 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   const formatter = useFormatter();
   const now = useNow(REFRESH_INTERVAL_MS);
   const isCarrier = useCompany().type === 'carrier';
-  const liveDelivery = { ...delivery, lastPos: useLivePosition(delivery) };
-  const { status, booking, dropoff } = delivery;
+  const estimate = useArrivalEstimate(delivery);
+  const { status, booking } = delivery;
 
   const isOnTheRoad = isInGroup(status, 'onTheRoad');
-  const estimate = estimateArrival(liveDelivery, now);
-  const punctuality = estimate && describePunctuality(estimate, formatter);
-  const remark = describeRemark(liveDelivery, now, formatter);
+  const remark = describeRemark(delivery, now, formatter);
   const quote = isOnTheRoad || status === 'cancelled' ? null : booking?.quote;
   const times = {
     ...describeStopTimes(delivery, formatter),
-    ...(estimate && { dropoff: `ETA ${formatter.formatShortDayTime(estimate.at, dropoff.timeZone)}` }),
+    ...(estimate?.time !== undefined && { dropoff: `ETA ${estimate.time}` }),
   };
-  const facts = isCarrier
-    ? [delivery.shipperName, booking?.driver?.name]
-    : [booking?.carrierName ?? delivery.cargo, status !== 'requested' && formatLoad(delivery, formatter)];
-
   return (
     <Card onPress={() => router.push(`/deliveries/${delivery.id}`)}>
       <SplitRow>
@@ -57,8 +50,9 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
       <SplitRow>
         <Column gap="none" style={styles.facts}>
           <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {facts.filter(Boolean).join(' · ')}
+            {describeParties(delivery, isCarrier, formatter)}
           </Text>
+          <SignalText delivery={delivery} />
           {remark && (
             <Text
               variant={remark.tone === 'secondary' ? 'caption' : 'label'}
@@ -69,9 +63,9 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
             </Text>
           )}
         </Column>
-        {punctuality && (
-          <Text variant="captionStrong" tone={punctuality.tone}>
-            {punctuality.text}
+        {estimate && (
+          <Text variant="captionStrong" tone={estimate.punctuality.tone}>
+            {estimate.punctuality.text}
           </Text>
         )}
         {quote && (

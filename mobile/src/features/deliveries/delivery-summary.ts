@@ -1,15 +1,12 @@
 import { hasWindowEnded } from '@fleetbook/domain/bookings/booking-rules';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
-import { DRIVER_STATUSES, type DriverStatus, isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
+import { DRIVER_STATUSES, type DriverStatus } from '@fleetbook/domain/deliveries/delivery-status';
 import type { TimelineEventType } from '@fleetbook/domain/deliveries/timeline.schemas';
-import type { ArrivalEstimate } from '@fleetbook/domain/tracking/arrival-estimate';
-import { getSignalState } from '@fleetbook/domain/tracking/signal-state';
 import { getStatusTime } from '@fleetbook/domain/tracking/trip-history';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Formatter } from '../../ui/format/use-formatter';
 import type { TextTone } from '../../ui/theme';
-import type { StopKind } from './delivery-labels';
+import { formatLoad, type StopKind } from './delivery-labels';
 
 export interface Remark {
   text: string;
@@ -27,6 +24,16 @@ const STOP_EVENTS: Record<DriverStatus, { kind: StopKind; label: string }> = {
   atDropoff: { kind: 'dropoff', label: 'Arrived' },
   delivered: { kind: 'dropoff', label: 'Delivered' },
 };
+
+/** Names the other side of the booking, or the cargo while there is none. */
+export function describeParties(delivery: Delivery, isCarrier: boolean, formatter: Formatter): string {
+  const { booking } = delivery;
+  if (booking === null) return `${delivery.cargo} · ${formatLoad(delivery, formatter)}`;
+  const weight = formatter.formatWeight(delivery.weightKg);
+  return isCarrier
+    ? `${delivery.shipperName} · ${booking.driver?.name ?? weight}`
+    : `${booking.carrierName} · ${weight}`;
+}
 
 /** The latest thing that the driver recorded at each stop, such as "Loaded 06:10". */
 export function describeStopTimes(
@@ -51,28 +58,12 @@ export function describeReplyDeadline(respondBy: string, now: Date, formatter: F
     : { text: 'Reply overdue', tone: 'danger' };
 }
 
-export function describePunctuality({ lateMinutes }: ArrivalEstimate, formatter: Formatter): Remark {
-  return lateMinutes === 0
-    ? { text: 'On time', tone: 'success' }
-    : { text: `${formatter.formatDuration(lateMinutes * millisecondsInMinute)} late`, tone: 'warning' };
-}
-
-function describeSignal(delivery: Delivery, now: Date, formatter: Formatter): Remark | undefined {
-  const state = getSignalState(delivery, delivery.lastPos, now);
-  if (state === 'live') return undefined;
-  if (state === 'notShared') return { text: 'Location not shared', tone: 'warning' };
-  return delivery.lastPos === null
-    ? { text: 'Waiting for the first location', tone: 'secondary' }
-    : { text: `Last seen ${formatter.formatAge(delivery.lastPos.at, now)} ago`, tone: 'warning' };
-}
-
-/** Says why a delivery needs attention, or why it ended. */
+/** Says why a delivery that is not on the road needs attention, or why it ended. */
 export function describeRemark(delivery: Delivery, now: Date, formatter: Formatter): Remark | undefined {
   const lastEvent = delivery.timeline.at(-1);
   if (delivery.status === 'requested' && delivery.booking !== null) {
     return describeReplyDeadline(delivery.booking.respondBy, now, formatter);
   }
-  if (isInGroup(delivery.status, 'onTheRoad')) return describeSignal(delivery, now, formatter);
   if (lastEvent?.type === 'notDelivered') {
     return { text: appendReason('Not delivered', lastEvent.note), tone: 'danger' };
   }

@@ -44,7 +44,7 @@ export function PlaceDetails({ place, onChange, onChangeTown, onDone }: PlaceDet
           value={place.street ?? ''}
           onChangeText={(street) => onChange({ ...place, street })}
           maxLength={MAX_NAME_LENGTH}
-          autoComplete="street-address"
+          autoComplete="off"
           autoCapitalize="words"
           enterKeyHint="done"
         />
