@@ -46,7 +46,8 @@ function showAsOverdue(page: Page, invoice) {
   const overdueFields = { state: 'overdue', dueDate: getTimeAfter(server, -6 * 24).slice(0, 10) };
   const rewriteValue = (_key, value) => {
     if (value?.id === invoice.id) return { ...value, ...overdueFields };
-    if (value?.outstanding) return { ...value, overdue: invoice.total };
+    if (value?.outstanding && value.currency === invoice.currency)
+      return { ...value, overdue: invoice.total };
     return value?.balances ? { ...value, overdueCount: 1, issuedCount: value.issuedCount - 1 } : value;
   };
   return page.route('**/v1/invoices{,/*,?*}', async (route) => {

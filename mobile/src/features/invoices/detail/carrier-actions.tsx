@@ -1,12 +1,9 @@
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 
-import { useDependencies } from '../../../ports/dependencies';
-import type { ConfirmOptions } from '../../../ports/dialogs';
-import { describeError } from '../../../sync/describe-error';
+import { useConfirmedWrite } from '../../../sync/use-confirmed-write';
 import { useOfflineReason } from '../../../sync/use-is-offline';
 import { Button, ButtonRow } from '../../../ui/button';
 import { useFormatter } from '../../../ui/format/use-formatter';
@@ -17,24 +14,6 @@ import { useDeleteInvoice, useInvoiceMutation } from '../invoices.queries';
 
 interface ActionProps {
   invoice: Invoice;
-}
-
-/**
- * Returns a function that asks, writes, and reports the result. A refusal is a dialog,
- * because the refetch that follows it can remove the button.
- */
-function useConfirmedWrite<Result>(
-  mutation: UseMutationResult<Result, Error, string>,
-  question: ConfirmOptions,
-  onSuccess: (result: Result) => void,
-): (invoiceId: string) => Promise<void> {
-  const { dialogs } = useDependencies();
-  return async (invoiceId) => {
-    if (!(await dialogs.confirm(question))) return;
-    await mutation
-      .mutateAsync(invoiceId)
-      .then(onSuccess, (error: unknown) => dialogs.showAlert(describeError(error)));
-  };
 }
 
 export function DraftFooter({ invoice }: ActionProps): ReactElement {

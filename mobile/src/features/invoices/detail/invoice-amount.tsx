@@ -28,7 +28,8 @@ export function InvoiceAmount({ invoice, partyName }: { invoice: Invoice; partyN
         maxFontSizeMultiplier={1.2}
         style={isVoid && styles.voidAmount}
       >
-        {amount}
+        {/* With large text, a currency code can move to a line of its own. */}
+        {amount.replace(/([A-Z])\u00a0/, '$1 ')}
       </Text>
       <InvoicePill invoice={invoice} />
     </Column>

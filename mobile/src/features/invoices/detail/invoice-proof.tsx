@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { useFormatter } from '../../../ui/format/use-formatter';
+import { toCalendarDate } from '../../../ui/format/wall-clock';
 import { IconBadge, IconText } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
@@ -23,7 +24,7 @@ export function InvoiceProof({ invoice }: { invoice: Invoice }): ReactElement {
         <ListRow
           leading={<IconBadge icon={PackageCheck} tone="success" />}
           title="Proof of delivery"
-          subtitle={`Received by ${proof.recipient} · ${formatter.formatShortDayTime(proof.at, dropoff.timeZone)}`}
+          subtitle={`Received by ${proof.recipient} · ${formatter.formatCalendarDate(toCalendarDate(proof.at, dropoff.timeZone))}, ${formatter.formatTime(proof.at, dropoff.timeZone)}`}
           onPress={() => router.push(`/deliveries/${id}`)}
         />
       )}

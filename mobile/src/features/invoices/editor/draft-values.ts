@@ -40,7 +40,12 @@ export function convertToValues({ lines, taxRate, isReverseCharge, taxNote, dueD
 }
 
 function convertLine(line: LineValues): unknown {
-  return { ...line, qty: toNumber(line.qty), unit: line.unit === COUNT_UNIT ? undefined : line.unit };
+  return {
+    ...line,
+    qty: toNumber(line.qty),
+    unitPrice: line.unitPrice || undefined,
+    unit: line.unit === COUNT_UNIT ? undefined : line.unit,
+  };
 }
 
 function convertTaxRate({ taxPercent, isReverseCharge }: DraftValues): string | undefined {

@@ -1,20 +1,18 @@
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useCompany } from '../../../sync/use-session';
 import { Card } from '../../../ui/card';
 import { useFormatter } from '../../../ui/format/use-formatter';
-import { Column, SplitRow } from '../../../ui/layout';
+import { SplitRow } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { formatRoute } from '../../deliveries/delivery-labels';
 import { InvoicePill } from '../invoice-pill';
+import { JobAmountRow } from './job-amount-row';
 
 export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactElement {
-  const formatter = useFormatter();
+  const { formatMoney } = useFormatter();
   const otherParty = useCompany().type === 'carrier' ? invoice.shipper : invoice.carrier;
-  const isVoid = invoice.state === 'void';
 
   return (
     <Card onPress={() => router.push(`/invoices/${invoice.id}`)}>
@@ -24,29 +22,12 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactElement {
           {invoice.number}
         </Text>
       </SplitRow>
-      <SplitRow align="flex-start">
-        <Column gap="none" style={styles.description}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {otherParty.name}
-          </Text>
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {`${formatRoute(invoice.delivery)} · ${invoice.delivery.reference}`}
-          </Text>
-        </Column>
-        <Text
-          variant="bodyStrong"
-          tone={isVoid ? 'secondary' : 'primary'}
-          tabular
-          style={isVoid && styles.voidAmount}
-        >
-          {formatter.formatMoney(invoice.total, invoice.currency)}
-        </Text>
-      </SplitRow>
+      <JobAmountRow
+        partyName={otherParty.name}
+        delivery={invoice.delivery}
+        amountText={formatMoney(invoice.total, invoice.currency)}
+        isVoid={invoice.state === 'void'}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-  voidAmount: { textDecorationLine: 'line-through' },
-});

@@ -5,12 +5,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { QueryList } from '../../../sync/components/query-list';
 import { Card } from '../../../ui/card';
 import { useFormatter } from '../../../ui/format/use-formatter';
-import { Column, SplitRow } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
-import { formatRoute } from '../../deliveries/delivery-labels';
 import { CreateInvoiceButton } from '../create-invoice-button';
 import { useUninvoicedJobs } from '../invoices.queries';
+import { JobAmountRow } from './job-amount-row';
 
 export function UninvoicedJobList({ empty }: { empty: ReactNode }): ReactElement {
   return (
@@ -30,24 +29,18 @@ function UninvoicedJobCard({ delivery }: { delivery: Delivery }): ReactElement {
   return (
     <Card>
       <Touchable onPress={() => router.push(`/deliveries/${delivery.id}`)}>
-        <Column gap="none">
-          <SplitRow align="flex-start">
-            <Text variant="bodyStrong">{delivery.shipperName}</Text>
-            {booking?.quote && (
-              <Text variant="bodyStrong" tabular>
-                {formatter.formatMoney(booking.quote.price, booking.quote.currency)}
-              </Text>
-            )}
-          </SplitRow>
+        <JobAmountRow
+          partyName={delivery.shipperName}
+          delivery={delivery}
+          amountText={
+            booking?.quote ? formatter.formatMoney(booking.quote.price, booking.quote.currency) : undefined
+          }
+        />
+        {proof && (
           <Text variant="caption" tone="secondary">
-            {`${formatRoute(delivery)} · ${reference}`}
+            {`Delivered ${formatter.formatDayTime(proof.at, delivery.dropoff.timeZone)}`}
           </Text>
-          {proof && (
-            <Text variant="caption" tone="secondary">
-              {`Delivered ${formatter.formatDayTime(proof.at, delivery.dropoff.timeZone)}`}
-            </Text>
-          )}
-        </Column>
+        )}
       </Touchable>
       {booking && (
         <CreateInvoiceButton
