@@ -9,20 +9,18 @@ import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { Spinner } from '../../../ui/spinner';
 import { useSignOut } from '../../auth/use-sign-out';
+import { useUnsentUpdatesWarning } from '../../trips/unsent-updates';
 import { useSignOutEverywhere } from '../account.queries';
-import { useUnsentUpdatesText } from './use-unsent-updates-text';
 
 export function SignOutSection(): ReactNode {
   const { dialogs } = useDependencies();
   const signOut = useSignOut();
   const signOutEverywhere = useSignOutEverywhere();
   const offlineReason = useOfflineReason('do this');
-  const unsentUpdatesText = useUnsentUpdatesText();
+  const unsentUpdatesWarning = useUnsentUpdatesWarning();
 
   async function confirmSignOut(title: string, consequence: string, onConfirm: () => unknown): Promise<void> {
-    const message = unsentUpdatesText
-      ? `This phone has ${unsentUpdatesText} not sent yet. Your office gets nothing of that until you sign in here again.`
-      : consequence;
+    const message = unsentUpdatesWarning ?? consequence;
     if (await dialogs.confirm({ title, message, confirmLabel: 'Sign out', isDestructive: true })) onConfirm();
   }
 

@@ -5,9 +5,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Truck from 'lucide-react-native/icons/truck';
 
 import { useCompany, useMember } from '../../../sync/use-session';
+import { useFormatter } from '../../../ui/format/use-formatter';
+import { countEntries } from '../../trips/unsent-updates';
+import { useOutboxState } from '../../trips/use-trip-recorder';
 import { useMembers } from '../companies.queries';
 import type { Consequence } from './consequences-screen';
-import { useUnsentUpdatesText } from './use-unsent-updates-text';
 
 const CLOSURE_TEXT: Record<CompanyType, string> = {
   shipper:
@@ -20,7 +22,8 @@ const CLOSURE_TEXT: Record<CompanyType, string> = {
 export function useDepartureConsequences(): Consequence[] {
   const member = useMember();
   const company = useCompany();
-  const unsentUpdatesText = useUnsentUpdatesText();
+  const formatter = useFormatter();
+  const unsentCount = countEntries(useOutboxState().groups);
   // Only an admin can be a company's last member.
   const isAdmin = hasPermission(member, 'company.manage');
   const memberCount = useMembers({ enabled: isAdmin }).data?.length;
@@ -37,11 +40,11 @@ export function useDepartureConsequences(): Consequence[] {
       text: 'Upcoming jobs go back to the office. A trip in progress must end first.',
     });
   }
-  if (unsentUpdatesText) {
+  if (unsentCount > 0) {
     consequences.push({
       icon: CloudOff,
       tone: 'warning',
-      title: `${unsentUpdatesText} not sent`,
+      title: formatter.formatCount(unsentCount, 'unsent update'),
       text: 'What is still on this phone will never reach your office.',
     });
   }
