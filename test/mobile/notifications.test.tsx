@@ -1,0 +1,62 @@
+import { getNotificationPreferences } from '@fleetbook/mobile/src/features/notifications/notifications.api';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakePush } from '../../dev/fakes/mobile/fake-push';
+import { renderApp } from '../support/mobile/render-app';
+import { server } from '../support/running-server';
+import { createShipper } from '../support/server/factories';
+import { createIssuedInvoice } from '../support/server/invoice-factories';
+
+test('creates an Android channel for each category', async () => {
+  const app = await renderApp({ user: await createShipper(server) });
+
+  await waitFor(() =>
+    expect(app.dependencies.push.channels.map(({ id }) => id)).toEqual(['bookings', 'trips', 'invoices']),
+  );
+});
+
+test('opens the screen of a tapped push', async () => {
+  const { shipper, invoice } = await createIssuedInvoice(server);
+  const app = await renderApp({ user: shipper });
+  await app.waitForPathname('/deliveries');
+
+  act(() => app.dependencies.push.tapNotification({ path: `/invoices/${invoice.id}` }));
+
+  expect(await screen.findByText(`Invoice ${invoice.number}`)).toBeOnTheScreen();
+});
+
+test('opens the screen of the push that started the app', async () => {
+  const { shipper, invoice } = await createIssuedInvoice(server);
+  const push = createFakePush();
+  push.tapNotification({ path: `/invoices/${invoice.id}` });
+
+  await renderApp({ user: shipper, dependencies: { push } });
+
+  expect(await screen.findByText(`Invoice ${invoice.number}`)).toBeOnTheScreen();
+});
+
+test('saves a channel that the member turns off', async () => {
+  const shipper = await createShipper(server);
+  await renderApp({ user: shipper, path: '/account/notifications' });
+
+  fireEvent(await screen.findByRole('switch', { name: 'Trips: Email' }), 'valueChange', false);
+
+  await waitFor(async () =>
+    expect((await getNotificationPreferences(shipper)).categories.trips).toEqual({
+      push: true,
+      email: false,
+    }),
+  );
+});
+
+test('offers Settings when notifications are denied', async () => {
+  const push = Object.assign(createFakePush(), { permission: 'denied' });
+
+  await renderApp({
+    user: await createShipper(server),
+    path: '/account/notifications',
+    dependencies: { push },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
