@@ -5,10 +5,11 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { FakeContext } from './fake-context';
+import { fakeBankRoutes } from './fakes/server/fake-bank.routes';
 
 const pushQuerySchema = z.object({ token: z.string(), after: z.coerce.number().int().min(0).default(0) });
 
-/** Adds what the browser preview needs: CORS for local pages, and the fake notifier's pushes. */
+/** Adds what the browser preview needs: CORS for local pages, the fake notifier's pushes and the fake bank. */
 export function createDevServer(context: FakeContext): FastifyInstance {
   const app = createServer(context);
   app.register(cors, {
@@ -16,6 +17,7 @@ export function createDevServer(context: FakeContext): FastifyInstance {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 3600,
   });
+  app.register(fakeBankRoutes, { gateway: context.paymentGateway });
 
   app
     .withTypeProvider<ZodTypeProvider>()

@@ -4,24 +4,27 @@ import { createLogger } from '@fleetbook/server/logger';
 
 import { createFakeMailer, type FakeMailer } from './fakes/server/fake-mailer';
 import { createFakeNotifier, type FakeNotifier } from './fakes/server/fake-notifier';
+import { createFakePaymentGateway, type FakePaymentGateway } from './fakes/server/fake-payment-gateway';
 import { fixedCodeGenerator } from './fakes/server/fixed-code-generator';
 import { fixedPlacesGeocoder } from './fakes/server/fixed-places';
 
 export interface FakeContext extends ServerContext {
   mailer: FakeMailer;
   notifier: FakeNotifier;
+  paymentGateway: FakePaymentGateway;
 }
 
 /** A real database, and a fake for every outside service. */
 export function createFakeContext(databaseUrl: string, clock: ServerContext['clock']): FakeContext {
   const logger = createLogger('warn');
-  return {
+  const context: FakeContext = {
     ...connectDatabase(databaseUrl, logger, 6),
     logger,
     clock,
     geocoder: fixedPlacesGeocoder,
     mailer: createFakeMailer(),
     notifier: createFakeNotifier(),
+    paymentGateway: createFakePaymentGateway(() => context.settings.publicUrl),
     signInCodeGenerator: fixedCodeGenerator,
     settings: {
       publicUrl: 'http://localhost',
@@ -30,4 +33,5 @@ export function createFakeContext(databaseUrl: string, clock: ServerContext['clo
       signInCodesPerEmailPerHour: 1000,
     },
   };
+  return context;
 }

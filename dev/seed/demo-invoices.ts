@@ -5,9 +5,11 @@ import {
   updateInvoice,
   voidInvoice,
 } from '@fleetbook/mobile/src/features/invoices/invoices.api';
+import { payByCard, recordTransfer } from '@fleetbook/mobile/src/features/payments/payments.api';
 import { addDays } from 'date-fns/addDays';
 
 import type { FakeClock } from '../fakes/server/fake-clock';
+import { TEST_CARDS } from '../fakes/server/test-cards';
 import type { DemoCompanies } from './demo-companies';
 import { type Site, SITES } from './demo-sites';
 import { type DeliveryPlan, type DemoJob, seedDeliveredJob } from './seed-delivery';
@@ -45,7 +47,21 @@ export async function seedHistory(
     );
 
   await seedIssuedInvoice(clock, await deliverFromWarsaw(30, SITES.krakow, 'Pasta'));
-  await seedIssuedInvoice(clock, await deliverFromWarsaw(20, SITES.gdansk, 'Bottled water'));
+
+  const cardInvoice = await seedIssuedInvoice(
+    clock,
+    await deliverFromWarsaw(20, SITES.gdansk, 'Bottled water'),
+  );
+  clock.advance({ days: 1 });
+  await payByCard(mazovia, cardInvoice.id, { card: TEST_CARDS.accepted });
+
+  const transferInvoice = await seedIssuedInvoice(
+    clock,
+    await deliverFromWarsaw(16, SITES.lodz, 'Breakfast cereal'),
+  );
+  clock.advance({ days: 3 });
+  const receivedDate = addDays(clock.now(), -1).toISOString().slice(0, 10);
+  await recordTransfer(nordtrans, transferInvoice.id, { receivedDate });
 
   const correctedJob = await deliverFromWarsaw(9, SITES.poznan, 'Tinned fruit');
   await voidInvoice(nordtrans, (await seedIssuedInvoice(clock, correctedJob)).id);

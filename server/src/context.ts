@@ -7,6 +7,7 @@ import type { Clock } from './ports/clock';
 import type { Geocoder } from './ports/geocoder';
 import type { Mailer } from './ports/mailer';
 import type { Notifier } from './ports/notifier';
+import type { PaymentGateway } from './ports/payment-gateway';
 import type { SignInCodeGenerator } from './ports/sign-in-code-generator';
 
 /** What an entry point hands to the server. */
@@ -19,6 +20,8 @@ export interface ServerContext {
   geocoder: Geocoder;
   mailer: Mailer;
   notifier: Notifier;
+  /** Null when card payment is not configured. */
+  paymentGateway: PaymentGateway | null;
   signInCodeGenerator: SignInCodeGenerator;
   settings: {
     /** The address at which phones and browsers reach the server, without a trailing slash. */

@@ -6,6 +6,7 @@ import { importPlaces } from './adapters/places/import-places';
 import { createPhotonGeocoder } from './adapters/places/photon-geocoder';
 import { randomCodeGenerator } from './adapters/random-code-generator';
 import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createStripeGateway } from './adapters/stripe/stripe-gateway';
 import { systemClock } from './adapters/system-clock';
 import type { ServerContext } from './context';
 import { createServer } from './create-server';
@@ -22,6 +23,11 @@ function createContext(environment: Environment): ServerContext {
   const logger = createLogger(environment.LOG_LEVEL);
   const connection = connectDatabase(environment.DATABASE_URL, logger, environment.DATABASE_POOL_SIZE);
   const dataset = createDatasetGeocoder(connection.database);
+  const {
+    STRIPE_API_URL: apiUrl,
+    STRIPE_SECRET_KEY: secretKey,
+    STRIPE_WEBHOOK_SECRET: webhookSecret,
+  } = environment;
 
   return {
     ...connection,
@@ -35,6 +41,8 @@ function createContext(environment: Environment): ServerContext {
       url: environment.EXPO_PUSH_URL,
       accessToken: environment.EXPO_ACCESS_TOKEN,
     }),
+    paymentGateway:
+      secretKey && webhookSecret ? createStripeGateway({ apiUrl, secretKey, webhookSecret, logger }) : null,
     signInCodeGenerator: randomCodeGenerator,
     settings: {
       publicUrl: environment.PUBLIC_URL,

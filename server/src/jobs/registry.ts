@@ -5,6 +5,7 @@ import { sweepOverdueInvoices } from '../features/invoices/invoices.jobs';
 import { sendEmail } from '../features/notifications/email.jobs';
 import { notify } from '../features/notifications/notifications.jobs';
 import { checkPushReceipts, sendPush } from '../features/notifications/push.jobs';
+import { sweepPendingPayments } from '../features/payments/payments.jobs';
 import { sweepExpiredPings } from '../features/tracking/tracking.jobs';
 import type { TaskPayloads } from './enqueue-task';
 import { unlockAbandonedTasks } from './unlock-abandoned-tasks';
@@ -22,5 +23,6 @@ export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> =
   sweepUnansweredRequests,
   sweepExpiredPings,
   sweepOverdueInvoices,
+  sweepPendingPayments,
   unlockAbandonedTasks,
 };
