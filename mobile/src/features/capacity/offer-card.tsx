@@ -52,7 +52,7 @@ export function OfferCard({
           <Column fill gap="none">
             <Text variant="bodyStrong">{offer.carrierName}</Text>
             <Text variant="caption" tone="secondary">
-              Based in {offer.baseName}
+              From {offer.baseName}
             </Text>
           </Column>
         </Row>

@@ -18,7 +18,7 @@ export function TabScreen({ title, actions, ...slots }: TabScreenProps): ReactEl
     <ScreenFrame
       header={
         <Row style={styles.header}>
-          <Heading variant="title" style={styles.title}>
+          <Heading variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
             {title}
           </Heading>
           {actions}

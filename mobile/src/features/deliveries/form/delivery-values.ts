@@ -8,7 +8,7 @@ import { toTimestamp, toWallClock } from '../../../ui/format/wall-clock';
 import { getStreetLine } from '../delivery-labels';
 import { suggestDropoffStart, suggestPickupStart, suggestWindowEnd } from './suggested-windows';
 
-export interface StopValues {
+interface StopValues {
   place: Place | null;
   /** Wall-clock times in the zone of `place`. */
   windowStart: string;
