@@ -263,7 +263,7 @@ describe('sign-out', () => {
 
     await press('Sign out');
 
-    expect(await screen.findByText(/This phone has 2 updates/)).toBeOnTheScreen();
+    expect(await screen.findByText(/This phone has 2 unsent updates/)).toBeOnTheScreen();
   });
 
   test('stops tracking', async () => {

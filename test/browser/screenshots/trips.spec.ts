@@ -172,7 +172,7 @@ test('trip in transit', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Undo/ })).toBeHidden();
   await capture(page, 'trip', 'offline');
 
-  await page.getByText(/saved to send later/).click();
+  await page.getByRole('button', { name: /saved to send later/ }).click();
   await waitForText(page, 'Unsent updates');
   await capture(page, 'unsent-updates', 'waiting');
 

@@ -56,7 +56,7 @@ export function CurrentStop({ job, position }: { job: Job; position: Coordinates
   return (
     <Column gap="lg">
       <Column gap="none">
-        <Text variant="caption" tone="secondary" tabular>
+        <Text variant="caption" tone="secondary">
           {overline.filter(Boolean).join(' · ')}
         </Text>
         <Heading
@@ -65,7 +65,7 @@ export function CurrentStop({ job, position }: { job: Job; position: Coordinates
         >
           {stop.address}
         </Heading>
-        <Text variant="bodyMedium" tone="secondary" tabular>
+        <Text variant="bodyMedium" tone="secondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Column>

@@ -39,14 +39,14 @@ export function JobCard({ job }: { job: Job }): ReactElement {
           )}
           {job.unsentStatus !== null && <Pill label="Not sent yet" tone="warning" />}
         </Row>
-        <Text variant="caption" tone="secondary" tabular>
+        <Text variant="caption" tone="secondary">
           {job.reference}
         </Text>
       </SplitRow>
       {isDelivered ? (
         <SplitRow>
           <Text variant="bodyStrong">{formatRoute(job)}</Text>
-          <Text variant="caption" tone="secondary" tabular>
+          <Text variant="caption" tone="secondary">
             {formatter.formatShortDayTime(getDeliveredAt(job))}
           </Text>
         </SplitRow>
@@ -73,11 +73,10 @@ function CurrentTripSummary({ job }: { job: Job }): ReactElement {
     <>
       <Row>
         <Column gap="none" fill>
-          <Text variant="heading">{formatAddress(job[kind])}</Text>
-          <Text
-            tone="secondary"
-            tabular
-          >{`${STOP_LABELS[kind]} · ${formatStopWindow(job[kind], formatter)}`}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.5}>
+            {formatAddress(job[kind])}
+          </Text>
+          <Text tone="secondary">{`${STOP_LABELS[kind]} · ${formatStopWindow(job[kind], formatter)}`}</Text>
         </Column>
         <Icon icon={ChevronRight} tone="secondary" size={24} />
       </Row>

@@ -7,9 +7,11 @@ import { isGoneError } from '../../sync/error-checks';
 import { describeRefusal, isJobLost } from '../../sync/outbox/refusal';
 import { useMember } from '../../sync/use-session';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ScrollContent } from '../../ui/screen/scroll-content';
 import { StackScreen } from '../../ui/screen/stack-screen';
+import { DetailSkeleton } from '../../ui/skeleton';
 import { useDelivery } from '../deliveries/deliveries.queries';
 import { applyOutbox, type Job } from './job';
 import { openUnsentUpdates } from './outbox-banner';
@@ -36,9 +38,17 @@ export function JobScreen({ children }: { children: (job: Job) => ReactNode }): 
 
   if (isGoneError(query.error)) return <LostJobScreen deliveryId={id} reason="not-found" />;
   return (
-    <QueryScreen query={query} title="Job" subject="this job">
+    <QueryScreen query={query} title="Job" subject="this job" skeleton={<JobSkeleton />}>
       {renderDelivery}
     </QueryScreen>
+  );
+}
+
+function JobSkeleton(): ReactNode {
+  return (
+    <Card>
+      <DetailSkeleton />
+    </Card>
   );
 }
 

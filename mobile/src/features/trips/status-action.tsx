@@ -58,7 +58,7 @@ export function StatusAction({ job }: { job: Job }): ReactNode {
           <Button
             variant="driver"
             label="Add proof of delivery"
-            onPress={() => router.push(`/trips/${job.id}/proof`)}
+            onPress={() => router.navigate(`/trips/${job.id}/proof`)}
           />
         ) : (
           <Button

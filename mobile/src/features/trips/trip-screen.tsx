@@ -5,6 +5,7 @@ import { useFormatter } from '../../ui/format/use-formatter';
 import { IconText } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { MapScreen, MapSheetContent } from '../../ui/screen/map-screen';
+import { DeliveryMap } from '../tracking/delivery-map';
 import { BackgroundPermissionRow } from './background-permission-row';
 import { CurrentStop } from './current-stop';
 import { DeliveredScreen } from './delivered-screen';
@@ -14,7 +15,6 @@ import { JobScreen } from './job-screen';
 import { LocationNotice, LocationPill } from './location-status';
 import { RefusalNotice, useOutboxBanner } from './outbox-banner';
 import { StatusAction } from './status-action';
-import { TripMap } from './trip-map';
 import { TripSteps } from './trip-steps';
 import { useTrackerState } from './use-trip-recorder';
 
@@ -37,7 +37,7 @@ function UnfinishedTrip({ job }: { job: Job }): ReactElement {
 
   return (
     <MapScreen
-      renderMap={(padding) => <TripMap job={job} position={position} edgePadding={padding} />}
+      renderMap={(padding) => <DeliveryMap delivery={{ ...job, lastPos: position }} edgePadding={padding} />}
       restingRatio={0.6}
       headerEnd={isTracked && <LocationPill />}
       banner={banner}

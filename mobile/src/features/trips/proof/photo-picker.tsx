@@ -11,7 +11,6 @@ import { useDependencies } from '../../../ports/dependencies';
 import type { PhotoSource } from '../../../ports/photos';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
-import { IconButton } from '../../../ui/icon-button';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Spinner } from '../../../ui/spinner';
@@ -42,7 +41,7 @@ export function PhotoPicker({ photoIds, onChange }: PhotoPickerProps): ReactElem
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       {addition.data?.status === 'permissionDenied' && (
         <Notice
           tone="warning"
@@ -60,12 +59,18 @@ export function PhotoPicker({ photoIds, onChange }: PhotoPickerProps): ReactElem
             <Image
               source={{ uri: photos.getPhotoUri(photoId) }}
               accessible
-              alt={`Photo ${index + 1}`}
+              accessibilityLabel={`Photo ${index + 1}`}
               style={StyleSheet.absoluteFill}
             />
-            <View style={styles.removeButton}>
-              <IconButton icon={X} label={`Remove photo ${index + 1}`} onPress={() => removePhoto(photoId)} />
-            </View>
+            <Touchable
+              aria-label={`Remove photo ${index + 1}`}
+              onPress={() => removePhoto(photoId)}
+              style={styles.removeButton}
+            >
+              <View style={styles.removeBadge}>
+                <Icon icon={X} size={16} />
+              </View>
+            </Touchable>
           </View>
         ))}
         {hasRoom && (
@@ -115,7 +120,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
-  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  removeButton: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },
+  removeBadge: { padding: 6, borderRadius: radii.full, backgroundColor: colors.surface },
   cameraButton: {
     alignItems: 'center',
     justifyContent: 'center',
