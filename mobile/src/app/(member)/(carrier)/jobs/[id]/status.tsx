@@ -1,0 +1,1 @@
+export { RecordStatusScreen as default } from '../../../../../features/bookings/record-status-screen';

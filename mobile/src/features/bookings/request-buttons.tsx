@@ -1,0 +1,40 @@
+import { hasWindowEnded } from '@fleetbook/domain/bookings/booking-rules';
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import type { ReactElement } from 'react';
+
+import { useOfflineReason } from '../../sync/use-is-offline';
+import { Button, type ButtonProps, ButtonRow } from '../../ui/button';
+import type { OpenSheet } from './use-booking-sheet';
+
+interface RequestButtonsProps extends Pick<ButtonProps, 'size'> {
+  delivery: Delivery;
+  now: Date;
+  openSheet: OpenSheet;
+}
+
+export function RequestButtons({ delivery, now, size, openSheet }: RequestButtonsProps): ReactElement {
+  const offlineReason = useOfflineReason('reply');
+  const hasPickupEnded = hasWindowEnded(delivery.pickup, now);
+  const endedReason = hasPickupEnded ? 'The pickup window has ended, so you can only decline.' : undefined;
+  const subject = `${delivery.reference} from ${delivery.shipperName}`;
+
+  return (
+    <ButtonRow disabledReason={offlineReason ?? endedReason}>
+      <Button
+        label="Decline"
+        accessibilityLabel={`Decline ${subject}`}
+        variant="secondary"
+        size={size}
+        isDisabled={offlineReason !== undefined}
+        onPress={() => openSheet('decline', delivery)}
+      />
+      <Button
+        label="Accept"
+        accessibilityLabel={`Accept ${subject}`}
+        size={size}
+        isDisabled={offlineReason !== undefined || hasPickupEnded}
+        onPress={() => openSheet('assignment', delivery)}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+
+import { useCompany } from '../../../sync/use-session';
+import { Avatar } from '../../../ui/avatar';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Row } from '../../../ui/layout';
+import { Plate } from '../../../ui/plate';
+import { Text } from '../../../ui/text';
+import { useCallPhone } from '../../../ui/use-call-phone';
+import { TRUCK_TYPE_LABELS } from '../../fleet/truck-type-labels';
+
+/** The driver and truck. Until there is a driver, the other company takes the driver's position. */
+export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement | null {
+  const callPhone = useCallPhone();
+  const isCarrier = useCompany().type === 'carrier';
+  if (delivery.booking === null) return null;
+
+  const { driver, truck, carrierName } = delivery.booking;
+  const name = driver?.name ?? (isCarrier ? delivery.shipperName : carrierName);
+
+  return (
+    <Card variant="muted">
+      <Row gap="md">
+        <Avatar name={name} variant="surface" />
+        <Column gap="none" fill>
+          <Text variant="bodyStrong">{name}</Text>
+          <Row wrap gap="xs">
+            <Text variant="caption" tone="secondary">
+              {driver && !isCarrier ? carrierName : TRUCK_TYPE_LABELS[truck.type]}
+            </Text>
+            <Plate plate={truck.plate} />
+          </Row>
+        </Column>
+        {driver && driver.phone !== '' && (
+          <IconButton
+            icon={Phone}
+            label={`Call ${driver.name}`}
+            onPress={() => void callPhone(driver.phone)}
+          />
+        )}
+      </Row>
+      {driver?.hasApp === false && delivery.status !== 'delivered' && delivery.status !== 'cancelled' && (
+        <Text variant="caption" tone="secondary">
+          {`No live location: this driver has no app, so ${isCarrier ? 'you record' : 'the carrier records'} each status.`}
+        </Text>
+      )}
+    </Card>
+  );
+}

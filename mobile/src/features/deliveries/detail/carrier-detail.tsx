@@ -1,0 +1,34 @@
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import type { ReactElement } from 'react';
+
+import { useOfflineReason } from '../../../sync/use-is-offline';
+import { Button } from '../../../ui/button';
+import { useNow } from '../../../ui/format/use-now';
+import { navigateBack } from '../../../ui/screen/back-button';
+import { RequestButtons } from '../../bookings/request-buttons';
+import { useBookingSheet } from '../../bookings/use-booking-sheet';
+import { DetailLayout, REFRESH_INTERVAL_MS } from './detail-layout';
+import { useCarrierActions } from './use-carrier-actions';
+
+export function CarrierDetail({ delivery }: { delivery: Delivery }): ReactElement {
+  const now = useNow(REFRESH_INTERVAL_MS);
+  const offlineReason = useOfflineReason('update this job');
+  const { sheet, openSheet } = useBookingSheet(navigateBack);
+  const { primaryAction, actions } = useCarrierActions(delivery, openSheet);
+
+  const footer =
+    delivery.status === 'requested' ? (
+      <RequestButtons delivery={delivery} now={now} openSheet={openSheet} />
+    ) : (
+      primaryAction && (
+        <Button label={primaryAction.label} disabledReason={offlineReason} onPress={primaryAction.run} />
+      )
+    );
+
+  return (
+    <>
+      <DetailLayout delivery={delivery} now={now} actions={actions} footer={footer} />
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import type { ReactElement } from 'react';
+
+import { useCompany } from '../../../sync/use-session';
+import { useFormatter } from '../../../ui/format/use-formatter';
+import { KeyValueRow } from '../../../ui/key-value-row';
+import { formatPriceBasis, formatTruck } from '../../bookings/booking-labels';
+import { TRUCK_TYPE_LABELS } from '../../fleet/truck-type-labels';
+import { formatLoad } from '../delivery-labels';
+import { DetailSection } from './detail-section';
+
+export function DeliveryFacts({ delivery }: { delivery: Delivery }): ReactElement {
+  const formatter = useFormatter();
+  const isCarrier = useCompany().type === 'carrier';
+  const { booking, orderNumber } = delivery;
+  const quote = delivery.status === 'cancelled' ? null : booking?.quote;
+
+  return (
+    <DetailSection title="Details">
+      {isCarrier && <KeyValueRow label="Shipper" value={delivery.shipperName} />}
+      <KeyValueRow label="Cargo" value={delivery.cargo} />
+      <KeyValueRow label="Load" value={formatLoad(delivery, formatter)} />
+      <KeyValueRow
+        label="Truck"
+        value={booking ? formatTruck(booking.truck, formatter) : TRUCK_TYPE_LABELS[delivery.truckType]}
+      />
+      {orderNumber !== null && <KeyValueRow label="Order number" value={orderNumber} />}
+      {quote && (
+        <KeyValueRow
+          variant="item"
+          label="Price before tax"
+          detail={formatPriceBasis(delivery.distanceKm, quote, formatter)}
+          value={formatter.formatMoney(quote.price, quote.currency)}
+        />
+      )}
+    </DetailSection>
+  );
+}

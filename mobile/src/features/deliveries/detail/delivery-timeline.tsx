@@ -1,0 +1,21 @@
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import type { ReactElement } from 'react';
+
+import { useFormatter } from '../../../ui/format/use-formatter';
+import { Timeline } from '../../../ui/timeline';
+import { DetailSection } from './detail-section';
+import { createTimelineItems } from './timeline-items';
+
+interface DeliveryTimelineProps {
+  delivery: Delivery;
+  /** Directly under the headline it needs none. */
+  hasTitle?: boolean;
+}
+
+export function DeliveryTimeline({ delivery, hasTitle = false }: DeliveryTimelineProps): ReactElement | null {
+  const items = createTimelineItems(delivery, useFormatter());
+  if (items.length === 0) return null;
+
+  const timeline = <Timeline items={items} />;
+  return hasTitle ? <DetailSection title="Timeline">{timeline}</DetailSection> : timeline;
+}
