@@ -1,0 +1,13 @@
+import { expect, type Page } from '@playwright/test';
+
+import { capture } from './capture';
+
+/** Captures the screen once `text` is on it. */
+export async function captureWith(page: Page, text: string | RegExp, screen: string, state: string) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await capture(page, screen, state);
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
