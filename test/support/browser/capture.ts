@@ -37,6 +37,9 @@ function waitUntilSettled(page: Page) {
 async function findAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // The preview's own status bar, and a sheet that a dialog covers: react-native-web removes its role.
+    .exclude('#status-bar')
+    .exclude('[aria-modal]:not([role])')
     .options({ resultTypes: ['violations'] })
     // These apply only to a browser: scrolling with the Tab key, and HTML's autofill tokens in place of Android's.
     .disableRules(['scrollable-region-focusable', 'autocomplete-valid'])
