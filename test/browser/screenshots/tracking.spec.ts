@@ -83,7 +83,7 @@ const STATES_WITHOUT_DATA = [
 
 for (const { state, text, interceptRequests } of STATES_WITHOUT_DATA) {
   test(`map, ${state}`, async ({ page }) => {
-    await interceptRequests?.(page, 'GET /v1/vehicles');
+    await interceptRequests?.(page, 'GET /v1/');
     await openApp(page, { user: await createShipper(server), path: '/map' });
     await expect(page.getByText(text)).toBeVisible();
     await capture(page, 'map', state);

@@ -14,22 +14,24 @@ export function ArrivalHeadline({ delivery }: { delivery: Delivery }): ReactElem
   if (estimate === null) return null;
 
   const { time, remainingDistance, punctuality } = estimate;
-  const window = formatStopWindow(delivery.dropoff, formatter);
   return (
     <Column gap="xs">
       <Heading variant="title" tabular>
         {time === undefined ? punctuality.text : `Arrives about ${time}`}
       </Heading>
-      {time === undefined ? (
-        <Text variant="caption" tone="secondary">{`Drop-off window ${window}`}</Text>
-      ) : (
-        <Text variant="caption" tone="secondary">
-          <Text variant="captionStrong" tone={punctuality.tone}>
-            {punctuality.text}
+      <Column gap="none">
+        {remainingDistance !== undefined && (
+          <Text variant="caption" tone="secondary">
+            <Text variant="captionStrong" tone={punctuality.tone}>
+              {punctuality.text}
+            </Text>
+            {` · ${remainingDistance} to go`}
           </Text>
-          {` · window ${window} · ${remainingDistance} to go`}
+        )}
+        <Text variant="caption" tone="secondary">
+          {`Drop-off window: ${formatStopWindow(delivery.dropoff, formatter)}`}
         </Text>
-      )}
+      </Column>
     </Column>
   );
 }

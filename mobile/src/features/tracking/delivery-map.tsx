@@ -1,6 +1,5 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
-import type { Coordinates } from '@fleetbook/domain/places/distance';
 import type { ReactElement } from 'react';
 
 import { useDependencies } from '../../ports/dependencies';
@@ -38,16 +37,9 @@ export function DeliveryMap({ delivery, ...mapProps }: DeliveryMapProps): ReactE
       }))}
       vehicles={marker ? [{ ...marker, label: marker.isStale ? marker.label : undefined }] : []}
       trail={trail}
-      remainingRoute={getRemainingRoute(delivery, trail)}
+      remainingRoute={[trail.at(-1) ?? pickup, dropoff]}
       fitCoordinates={[pickup, dropoff, ...trail]}
       fitKey={`${delivery.id} ${position !== null} ${points.length > 1}`}
     />
   );
-}
-
-function getRemainingRoute({ status, pickup, dropoff }: Delivery, trail: Coordinates[]): Coordinates[] {
-  const hasArrived = status === 'atDropoff' || status === 'delivered';
-  if (!hasArrived) return [trail.at(-1) ?? pickup, dropoff];
-  // Without a trail, the dotted line still connects the stops.
-  return trail.length > 1 ? [] : [pickup, dropoff];
 }

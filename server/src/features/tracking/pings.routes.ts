@@ -31,6 +31,8 @@ export const pingRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       // Two log lines for each ping would cost more than storing it.
       logLevel: 'warn',
+      // The plugin rebuilds its headers for each request, and no browser renders this response.
+      helmet: false,
       schema: { params: idParamsSchema, body: pingBatchSchema, response: { 200: pingReceiptSchema } },
     },
     (request) =>

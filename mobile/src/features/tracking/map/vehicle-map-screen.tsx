@@ -4,21 +4,26 @@ import { router } from 'expo-router';
 import Scan from 'lucide-react-native/icons/scan';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { useDependencies } from '../../../ports/dependencies';
 import { OfflineBanner } from '../../../sync/components/offline-banner';
 import { hasRefreshError, QueryFallback, RefreshErrorNotice } from '../../../sync/components/query-fallback';
 import { useIsOffline } from '../../../sync/use-is-offline';
 import { useCompany } from '../../../sync/use-session';
-import { useDependencies } from '../../../ports/dependencies';
 import { EmptyState } from '../../../ui/empty-state';
 import { IconButton } from '../../../ui/icon-button';
 import { FloatingPill } from '../../../ui/pill';
 import { BackButton } from '../../../ui/screen/back-button';
 import { MapScreen, MapSheetList } from '../../../ui/screen/map-screen';
 import { RowListSkeleton } from '../../../ui/skeleton';
+import { spacing } from '../../../ui/tokens';
 import { useVehicles } from '../tracking.queries';
 import { VehicleMap } from './vehicle-map';
 import { VehicleRow } from './vehicle-row';
 
+const LIST_SHEET_RATIO = 0.36;
+const MESSAGE_SHEET_RATIO = 0.46;
+/** Keeps the labels of the outermost markers on a narrow screen. */
+const SIDE_PADDING = { left: spacing.lg, right: spacing.lg };
 const ROW_ORDER: SignalState[] = ['stale', 'notShared', 'noPosition', 'live'];
 
 /** The shipper's Map tab, and the carrier's map of its jobs. */
@@ -34,7 +39,7 @@ export function VehicleMapScreen(): ReactElement {
 
   return (
     <MapScreen
-      restingRatio={hasVehicles ? 0.36 : 0.46}
+      restingRatio={hasVehicles || query.isPending ? LIST_SHEET_RATIO : MESSAGE_SHEET_RATIO}
       headerStart={
         <>
           {isCarrier && <BackButton variant="floating" />}
@@ -53,7 +58,12 @@ export function VehicleMapScreen(): ReactElement {
       }
       banner={isOffline && hasVehicles && <OfflineBanner text="Showing the last known positions." />}
       renderMap={(padding) => (
-        <VehicleMap vehicles={vehicles} fitKey={fitKey} edgePadding={padding} onVehiclePress={openDelivery} />
+        <VehicleMap
+          vehicles={vehicles}
+          fitKey={fitKey}
+          edgePadding={{ ...padding, ...SIDE_PADDING }}
+          onVehiclePress={openDelivery}
+        />
       )}
     >
       <MapSheetList

@@ -81,7 +81,12 @@ function Thumbnail({ deliveryId, photoId, label, onPress }: ThumbnailProps): Rea
     </Touchable>
   ) : (
     <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
-      <Image source={source} alt="" onError={() => setHasFailed(true)} style={StyleSheet.absoluteFill} />
+      <Image
+        source={source}
+        accessibilityLabel={label}
+        onError={() => setHasFailed(true)}
+        style={StyleSheet.absoluteFill}
+      />
     </Touchable>
   );
 }
@@ -99,12 +104,12 @@ function TileMessage({ icon, text }: { icon: LucideIcon; text: string }): ReactE
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
-    minWidth: TILE_SIZE,
+    width: TILE_SIZE,
     minHeight: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: 2,
+    padding: spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.input,
     borderWidth: 1,

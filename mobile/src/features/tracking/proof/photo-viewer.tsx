@@ -83,7 +83,7 @@ function FullPhoto({ deliveryId, photoId }: { deliveryId: string; photoId: strin
   return (
     <Image
       source={source}
-      alt="Photo taken by the driver"
+      accessibilityLabel="Photo taken by the driver"
       contentFit="contain"
       // Zooming needs the full resolution.
       allowDownscaling={false}
