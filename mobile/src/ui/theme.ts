@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, radii, shadows, sizes, spacing, type Colors } from './tokens';
@@ -44,8 +45,15 @@ function createTheme(scheme: Theme['scheme'], colors: Colors): Theme {
 const lightTheme = createTheme('light', lightColors);
 const darkTheme = createTheme('dark', darkColors);
 
-export function useTheme(): Theme {
+export const ThemeContext = createContext(lightTheme);
+
+/** For the provider only: one subscription switches every component in the same render. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Builds the style sheet once per theme and returns the hook that selects the current one. */

@@ -9,22 +9,24 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useTheme } from './theme';
+import { ThemeContext, useSystemTheme } from './theme';
 import { ToastProvider } from './toast';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 /** Renders `children` once the fonts have loaded, or with the system font if loading fails. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
+  const theme = useSystemTheme();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          <ToastProvider>{(areFontsLoaded || fontError !== null) && children}</ToastProvider>
+          <ThemeContext value={theme}>
+            <ToastProvider>{(areFontsLoaded || fontError !== null) && children}</ToastProvider>
+          </ThemeContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

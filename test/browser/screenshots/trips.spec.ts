@@ -128,7 +128,7 @@ test('today without jobs', async ({ page }) => {
   }
 
   await openApp(page, { user, path: '/today' });
-  await waitForText(page, 'No jobs yet');
+  await waitForText(page, 'No jobs right now');
   await capture(page, 'today', 'empty');
 });
 
@@ -207,7 +207,7 @@ test('trip that was cancelled offline', async ({ page }) => {
   await capture(page, 'trip', 'gone');
 
   await click(page, 'Back to today’s jobs');
-  await waitForText(page, 'No jobs yet');
+  await waitForText(page, 'No jobs right now');
   await capture(page, 'today', 'refused');
 
   await click(page, 'See what was not sent');

@@ -11,6 +11,7 @@ import { useFormatter } from '../../ui/format/use-formatter';
 import { Column } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { useCallPhone } from '../../ui/use-call-phone';
 import {
   formatAddress,
   formatStopWindow,
@@ -34,6 +35,7 @@ export function CurrentStop({ job, position }: { job: Job; position: Coordinates
   const { links } = useDependencies();
   const formatter = useFormatter();
   const toast = useToast();
+  const callPhone = useCallPhone();
   const kind = getCurrentStopKind(job);
   const stop = job[kind];
   const { contactPhone } = stop;
@@ -47,10 +49,6 @@ export function CurrentStop({ job, position }: { job: Job; position: Coordinates
 
   async function openRoute(): Promise<void> {
     if (!(await links.openRoute(getRouteDestination(stop)))) toast.showError('This phone has no map app.');
-  }
-
-  async function callSite(phoneNumber: string): Promise<void> {
-    if (!(await links.callPhone(phoneNumber))) toast.showError(`This phone cannot call ${phoneNumber}.`);
   }
 
   return (
@@ -76,7 +74,7 @@ export function CurrentStop({ job, position }: { job: Job; position: Coordinates
             variant="secondary"
             icon={Phone}
             label="Call site"
-            onPress={() => void callSite(contactPhone)}
+            onPress={() => void callPhone(contactPhone)}
           />
         )}
       </ButtonRow>

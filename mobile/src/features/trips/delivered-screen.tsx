@@ -54,10 +54,10 @@ export function DeliveredScreen({ job }: { job: Job }): ReactElement {
           <Pill label={isSent ? 'Proof sent' : 'Saved on this phone'} tone={isSent ? 'success' : 'warning'} />
         </Column>
         <Card>
-          {proof && <KeyValueRow label="Received by" value={proof.recipient} />}
-          {proof && <KeyValueRow label="Proof" value={attachments.filter(Boolean).join(' · ')} />}
           <KeyValueRow label="Load" value={formatLoad(job, formatter)} />
           <KeyValueRow label="Customer" value={job.shipperName} />
+          {proof && <KeyValueRow label="Received by" value={proof.recipient} />}
+          {proof && <KeyValueRow label="Proof" value={attachments.filter(Boolean).join(' · ')} />}
         </Card>
         <Text variant="caption" tone="secondary" align="center">
           {isSent

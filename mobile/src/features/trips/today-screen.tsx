@@ -56,7 +56,7 @@ export function TodayScreen(): ReactElement {
           isLoaded ? (
             <EmptyState
               illustration="truck"
-              title="No jobs yet"
+              title="No jobs right now"
               text="When your office gives you a job, it appears here."
               action={{ label: 'Check again', variant: 'secondary', onPress: () => void refresh() }}
             />

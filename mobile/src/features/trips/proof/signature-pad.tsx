@@ -2,13 +2,11 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Path } from 'react-native-svg';
 
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
-import { createStyles, useTheme } from '../../../ui/theme';
-
-const VIEW_BOX = { width: 300, height: 120 };
+import { createStyles } from '../../../ui/theme';
+import { SIGNATURE_SIZE, SignatureDrawing } from '../../tracking/proof/signature-drawing';
 
 interface SignaturePadProps {
   /** SVG path data; empty for no signature. */
@@ -18,13 +16,12 @@ interface SignaturePadProps {
 
 export function SignaturePad({ path, onChange }: SignaturePadProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const [width, setWidth] = useState(VIEW_BOX.width);
+  const [width, setWidth] = useState(SIGNATURE_SIZE.width);
 
   function formatPoint({ x, y }: { x: number; y: number }): string {
     const toViewBox = (value: number, limit: number): string =>
-      Math.min(Math.max((value * VIEW_BOX.width) / width, 0), limit).toFixed(1);
-    return `${toViewBox(x, VIEW_BOX.width)} ${toViewBox(y, VIEW_BOX.height)}`;
+      Math.min(Math.max((value * SIGNATURE_SIZE.width) / width, 0), limit).toFixed(1);
+    return `${toViewBox(x, SIGNATURE_SIZE.width)} ${toViewBox(y, SIGNATURE_SIZE.height)}`;
   }
 
   // With no minimum distance the pad takes the touch before the scroll view or the swipe back can.
@@ -50,16 +47,7 @@ export function SignaturePad({ path, onChange }: SignaturePadProps): ReactElemen
               Sign here with a finger
             </Text>
           ) : (
-            <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
-              <Path
-                d={path}
-                fill="none"
-                stroke={colors.text}
-                strokeWidth={2}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </Svg>
+            <SignatureDrawing path={path} />
           )}
         </View>
       </GestureDetector>
@@ -79,7 +67,7 @@ export function SignaturePad({ path, onChange }: SignaturePadProps): ReactElemen
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   pad: {
-    aspectRatio: VIEW_BOX.width / VIEW_BOX.height,
+    aspectRatio: SIGNATURE_SIZE.width / SIGNATURE_SIZE.height,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
