@@ -1,18 +1,20 @@
 import { getInvoiceTitle } from '@fleetbook/domain/invoices/invoice-labels';
 import { isUnpaid } from '@fleetbook/domain/invoices/invoice-states';
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
-import { router, useLocalSearchParams } from 'expo-router';
-import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { QueryScreen } from '../../../sync/components/query-screen';
-import { useOfflineReason } from '../../../sync/use-is-offline';
 import { useCompany } from '../../../sync/use-session';
-import { Button } from '../../../ui/button';
-import { useFormatter } from '../../../ui/format/use-formatter';
 import { Notice } from '../../../ui/notice';
 import { ScrollContent } from '../../../ui/screen/scroll-content';
 import { StackScreen } from '../../../ui/screen/stack-screen';
+import { BankDetails } from '../../payments/bank-details';
+import { PayButton } from '../../payments/pay-button';
+import { PaymentHistory } from '../../payments/payment-history';
+import { usePaymentOptions } from '../../payments/payments.queries';
+import { RecordTransferButton } from '../../payments/record-transfer-button';
+import { ReverseTransferButton } from '../../payments/reverse-transfer-button';
 import { useInvoice } from '../invoices.queries';
 import { DeleteDraftButton, DraftFooter, VoidButton } from './carrier-actions';
 import { DownloadPdfButton } from './download-pdf-button';
@@ -42,12 +44,21 @@ function InvoiceDetail({
   const isCarrier = useCompany().type === 'carrier';
   const isDraft = invoice.state === 'draft';
   const isPayable = !isCarrier && isUnpaid(invoice.state);
+  const needsPayment = isPayable && !invoice.hasPendingPayment;
+  const acceptsCards = usePaymentOptions(invoice.id, isPayable).data?.acceptsCards;
+  const isTransferOnly = needsPayment && acceptsCards === false;
+
+  function renderFooter(): ReactElement | undefined {
+    if (isDraft) return <DraftFooter invoice={invoice} />;
+    if (!isUnpaid(invoice.state) || isTransferOnly) return undefined;
+    return isCarrier ? <RecordTransferButton invoice={invoice} /> : <PayButton invoice={invoice} />;
+  }
 
   return (
     <StackScreen
       title={getInvoiceTitle(invoice)}
       action={<DownloadPdfButton invoice={invoice} />}
-      footer={isDraft ? <DraftFooter invoice={invoice} /> : isPayable && <PayButton invoice={invoice} />}
+      footer={renderFooter()}
     >
       <ScrollContent onRefresh={onRefresh}>
         <InvoiceAmount invoice={invoice} partyName={(isCarrier ? invoice.shipper : invoice.carrier).name} />
@@ -62,25 +73,21 @@ function InvoiceDetail({
             }
           />
         )}
+        {isTransferOnly && (
+          <>
+            <Notice tone="info" text={`Card payment is not set up for ${invoice.carrier.name}.`} />
+            <BankDetails invoice={invoice} />
+          </>
+        )}
         <InvoiceLines invoice={invoice} />
         <InvoiceProof invoice={invoice} />
+        {!isDraft && <PaymentHistory invoiceId={invoice.id} />}
+        {isCarrier && invoice.state === 'paid' && <ReverseTransferButton invoice={invoice} />}
+        {needsPayment && !isTransferOnly && <BankDetails invoice={invoice} />}
         <InvoiceFacts invoice={invoice} />
         {isDraft && <DeleteDraftButton invoice={invoice} />}
         {isCarrier && isUnpaid(invoice.state) && <VoidButton invoice={invoice} />}
       </ScrollContent>
     </StackScreen>
-  );
-}
-
-function PayButton({ invoice }: { invoice: Invoice }): ReactElement {
-  const { formatMoney } = useFormatter();
-  const offlineReason = useOfflineReason('pay');
-  return (
-    <Button
-      label={`Pay ${formatMoney(invoice.total, invoice.currency)}`}
-      icon={CreditCard}
-      onPress={() => router.push(`/invoices/${invoice.id}/pay`)}
-      disabledReason={offlineReason}
-    />
   );
 }
