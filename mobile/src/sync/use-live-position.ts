@@ -1,4 +1,5 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { getNewerPosition } from '@fleetbook/domain/tracking/signal-state';
 import type { Position } from '@fleetbook/domain/tracking/tracking.schemas';
 import { useStore } from 'zustand';
 
@@ -7,6 +8,5 @@ import { useSync } from './sync-provider';
 /** The newer of the socket's position and `lastPos`. Re-renders the caller only for this delivery. */
 export function useLivePosition({ id, lastPos }: Pick<Delivery, 'id' | 'lastPos'>): Position | null {
   const livePosition = useStore(useSync().livePositions, (positions) => positions[id]);
-  if (livePosition === undefined) return lastPos;
-  return lastPos !== null && Date.parse(lastPos.at) > Date.parse(livePosition.at) ? lastPos : livePosition;
+  return getNewerPosition(lastPos, livePosition);
 }

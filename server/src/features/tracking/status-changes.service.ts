@@ -20,6 +20,7 @@ import {
 import { readDelivery } from '../deliveries/delivery-details';
 import { applyDeliveryEvent, publishDeliveryChange } from '../deliveries/delivery-events';
 import { insertTimelineEvent } from '../deliveries/timeline.queries';
+import { publishChange } from '../events/publish';
 import { enqueueNotification } from '../notifications/enqueue-notification';
 import { findLostJob, type LostJob } from './former-driver';
 import {
@@ -107,6 +108,10 @@ async function advanceStatus(
   }
   if (status === 'delivered' && delivery.bookingId !== null) {
     await saveBooking(transaction, delivery.bookingId, { isDelivered: true });
+    // The job joins the carrier's jobs to invoice.
+    await publishChange(transaction, 'invoices', delivery.bookingId, {
+      companyIds: [context.member.companyId],
+    });
     await insertEndedTrip(transaction, delivery.id, at);
   }
   const update = { status, proof: createProofEntry(change, at) };
