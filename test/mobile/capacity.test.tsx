@@ -35,6 +35,19 @@ test('makes one request for a double tap on Book, and opens the delivery', async
   expect((await listBookings(search.shipper)).items).toMatchObject([{ state: 'pending', price: '675.00' }]);
 });
 
+test('returns to the list from a delivery that was booked from its own screen', async () => {
+  const { shipper, draft } = await createSearch();
+  const app = await renderApp({ user: shipper, path: '/deliveries?group=draft' });
+  fireEvent.press(await screen.findByText(draft.reference));
+  fireEvent.press(await screen.findByRole('button', { name: 'Find capacity' }));
+  fireEvent.press(await findBookButton());
+  await app.waitForPathname(`/deliveries/${draft.id}`);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  await app.waitForPathname('/deliveries');
+});
+
 test('books at a changed price only once the shipper has confirmed it', async () => {
   const search = await createSearch();
   await openSearch(search);

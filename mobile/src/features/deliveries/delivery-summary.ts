@@ -51,7 +51,7 @@ export function describeStopTimes(
 }
 
 /** "Reply due in 3 h" or "Reply overdue" */
-export function describeReplyDeadline(respondBy: string, now: Date, formatter: Formatter): Remark {
+function describeReplyDeadline(respondBy: string, now: Date, formatter: Formatter): Remark {
   const remainingMs = Date.parse(respondBy) - now.getTime();
   return remainingMs > 0
     ? { text: `Reply due in ${formatter.formatDuration(remainingMs)}`, tone: 'secondary' }
