@@ -3,7 +3,7 @@ import {
   getProfile,
   listInvites,
 } from '@fleetbook/mobile/src/features/companies/companies.api';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { renderApp } from '../support/mobile/render-app';
 import { server } from '../support/running-server';
@@ -85,6 +85,19 @@ test("says what happens to a driver's jobs before the removal", async () => {
   await pressButton('Remove from company');
 
   expect(await screen.findByText(/upcoming jobs stay booked and need another driver/)).toBeOnTheScreen();
+});
+
+test('takes a removed member off the list', async () => {
+  const admin = await createShipper(server);
+  await addMember(admin, { role: 'dispatcher', displayName: 'Jan Mazur' });
+  await renderApp({ user: admin, path: '/account/members' });
+  await pressButton(/Jan Mazur/);
+
+  await pressButton('Remove from company');
+  await answerDialog('Remove');
+
+  await screen.findByText('Jan Mazur removed');
+  await waitFor(() => expect(screen.queryByText('Jan Mazur')).not.toBeOnTheScreen());
 });
 
 test('sends a dispatcher home from a link to Members', async () => {

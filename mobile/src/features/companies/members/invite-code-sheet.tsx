@@ -1,8 +1,7 @@
 import type { Invite } from '@fleetbook/domain/companies/companies.schemas';
 import type { ReactNode } from 'react';
 
-import { useDependencies } from '../../../ports/dependencies';
-import { ErrorNotice } from '../../../sync/components/error-notice';
+import { useConfirmedWrite } from '../../../sync/use-confirmed-write';
 import { useOfflineReason } from '../../../sync/use-is-offline';
 import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/screen/sheet';
@@ -17,27 +16,23 @@ interface InviteCodeSheetProps {
 
 /** Shows an open invite with Copy, Share and Revoke. It is open while it is mounted. */
 export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps): ReactNode {
-  const { dialogs } = useDependencies();
   const toast = useToast();
   const revokeInvite = useRevokeInvite();
   const offlineReason = useOfflineReason('revoke it');
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+  const confirmRevocation = useConfirmedWrite(
+    revokeInvite,
+    {
       title: 'Revoke this invite?',
       message: 'The code stops working at once.',
       confirmLabel: 'Revoke',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
-    revokeInvite.mutate(invite.id, {
-      onSuccess: () => {
-        onClose();
-        toast.showSuccess('Invite revoked');
-      },
-    });
-  }
+    },
+    () => {
+      onClose();
+      toast.showSuccess('Invite revoked');
+    },
+  );
 
   return (
     <Sheet
@@ -46,7 +41,6 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps): Reac
       title={getInviteTitle(invite)}
       footer={
         <>
-          <ErrorNotice error={revokeInvite.error} />
           <InviteActions invite={invite} />
           <Button
             label="Revoke invite"
@@ -54,7 +48,7 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps): Reac
             size="medium"
             isLoading={revokeInvite.isPending}
             disabledReason={offlineReason}
-            onPress={() => void confirmRevocation()}
+            onPress={() => void confirmRevocation(invite.id)}
           />
         </>
       }

@@ -2,8 +2,8 @@ import type { ListedMember } from '@fleetbook/domain/companies/companies.schemas
 import { ROLES_BY_COMPANY_TYPE } from '@fleetbook/domain/companies/roles';
 import { type ReactNode, useState } from 'react';
 
-import { useDependencies } from '../../../ports/dependencies';
 import { ErrorNotice } from '../../../sync/components/error-notice';
+import { useConfirmedWrite } from '../../../sync/use-confirmed-write';
 import { useOfflineReason } from '../../../sync/use-is-offline';
 import { useMember } from '../../../sync/use-session';
 import { Button } from '../../../ui/button';
@@ -24,7 +24,6 @@ function describeRemoval({ role, driverId }: ListedMember): string {
 }
 
 export function MemberSheet({ member, onClose }: { member: ListedMember; onClose: () => void }): ReactNode {
-  const { dialogs } = useDependencies();
   const toast = useToast();
   const isSelf = useMember().uid === member.uid;
   const changeRole = useChangeRole(member.uid);
@@ -42,22 +41,19 @@ export function MemberSheet({ member, onClose }: { member: ListedMember; onClose
   }
 
   function saveRole(): void {
-    removeMember.reset();
     changeRole.mutate(role, { onSuccess: () => closeWithMessage(`Role changed to ${ROLE_LABELS[role]}`) });
   }
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+  const confirmRemoval = useConfirmedWrite(
+    removeMember,
+    {
       title: `Remove ${member.displayName}?`,
       message: describeRemoval(member),
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
-    changeRole.reset();
-    removeMember.mutate(member.uid, { onSuccess: () => closeWithMessage(`${member.displayName} removed`) });
-  }
+    },
+    () => closeWithMessage(`${member.displayName} removed`),
+  );
 
   return (
     <Sheet
@@ -67,7 +63,7 @@ export function MemberSheet({ member, onClose }: { member: ListedMember; onClose
       subtitle={member.email}
       footer={
         <>
-          <ErrorNotice error={changeRole.error ?? removeMember.error} />
+          <ErrorNotice error={changeRole.error} />
           <Button
             label="Change role"
             isDisabled={role === member.role}
@@ -82,7 +78,7 @@ export function MemberSheet({ member, onClose }: { member: ListedMember; onClose
               size="medium"
               isDisabled={offlineReason !== undefined}
               isLoading={removeMember.isPending}
-              onPress={() => void confirmRemoval()}
+              onPress={() => void confirmRemoval(member.uid)}
             />
           )}
         </>
