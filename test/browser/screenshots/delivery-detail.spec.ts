@@ -23,6 +23,7 @@ import {
   createJobInStatus,
   createPendingBooking,
   createShipper,
+  getTimeAfter,
   recordStatus,
 } from '../../support/server/factories';
 import { createJobLoadedAgo, postPings } from '../../support/server/tracking-factories';
@@ -45,9 +46,10 @@ function openDelivery(page, user, delivery) {
 
 async function captureSheetEnd(page, screen, state) {
   await pressButton(page, 'Resize details');
-  await page
-    .getByText('Manage', { exact: true })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await page.getByText('Manage', { exact: true }).evaluate((heading) => {
+    const scrollView = heading.closest('[tabindex="0"]');
+    scrollView.scrollTop = scrollView.scrollHeight;
+  });
   await capture(page, screen, state);
 }
 
@@ -83,7 +85,12 @@ test('delivery before pickup', async ({ page }) => {
 
 test('delivery on the road', async ({ page }) => {
   const job = await createJobLoadedAgo(server, 4, { deliveryInput });
-  await postPings(job, [{ lat: 52.33, lng: 17.4 }]);
+  await postPings(job, [
+    { lat: 52.23, lng: 21.01, at: getTimeAfter(server, -3.9) },
+    { lat: 51.9, lng: 19.6, at: getTimeAfter(server, -2.2) },
+    { lat: 52.15, lng: 18.25, at: getTimeAfter(server, -0.9) },
+    { lat: 52.33, lng: 17.4 },
+  ]);
   await openDelivery(page, job.shipper, job.delivery);
   await captureWith(page, /Arrives about/, 'delivery', 'in-transit');
 

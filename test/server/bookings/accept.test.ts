@@ -10,6 +10,7 @@ import {
   addDriverRecord,
   addTruck,
   createAssignedJob,
+  createJobInStatus,
   createPendingBooking,
   getTimeAfter,
 } from '../../support/server/factories';
@@ -72,6 +73,14 @@ test('accepts a job that starts exactly when the previous hold ends', async () =
   };
 
   const { booking } = await createAssignedJob(server, { ...first, deliveryInput });
+
+  expect(booking.state).toBe('accepted');
+});
+
+test('accepts an overlapping job once the previous one is delivered', async () => {
+  const first = await createJobInStatus(server, 'delivered');
+
+  const { booking } = await createAssignedJob(server, first);
 
   expect(booking.state).toBe('accepted');
 });

@@ -15,7 +15,7 @@ interface RequestButtonsProps extends Pick<ButtonProps, 'size'> {
 export function RequestButtons({ delivery, now, size, openSheet }: RequestButtonsProps): ReactElement {
   const offlineReason = useOfflineReason('reply');
   const hasPickupEnded = hasWindowEnded(delivery.pickup, now);
-  const endedReason = hasPickupEnded ? 'The pickup window has ended, so you can only decline.' : undefined;
+  const endedReason = hasPickupEnded ? 'It is too late to accept.' : undefined;
   const subject = `${delivery.reference} from ${delivery.shipperName}`;
 
   return (

@@ -105,7 +105,7 @@ export function AssignmentSheet(props: BookingSheetProps): ReactElement {
       <Sheet
         isOpen={nestedSheet === 'truck'}
         title="Choose a truck"
-        subtitle="These trucks fit the load. The price stays the same."
+        subtitle="The price stays the same"
         isFullHeight={isSearchable(trucks)}
         onClose={closeNestedSheet}
       >

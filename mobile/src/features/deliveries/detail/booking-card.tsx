@@ -1,10 +1,12 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 
 import { useCompany } from '../../../sync/use-session';
 import { Avatar } from '../../../ui/avatar';
 import { Card } from '../../../ui/card';
+import { useFormatter } from '../../../ui/format/use-formatter';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { Plate } from '../../../ui/plate';
@@ -14,11 +16,13 @@ import { TRUCK_TYPE_LABELS } from '../../fleet/truck-type-labels';
 
 /** The driver and truck. Until there is a driver, the other company takes the driver's position. */
 export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement | null {
+  const formatter = useFormatter();
   const callPhone = useCallPhone();
   const isCarrier = useCompany().type === 'carrier';
   if (delivery.booking === null) return null;
 
-  const { driver, truck, carrierName } = delivery.booking;
+  const { driver, truck, carrierName, quote } = delivery.booking;
+  const isActive = isInGroup(delivery.status, 'active');
   const name = driver?.name ?? (isCarrier ? delivery.shipperName : carrierName);
 
   return (
@@ -34,6 +38,11 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
             <Plate plate={truck.plate} />
           </Row>
         </Column>
+        {!driver && !isCarrier && isActive && quote && (
+          <Text variant="bodyStrong" tabular>
+            {formatter.formatMoney(quote.price, quote.currency)}
+          </Text>
+        )}
         {driver && driver.phone !== '' && (
           <IconButton
             icon={Phone}
@@ -42,7 +51,7 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
           />
         )}
       </Row>
-      {driver?.hasApp === false && delivery.status !== 'delivered' && delivery.status !== 'cancelled' && (
+      {driver?.hasApp === false && isActive && (
         <Text variant="caption" tone="secondary">
           {`No live location: this driver has no app, so ${isCarrier ? 'you record' : 'the carrier records'} each status.`}
         </Text>
