@@ -7,12 +7,13 @@ import { promisify } from 'node:util';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../../dev/database/database-server';
-import { startSmtpServer } from '../../support/server/loopback-servers';
+import { startHttpServer, startSmtpServer } from '../../support/server/loopback-servers';
 
 const runCommand = promisify(execFile);
 await runCommand('npm', ['run', 'build']);
 
 const smtp = await startSmtpServer();
+const pushService = await startHttpServer(() => ({ status: 503, json: {} }));
 const databaseUrl = new URL(`/fleetbook_test_${crypto.randomUUID().slice(0, 8)}`, getDatabaseUrl()).href;
 await createDatabaseIfMissing(databaseUrl);
 const SETTINGS = {
@@ -20,6 +21,7 @@ const SETTINGS = {
   SMTP_URL: smtp.url,
   MAIL_FROM: 'mail@example.com',
   PUBLIC_URL: 'https://api.example.com',
+  EXPO_PUSH_URL: pushService.url,
 };
 
 async function findFreePort() {
@@ -76,6 +78,7 @@ const [first, second] = instances;
 afterAll(async () => {
   await Promise.all(instances.map((instance) => instance.stop()));
   smtp.close();
+  pushService.close();
   await dropDatabase(databaseUrl);
 });
 
