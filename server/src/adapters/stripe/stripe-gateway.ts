@@ -13,23 +13,22 @@ import { toStripeAmount } from './stripe-amounts';
 import { convertAccount, convertFailure, convertIntent } from './stripe-states';
 
 /** The client's default of 80 seconds, tried three times, is far longer than a payer waits. */
-const DEFAULT_TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 interface StripeGatewayOptions {
   apiUrl: string;
   secretKey: string;
   webhookSecret: string;
   logger: Logger;
-  timeoutMs?: number;
 }
 
-function createClient({ apiUrl, secretKey, timeoutMs = DEFAULT_TIMEOUT_MS }: StripeGatewayOptions): Stripe {
+function createClient({ apiUrl, secretKey }: StripeGatewayOptions): Stripe {
   const { hostname, port, protocol } = new URL(apiUrl);
   return new Stripe(secretKey, {
     host: hostname,
     port: port || (protocol === 'http:' ? 80 : 443),
     protocol: protocol === 'http:' ? 'http' : 'https',
-    timeout: timeoutMs,
+    timeout: TIMEOUT_MS,
     maxNetworkRetries: 1,
     telemetry: false,
   });
