@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { renderApp } from '../support/mobile/render-app';
 import { server } from '../support/running-server';
-import { createJobInStatus } from '../support/server/factories';
+import { createJobInStatus, recordStatus } from '../support/server/factories';
 import { createDraftInvoice, createIssuedInvoice } from '../support/server/invoice-factories';
 
 async function pressButton(name) {
@@ -27,6 +27,16 @@ async function openEditor(invoiceUpdate?) {
 }
 
 describe('list', () => {
+  test('counts a job to invoice as soon as it is delivered', async () => {
+    const { carrier, driver, delivery } = await createJobInStatus(server, 'atDropoff');
+    await renderApp({ user: carrier, path: '/invoices' });
+    await screen.findByText('No invoices yet');
+
+    await act(() => recordStatus(driver, delivery.id, 'delivered'));
+
+    expect(await screen.findByText('1 job to invoice')).toBeOnTheScreen();
+  });
+
   test('opens the prefilled draft of a job to invoice', async () => {
     const { carrier, delivery } = await createJobInStatus(server, 'delivered');
     await renderApp({ user: carrier, path: '/invoices' });

@@ -223,3 +223,15 @@ test('invoice editor', async ({ page }) => {
   await doubleTextSize(page);
   await capture(page, 'invoice-editor', 'narrow-large-text');
 });
+
+test("a job's invoice action", async ({ page }) => {
+  const inTransit = await createJobInStatus(server, 'inTransit');
+  await openApp(page, { user: inTransit.carrier, path: `/deliveries/${inTransit.delivery.id}` });
+  await page.getByRole('button', { name: 'Create invoice' }).scrollIntoViewIfNeeded();
+  await capture(page, 'job-invoice', 'blocked');
+
+  const { shipper, delivery } = await createIssuedInvoice(server);
+  await openApp(page, { user: shipper, path: `/deliveries/${delivery.id}` });
+  await page.getByRole('button', { name: /^Invoice/ }).scrollIntoViewIfNeeded();
+  await capture(page, 'job-invoice', 'sent');
+});

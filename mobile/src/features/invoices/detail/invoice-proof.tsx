@@ -7,7 +7,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { useFormatter } from '../../../ui/format/use-formatter';
-import { toCalendarDate } from '../../../ui/format/wall-clock';
 import { IconBadge, IconText } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
@@ -16,7 +15,7 @@ import { spacing } from '../../../ui/tokens';
 
 export function InvoiceProof({ invoice }: { invoice: Invoice }): ReactElement {
   const formatter = useFormatter();
-  const { id, proof, dropoff } = invoice.delivery;
+  const { id, proof } = invoice.delivery;
 
   return (
     <Section>
@@ -24,7 +23,7 @@ export function InvoiceProof({ invoice }: { invoice: Invoice }): ReactElement {
         <ListRow
           leading={<IconBadge icon={PackageCheck} tone="success" />}
           title="Proof of delivery"
-          subtitle={`Received by ${proof.recipient} · ${formatter.formatCalendarDate(toCalendarDate(proof.at, dropoff.timeZone))}, ${formatter.formatTime(proof.at, dropoff.timeZone)}`}
+          subtitle={`Received by ${proof.recipient} on ${formatter.formatCalendarDate(invoice.supplyDate)}`}
           onPress={() => router.push(`/deliveries/${id}`)}
         />
       )}

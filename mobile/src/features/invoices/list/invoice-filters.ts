@@ -53,7 +53,7 @@ export const INVOICE_FILTERS: InvoiceFilter[] = [
     value: 'paid',
     label: 'Paid',
     emptyTitle: 'No paid invoices',
-    emptyText: 'Invoices are kept here once they are paid.',
+    emptyText: 'A paid invoice is kept here, with its PDF and its payment.',
   },
   {
     value: 'void',
