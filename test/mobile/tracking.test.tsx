@@ -1,6 +1,7 @@
-import { sendLocationSharing } from '@fleetbook/mobile/src/features/tracking/tracking.api';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getPhotoPath, sendLocationSharing } from '@fleetbook/mobile/src/features/tracking/tracking.api';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakePhotos } from '../../dev/fakes/mobile/fake-photos';
 import { renderApp } from '../support/mobile/render-app';
 import { server } from '../support/running-server';
 import { createJobInStatus, createShipper, getTimeAfter, recordStatus } from '../support/server/factories';
@@ -76,4 +77,47 @@ test('removes a truck once it has delivered', async () => {
   for (const status of ['atDropoff', 'delivered']) await recordStatus(job.driver, job.delivery.id, status);
 
   expect(await screen.findByText('No trucks on the road')).toBeOnTheScreen();
+});
+
+describe('the proof of delivery', () => {
+  /** The photos are taken, and stay on the driver's phone until `uploadPhoto` is called. */
+  async function deliverWithPhotos(photoCount) {
+    const { shipper, driver, delivery } = await createJobInStatus(server, 'atDropoff');
+    const photos = createFakePhotos(server);
+    const results = await Promise.all(Array.from({ length: photoCount }, () => photos.addPhoto('camera')));
+    const photoIds = results.map((result) => result.photoId);
+    await recordStatus(driver, delivery.id, 'delivered', { proof: { recipient: 'J. Weber', photoIds } });
+
+    const uploadPhoto = (photoId) =>
+      photos.uploadPhoto({
+        photoId,
+        url: server.url + getPhotoPath(delivery.id, photoId),
+        headers: { Authorization: `Bearer ${driver.token}` },
+        timeoutMs: 15_000,
+      });
+    const openDelivery = () => renderApp({ user: shipper, path: `/deliveries/${delivery.id}` });
+    return { photoIds, uploadPhoto, openDelivery };
+  }
+
+  test('replaces "Still uploading" with the photo when it arrives', async () => {
+    const { photoIds, uploadPhoto, openDelivery } = await deliverWithPhotos(1);
+    await openDelivery();
+    await screen.findByText('Still uploading');
+
+    await uploadPhoto(photoIds[0]);
+
+    await waitFor(() => expect(screen.queryByText('Still uploading')).toBeNull());
+    expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  test('steps through the photos full screen', async () => {
+    const { photoIds, uploadPhoto, openDelivery } = await deliverWithPhotos(2);
+    await Promise.all(photoIds.map(uploadPhoto));
+    await openDelivery();
+    fireEvent.press(await screen.findByRole('button', { name: 'Photo 1 of 2' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Next photo' }));
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,6 @@
 import { sendLocationSharing } from '@fleetbook/mobile/src/features/tracking/tracking.api';
 import { expect, test } from '@playwright/test';
+import sharp from 'sharp';
 
 import { PLACES } from '../../../dev/fakes/server/fixed-places';
 import { capture } from '../../support/browser/capture';
@@ -13,8 +14,14 @@ import {
   setOffline,
 } from '../../support/browser/screen-states';
 import { server } from '../../support/running-server';
-import { createCarrier, createShipper, getTimeAfter } from '../../support/server/factories';
-import { createJobLoadedAgo, postPings } from '../../support/server/tracking-factories';
+import {
+  createCarrier,
+  createJobInStatus,
+  createShipper,
+  getTimeAfter,
+  recordStatus,
+} from '../../support/server/factories';
+import { createJobLoadedAgo, postPings, putPhoto } from '../../support/server/tracking-factories';
 
 function createTrip(companies, from, to, windowEndHours = 18) {
   const dropoff = {
@@ -89,3 +96,37 @@ for (const { state, text, interceptRequests } of STATES_WITHOUT_DATA) {
     await capture(page, 'map', state);
   });
 }
+
+function drawPallet(boxColor) {
+  const boxes = [0, 1, 2, 3, 4, 5].map(
+    (index) =>
+      `<rect x="${155 + (index % 2) * 300}" y="${300 + Math.floor(index / 2) * 210}" width="290" height="200" fill="${boxColor}"/>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200">
+    <rect width="900" height="1200" fill="#9AA3AD"/><rect y="860" width="900" height="340" fill="#5F666E"/>
+    ${boxes.join('')}<rect x="130" y="930" width="640" height="70" fill="#7A5A36"/></svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
+
+test('proof of delivery', async ({ page }) => {
+  const { shipper, carrier, driver, delivery } = await createJobInStatus(server, 'atDropoff');
+  const photoIds = [crypto.randomUUID(), crypto.randomUUID(), crypto.randomUUID()];
+  await putPhoto(driver, delivery.id, photoIds[0], await drawPallet('#C9A36A'));
+  await putPhoto(driver, delivery.id, photoIds[1], await drawPallet('#E4DFD3'));
+  await recordStatus(carrier, delivery.id, 'delivered', {
+    proof: { recipient: 'Gate 4', note: 'Confirmed by phone.' },
+  });
+  const signature = 'M40 85L60 30L68 90L95 52L118 80L150 45L165 78L205 60L262 52';
+  await recordStatus(driver, delivery.id, 'delivered', {
+    proof: { recipient: 'J. Weber', photoIds, signature },
+  });
+
+  await openApp(page, { user: shipper, path: `/deliveries/${delivery.id}` });
+  await page.getByRole('button', { name: 'Resize details' }).click();
+  await expect(page.getByText('Still uploading')).toBeInViewport();
+  await capture(page, 'proof', 'uploading');
+
+  await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
+  await expect(page.getByRole('img', { name: 'Photo taken by the driver' })).toBeVisible();
+  await capture(page, 'proof', 'photo');
+});

@@ -80,6 +80,8 @@ export function createEventHub(context: ServerContext): EventHub {
     dispatchEvent(event) {
       if (event.type === 'accessChanged') return reauthenticateUser(event.userId);
       if (event.type === 'positions') return dispatchPositions(event.updates);
+      // During an upgrade, a newer instance can publish a type that this one does not know.
+      if (event.type !== 'changed') return;
 
       for (const { socket } of index.findByAudience(event.audience)) {
         sendMessage(socket, { type: 'changed', resource: event.resource, id: event.id });

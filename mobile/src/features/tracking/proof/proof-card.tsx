@@ -3,7 +3,6 @@ import type { ProofEntry } from '@fleetbook/domain/tracking/tracking.schemas';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '../../../ui/card';
 import { useFormatter } from '../../../ui/format/use-formatter';
@@ -11,8 +10,9 @@ import { IconBadge } from '../../../ui/icon';
 import { Divider, Row } from '../../../ui/layout';
 import { RowContent } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
-import { createStyles, useTheme } from '../../../ui/theme';
+import { createStyles } from '../../../ui/theme';
 import { PhotoGrid } from './photo-grid';
+import { SignatureDrawing } from './signature-drawing';
 
 interface ProofCardProps {
   delivery: Pick<Delivery, 'id' | 'proof' | 'dropoff'>;
@@ -67,19 +67,9 @@ function ProofDetails({ title, delivery, entry }: ProofDetailsProps): ReactEleme
 
 function Signature({ path, recipient }: { path: string; recipient: string }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={`Signature of ${recipient}`} style={styles.signature}>
-      <Svg width="100%" height="100%" viewBox="0 0 300 120">
-        <Path
-          d={path}
-          fill="none"
-          stroke={colors.text}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <SignatureDrawing path={path} />
     </View>
   );
 }
