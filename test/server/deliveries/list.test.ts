@@ -133,6 +133,7 @@ test('counts the deliveries of each group', async () => {
     requested: 1,
     unfinished: 1,
     upcoming: 1,
+    withoutDriver: 0,
     onTheRoad: 0,
     delivered: 0,
     cancelled: 0,

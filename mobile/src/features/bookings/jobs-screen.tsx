@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { type DeliveryFilter, DeliveryListScreen } from '../deliveries/delivery-list-screen';
+import { useDeliveryCounts } from '../deliveries/use-delivery-counts';
 import { AccountButton } from '../navigation/account-button';
 
 const FILTERS = [
@@ -40,11 +41,21 @@ const FILTERS = [
   },
 ] as const satisfies DeliveryFilter[];
 
+const WITHOUT_DRIVER_FILTER: DeliveryFilter = {
+  group: 'withoutDriver',
+  label: 'Need a driver',
+  emptyTitle: 'Every job has a driver',
+  emptyText: 'A job is here when its driver has left your company.',
+};
+
 export function JobsScreen(): ReactElement {
+  const needsDriver = Boolean(useDeliveryCounts()?.withoutDriver);
+  const [activeFilter, ...otherFilters] = FILTERS;
+
   return (
     <DeliveryListScreen
       title="Jobs"
-      filters={FILTERS}
+      filters={needsDriver ? [activeFilter, WITHOUT_DRIVER_FILTER, ...otherFilters] : FILTERS}
       searchPlaceholder="Reference, order, town or shipper"
       actions={
         <>
