@@ -57,6 +57,7 @@ export type Slot = z.infer<typeof slotSchema>;
 
 export const slotListQuerySchema = pageQuerySchema.extend({
   truckId: idSchema.optional(),
+  published: z.stringbool().optional(),
   endsOnOrAfter: dateSchema.optional(),
 });
 export type SlotListQuery = z.infer<typeof slotListQuerySchema>;

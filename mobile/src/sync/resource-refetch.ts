@@ -7,6 +7,9 @@ import type { Session } from './session';
 /** Refetches the open queries of the resources and marks the others stale. Never rejects. */
 export type RefetchResources = (resources: readonly Resource[]) => Promise<void>;
 
+/** A truck's schedule is computed from its slots and jobs. */
+const DERIVED_RESOURCES: Partial<Record<Resource, Resource>> = { slots: 'trucks', deliveries: 'trucks' };
+
 export function createResourceRefetch(queryClient: QueryClient, session: Session): RefetchResources {
   async function refetchResource(resource: Resource): Promise<void> {
     if (resource === 'profile') return session.refreshProfile();
@@ -20,6 +23,8 @@ export function createResourceRefetch(queryClient: QueryClient, session: Session
   );
 
   return async (resources) => {
-    await Promise.allSettled(resources.map((resource) => refetchByResource.get(resource)?.()));
+    const derivedResources = resources.flatMap((resource) => DERIVED_RESOURCES[resource] ?? []);
+    const staleResources = [...new Set([...resources, ...derivedResources])];
+    await Promise.allSettled(staleResources.map((resource) => refetchByResource.get(resource)?.()));
   };
 }

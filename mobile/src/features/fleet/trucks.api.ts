@@ -1,5 +1,11 @@
 import { createPageSchema, type Page } from '@fleetbook/domain/common/common.schemas';
 import {
+  type ListedTruck,
+  listedTruckSchema,
+  type TruckDetail,
+  truckDetailSchema,
+} from '@fleetbook/domain/fleet/schedule.schemas';
+import {
   type Truck,
   type TruckInput,
   type TruckListQuery,
@@ -9,17 +15,20 @@ import {
 
 import type { ApiClient } from '../../sync/api-client';
 
-export function listTrucks(client: ApiClient, query: Partial<TruckListQuery> = {}): Promise<Page<Truck>> {
+export function listTrucks(
+  client: ApiClient,
+  query: Partial<TruckListQuery> = {},
+): Promise<Page<ListedTruck>> {
   return client.send({
     method: 'GET',
     path: '/v1/trucks',
     query,
-    responseSchema: createPageSchema(truckSchema),
+    responseSchema: createPageSchema(listedTruckSchema),
   });
 }
 
-export function getTruck(client: ApiClient, truckId: string): Promise<Truck> {
-  return client.send({ method: 'GET', path: `/v1/trucks/${truckId}`, responseSchema: truckSchema });
+export function getTruck(client: ApiClient, truckId: string): Promise<TruckDetail> {
+  return client.send({ method: 'GET', path: `/v1/trucks/${truckId}`, responseSchema: truckDetailSchema });
 }
 
 export function createTruck(client: ApiClient, input: TruckInput): Promise<Truck> {

@@ -12,6 +12,7 @@ import type {
 
 import type { RequestContext } from '../../context';
 import { readUnfinishedJobs } from '../bookings/holds.queries';
+import { deleteUnusedInvites } from '../companies/invites.queries';
 import { publishChange } from '../events/publish';
 import { insertDriverIfAbsent, lockDriver, readDriver, readDriverPage, saveDriver } from './drivers.queries';
 
@@ -57,6 +58,10 @@ export function updateDriver(
     }
 
     await saveDriver(transaction, driverId, update);
+    if (driver.archived) {
+      await deleteUnusedInvites(transaction, { companyId: member.companyId, driverId });
+      await publishChange(transaction, 'members', driverId, { companyIds: [member.companyId] });
+    }
     await publishChange(transaction, 'drivers', driverId, { companyIds: [member.companyId] });
     return driver;
   });

@@ -25,7 +25,7 @@ export async function readSlotPage(
   query: SlotListQuery,
 ): Promise<Page<Slot>> {
   const slots = await selectSlots(database, member)
-    .where((builder) => builder.and({ truckId: query.truckId }))
+    .where((builder) => builder.and({ truckId: query.truckId, published: query.published }))
     .where('toDate', '>=', query.endsOnOrAfter ?? '-infinity')
     .where(isAfterCursor(query.cursor, ORDERING))
     .orderBy('toDate')
@@ -38,6 +38,14 @@ export async function readSlotPage(
 export async function readSlot(database: Database, member: Member, slotId: string): Promise<Slot> {
   const slot = await selectSlots(database, member).where('id', '=', slotId).executeTakeFirst();
   return requireFound(slot, 'slot', slotId);
+}
+
+export function findLastSlot(database: Database, member: Member, truckId: string): Promise<Slot | undefined> {
+  return selectSlots(database, member)
+    .where('truckId', '=', truckId)
+    .orderBy('toDate', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 }
 
 export async function insertSlotIfAbsent(

@@ -1,4 +1,5 @@
 import { createPageSchema, idParamsSchema } from '@fleetbook/domain/common/common.schemas';
+import { listedTruckSchema, truckDetailSchema } from '@fleetbook/domain/fleet/schedule.schemas';
 import {
   truckInputSchema,
   truckListQuerySchema,
@@ -13,13 +14,13 @@ import { createTruck, getTruck, listTrucks, updateTruck } from './trucks.service
 export const truckRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/v1/trucks',
-    { schema: { querystring: truckListQuerySchema, response: { 200: createPageSchema(truckSchema) } } },
+    { schema: { querystring: truckListQuerySchema, response: { 200: createPageSchema(listedTruckSchema) } } },
     (request) => listTrucks(getRequestContext(request), request.query),
   );
 
   app.get(
     '/v1/trucks/:id',
-    { schema: { params: idParamsSchema, response: { 200: truckSchema } } },
+    { schema: { params: idParamsSchema, response: { 200: truckDetailSchema } } },
     (request) => getTruck(getRequestContext(request), request.params.id),
   );
 

@@ -1,29 +1,52 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@fleetbook/domain/common/common.schemas';
-import { ApiError } from '@fleetbook/domain/common/errors';
+import { ApiError, requireFound } from '@fleetbook/domain/common/errors';
+import { getLocalDate } from '@fleetbook/domain/common/time-zones';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
+import type { ListedTruck, TruckDetail } from '@fleetbook/domain/fleet/schedule.schemas';
 import { canCarry } from '@fleetbook/domain/fleet/truck-fit';
 import type { Truck, TruckInput, TruckListQuery, TruckUpdate } from '@fleetbook/domain/fleet/trucks.schemas';
 
 import type { RequestContext } from '../../context';
 import { readUnfinishedJobs } from '../bookings/holds.queries';
 import { declineTruckRequests } from '../bookings/bookings.service';
+import { getCompany } from '../companies/companies.queries';
 import { publishChange } from '../events/publish';
-import { unpublishTruckSlots } from './slots.queries';
+import { readScheduleDays } from './schedule.queries';
+import { findLastSlot, unpublishTruckSlots } from './slots.queries';
 import { insertTruckIfAbsent, lockTruck, readTruck, readTruckPage, saveTruck } from './trucks.queries';
 
-export function listTrucks(
-  { database, member }: RequestContext,
-  query: TruckListQuery,
-): Promise<Page<Truck>> {
+export async function listTrucks(context: RequestContext, query: TruckListQuery): Promise<Page<ListedTruck>> {
+  const { database, member } = context;
   requirePermission(member, 'fleet.manage');
-  return readTruckPage(database, member, query);
+  const { items, nextCursor } = await readTruckPage(database, member, query);
+  return { items: await addSchedules(context, items), nextCursor };
 }
 
-export function getTruck({ database, member }: RequestContext, truckId: string): Promise<Truck> {
+export async function getTruck(context: RequestContext, truckId: string): Promise<TruckDetail> {
+  const { database, member } = context;
   requirePermission(member, 'fleet.manage');
-  return readTruck(database, member, truckId);
+  const [truck] = await addSchedules(context, [await readTruck(database, member, truckId)]);
+  const jobs = await readUnfinishedJobs(database, { truckId });
+  return {
+    ...requireFound(truck, 'truck', truckId),
+    jobs: jobs.toSorted((left, right) => Date.parse(left.pickupStart) - Date.parse(right.pickupStart)),
+    lastSlot: (await findLastSlot(database, member, truckId)) ?? null,
+  };
+}
+
+async function addSchedules(
+  { database, clock, member }: RequestContext,
+  trucks: Truck[],
+): Promise<ListedTruck[]> {
+  const { timeZone } = await getCompany(database, member.companyId);
+  const truckIds = trucks.map((truck) => truck.id);
+  const days = await readScheduleDays(database, truckIds, {
+    today: getLocalDate(clock.now(), timeZone),
+    timeZone,
+  });
+  return trucks.map((truck) => ({ ...truck, days: days.filter((day) => day.truckId === truck.id) }));
 }
 
 export function createTruck({ database, member }: RequestContext, input: TruckInput): Promise<Truck> {

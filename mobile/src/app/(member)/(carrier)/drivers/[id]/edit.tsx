@@ -1,0 +1,1 @@
+export { EditDriverScreen as default } from '../../../../../features/fleet/drivers/driver-form-screens';

@@ -1,0 +1,1 @@
+export { NewDriverScreen as default } from '../../../../features/fleet/drivers/driver-form-screens';

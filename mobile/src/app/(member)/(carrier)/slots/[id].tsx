@@ -1,0 +1,1 @@
+export { EditSlotScreen as default } from '../../../../features/fleet/slots/edit-slot-screen';

@@ -1,0 +1,1 @@
+export { EditTruckScreen as default } from '../../../../../features/fleet/trucks/truck-form-screens';

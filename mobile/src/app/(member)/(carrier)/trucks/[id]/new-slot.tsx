@@ -1,0 +1,1 @@
+export { NewSlotScreen as default } from '../../../../../features/fleet/slots/new-slot-screen';

@@ -1,0 +1,1 @@
+export { NewTruckScreen as default } from '../../../../features/fleet/trucks/truck-form-screens';
