@@ -13,7 +13,7 @@ import { createFakePhotos } from '../../../dev/fakes/mobile/fake-photos';
 import { createFakeStorage } from '../../../dev/fakes/mobile/fake-storage';
 import { createOutboxFile } from './sqlite-outbox-store';
 
-export const NOTE_PROOF = { recipient: 'J. Weber', note: 'All 18 pallets, no damage.' };
+const NOTE_PROOF = { recipient: 'J. Weber', note: 'All 18 pallets, no damage.' };
 
 const KM_PER_DEGREE_OF_LATITUDE = 111.195;
 

@@ -28,7 +28,11 @@ export function useOutboxBanner(): ReactNode {
 
   const updates = formatter.formatCount(pendingCount, 'update');
   return (
-    <Touchable accessibilityHint="Lists the unsent updates" hitSlop={4} onPress={openUnsentUpdates}>
+    <Touchable
+      aria-label={`${isOffline ? 'Offline' : 'Still sending'}. Show ${updates} saved to send later`}
+      hitSlop={4}
+      onPress={openUnsentUpdates}
+    >
       {isOffline ? (
         <OfflineBanner text={`${updates} saved to send later.`} />
       ) : (
