@@ -1,0 +1,12 @@
+import { createPendingBooking } from '../../../support/server/factories';
+import { SHIPPER_OFFICE } from '../actors';
+import type { RouteTable } from '../route-table';
+
+export const ROUTES: RouteTable = {
+  'GET /v1/deliveries/:id/capacity': {
+    allowed: SHIPPER_OFFICE,
+    createRequest: async (parties) => ({
+      params: { id: (await createPendingBooking(parties.server, parties)).delivery.id },
+    }),
+  },
+};
