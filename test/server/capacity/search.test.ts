@@ -197,6 +197,17 @@ test('continues the ranking on the next page', async () => {
   expect(page).toMatchObject({ items: [{ price: '1500.00' }], nextCursor: null });
 });
 
+test('lists a fitting truck that ranks after many cheaper trucks that are too small', async () => {
+  const { shipper, carrier, draft } = await createSearch();
+  const smallOffer = { truck: { payloadKg: 1000 }, slot: { ratePerKm: '1' } };
+  await Promise.all(Array.from({ length: 5 }, () => addOffer(carrier, draft, smallOffer)));
+  const { truck } = await addOffer(carrier, draft, { slot: { ratePerKm: '2' } });
+
+  const page = await searchCapacity(shipper, draft.id, { limit: 1 });
+
+  expect(page).toMatchObject({ items: [{ truckId: truck.id }], nextCursor: null });
+});
+
 test('refuses once the pickup window has ended', async () => {
   const { shipper, draft } = await createSearch({});
   server.clock.setTime(draft.pickup.windowEnd);

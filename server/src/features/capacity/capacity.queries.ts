@@ -2,24 +2,27 @@ import { calculateHoldPeriod } from '@fleetbook/domain/bookings/booking-rules';
 import { type Offer, SEARCH_RADIUS_KM } from '@fleetbook/domain/capacity/capacity.schemas';
 import { getLocalDate } from '@fleetbook/domain/common/time-zones';
 import { calculateBoundingBoxes } from '@fleetbook/domain/places/bounding-boxes';
+import type { Coordinates } from '@fleetbook/domain/places/distance';
 import { sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/database';
 import { overlapsPeriod, selectHolds } from '../bookings/holds.queries';
 import type { DeliveryRow } from '../deliveries/deliveries.queries';
 
-type Candidate = Omit<Offer, 'price' | 'isMinimumCharge' | 'distanceToPickupKm'> & {
-  baseLat: number;
-  baseLng: number;
-};
+/** What pricing and ranking need. A dense region has thousands of candidates, so it is kept narrow. */
+type Candidate = Pick<Offer, 'slotId' | 'truckId' | 'ratePerKm' | 'minCharge' | 'currency'> & Coordinates;
 
-/** Returns the published slots of fitting, free trucks whose base is in the search radius's bounding box. */
+export type OfferDetails = Pick<
+  Offer,
+  'slotId' | 'carrierId' | 'carrierName' | 'truckType' | 'payloadKg' | 'baseName' | 'isAlreadyRequested'
+>;
+
+/** Returns the published slots of the right type and date in the search radius's bounding box, with one index scan. */
 export function readCandidates(
   database: Database,
   delivery: DeliveryRow,
   slotId?: string,
 ): Promise<Candidate[]> {
-  const period = calculateHoldPeriod(delivery);
   const pickupDate = getLocalDate(delivery.pickup.windowStart, delivery.pickup.timeZone);
   const isInBoxes = calculateBoundingBoxes(delivery.pickup, SEARCH_RADIUS_KM).map(
     ({ west, south, east, north }) =>
@@ -28,12 +31,33 @@ export function readCandidates(
 
   return database
     .selectFrom('slots')
+    .select(['id as slotId', 'truckId', 'baseLat as lat', 'baseLng as lng'])
+    .select(['ratePerKm', 'minCharge', 'currency'])
+    .where('published', '=', sql.lit(true))
+    .where((builder) => builder.or(isInBoxes))
+    .where(sql<SqlBool>`daterange(from_date, to_date, '[]') @> ${pickupDate}::date`)
+    .where('truckType', '=', delivery.truckType)
+    .where((builder) => builder.and({ id: slotId }))
+    .execute();
+}
+
+/**
+ * Returns the details of the slots in `slotIds` whose truck fits the load and is free.
+ * It runs after ranking has kept one slot per truck, so each condition must hold for all of a truck's slots alike.
+ */
+export function readAvailableSlots(
+  database: Database,
+  delivery: DeliveryRow,
+  slotIds: string[],
+): Promise<OfferDetails[]> {
+  const period = calculateHoldPeriod(delivery);
+
+  return database
+    .selectFrom('slots')
     .innerJoin('trucks', 'trucks.id', 'slots.truckId')
-    .innerJoin('companies', 'companies.id', 'slots.carrierId')
-    .select(['slots.id as slotId', 'slots.carrierId', 'companies.name as carrierName'])
-    .select(['slots.truckId', 'slots.truckType', 'trucks.payloadKg'])
-    .select(['baseName', 'baseLat', 'baseLng', 'ratePerKm', 'minCharge', 'slots.currency'])
-    .select(({ exists, selectFrom }) =>
+    .select(['slots.id as slotId', 'slots.carrierId', 'slots.truckType', 'trucks.payloadKg', 'baseName'])
+    .select(({ exists, selectFrom }) => [
+      sql<string>`(select name from companies where id = slots.carrier_id)`.as('carrierName'),
       exists(
         selectFrom('bookings')
           .select('bookings.id')
@@ -44,11 +68,8 @@ export function readCandidates(
       )
         .$castTo<boolean>()
         .as('isAlreadyRequested'),
-    )
-    .where('published', '=', sql.lit(true))
-    .where((builder) => builder.or(isInBoxes))
-    .where(sql<SqlBool>`daterange(from_date, to_date, '[]') @> ${pickupDate}::date`)
-    .where('slots.truckType', '=', delivery.truckType)
+    ])
+    .where('slots.id', '=', sql<string>`any(${slotIds})`)
     .where('trucks.payloadKg', '>=', delivery.weightKg)
     .where('trucks.archived', '=', false)
     .where(({ not, exists, ref }) =>
@@ -56,11 +77,12 @@ export function readCandidates(
         exists(
           selectHolds(database)
             .where('bookings.truckId', '=', ref('slots.truckId'))
-            .where(overlapsPeriod(period)),
+            .where(overlapsPeriod(period))
+            // OFFSET forces one lookup per truck. Otherwise the planner can read every carrier's holds.
+            .offset(0),
         ),
       ),
     )
-    .where((builder) => builder.and({ 'slots.id': slotId }))
     .execute();
 }
 
