@@ -22,7 +22,7 @@ export interface Marker extends Position {
   outlier: Outlier | null;
 }
 
-export function isReachable(from: Fix, to: Fix): boolean {
+function isReachable(from: Fix, to: Fix): boolean {
   const hours = Math.abs(Date.parse(to.at) - Date.parse(from.at)) / millisecondsInHour;
   return calculateGreatCircleKm(from, to) <= POSITION_ERROR_KM + MAX_SPEED_KPH * hours;
 }

@@ -7,7 +7,7 @@ const MAX_LIVE_AGE_MS = 5 * millisecondsInMinute;
 export type SignalState = 'live' | 'stale' | 'noPosition' | 'notShared';
 
 /** Never negative, also when the viewer's clock is behind the server's. */
-export function calculatePositionAgeMs(position: Position, now: Date): number {
+function calculatePositionAgeMs(position: Position, now: Date): number {
   return Math.max(0, now.getTime() - Date.parse(position.at));
 }
 

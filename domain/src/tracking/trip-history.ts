@@ -29,7 +29,7 @@ export function getStatusTime(timeline: DatedEvent[], status: DriverStatus): str
 }
 
 /** With entries by both the office and the driver, the trip spans the earlier start to the later end. */
-export function getTripPeriod(timeline: DatedEvent[]): Period | undefined {
+function getTripPeriod(timeline: DatedEvent[]): Period | undefined {
   const events = getTripEvents(timeline);
   if (events.length === 0) return undefined;
 

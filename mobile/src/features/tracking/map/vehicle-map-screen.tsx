@@ -20,10 +20,10 @@ import { useVehicles } from '../tracking.queries';
 import { VehicleMap } from './vehicle-map';
 import { VehicleRow } from './vehicle-row';
 
-const LIST_SHEET_RATIO = 0.36;
-const MESSAGE_SHEET_RATIO = 0.46;
-/** Keeps the labels of the outermost markers on a narrow screen. */
-const SIDE_PADDING = { left: spacing.lg, right: spacing.lg };
+/** One height for the list and for the empty and error states, so that the sheet does not jump. */
+const SHEET_RATIO = 0.43;
+/** Keeps the labels of the outermost markers visible on a small screen. */
+const LABEL_MARGIN = spacing.xl;
 const ROW_ORDER: SignalState[] = ['stale', 'notShared', 'noPosition', 'live'];
 
 /** The shipper's Map tab, and the carrier's map of its jobs. */
@@ -39,7 +39,7 @@ export function VehicleMapScreen(): ReactElement {
 
   return (
     <MapScreen
-      restingRatio={hasVehicles || query.isPending ? LIST_SHEET_RATIO : MESSAGE_SHEET_RATIO}
+      restingRatio={SHEET_RATIO}
       headerStart={
         <>
           {isCarrier && <BackButton variant="floating" />}
@@ -57,11 +57,11 @@ export function VehicleMapScreen(): ReactElement {
         )
       }
       banner={isOffline && hasVehicles && <OfflineBanner text="Showing the last known positions." />}
-      renderMap={(padding) => (
+      renderMap={({ top, bottom }) => (
         <VehicleMap
           vehicles={vehicles}
           fitKey={fitKey}
-          edgePadding={{ ...padding, ...SIDE_PADDING }}
+          edgePadding={{ top, bottom: bottom + LABEL_MARGIN, left: LABEL_MARGIN, right: LABEL_MARGIN }}
           onVehiclePress={openDelivery}
         />
       )}
