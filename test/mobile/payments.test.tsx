@@ -17,13 +17,13 @@ function createBank(answer: 'approve' | 'reject') {
   return createFakeLinks(({ url }) => server.fetch(`${url}?answer=${answer}`));
 }
 
-/** The first Pay request reaches the server, and then the connection drops. */
-async function openCheckoutThatDisconnects() {
+/** The first Pay request with `cardNumber` reaches the server, and then the connection drops. */
+async function openCheckoutThatDisconnects(cardNumber = TEST_CARDS.accepted.number) {
   let hasDisconnected = false;
   const app = await openCheckout({
     fetch: async (url, init) => {
       const response = await server.fetch(url, init);
-      if (init.method === 'POST' && url.endsWith('/payments') && !hasDisconnected) {
+      if (init.body?.includes(cardNumber) && !hasDisconnected) {
         hasDisconnected = true;
         act(() => app.dependencies.network.setOnline(false));
       }
@@ -66,6 +66,29 @@ test('shows the outcome of a payment whose response was lost, once back online',
   await screen.findByText('Connection lost');
 
   act(() => app.dependencies.network.setOnline(true));
+
+  expect(await screen.findByText('Invoice paid')).toBeOnTheScreen();
+});
+
+test('does not show an earlier decline as the outcome of a payment whose response was lost', async () => {
+  await openCheckoutThatDisconnects();
+  await payWithCard(TEST_CARDS.declined);
+  await screen.findByText('Card declined');
+
+  await payWithCard(TEST_CARDS.accepted);
+
+  await screen.findByText('Connection lost');
+  expect(screen.queryByText(/Nothing was charged/)).not.toBeOnTheScreen();
+});
+
+test('pays with another card after a decline whose response was lost', async () => {
+  const app = await openCheckoutThatDisconnects(TEST_CARDS.declined.number);
+  await payWithCard(TEST_CARDS.declined);
+  await screen.findByText('Connection lost');
+  act(() => app.dependencies.network.setOnline(true));
+  await screen.findByText('Card declined');
+
+  await payWithCard(TEST_CARDS.accepted);
 
   expect(await screen.findByText('Invoice paid')).toBeOnTheScreen();
 });

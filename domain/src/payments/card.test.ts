@@ -34,7 +34,7 @@ test.each([
   [{ number: '4242 4242' }, 'The card number is incomplete'],
   [{ number: '4242 4242 4242 4241' }, 'Check the card number for a typo'],
   [{ expiry: '13 / 40' }, 'Enter the date as MM / YY'],
-  [{ expiry: '01 / 20' }, 'This card has expired, or the year is wrong'],
+  [{ expiry: '01 / 20' }, 'Expired, or the wrong year'],
   [{ cvc: '12' }, 'Enter the 3-digit code'],
   [{ number: '378282246310005' }, 'Enter the 4-digit code'],
 ])('refuses a card with %j', (overrides, expectedMessage) => {

@@ -118,7 +118,8 @@ test('checkout on a bad connection', async ({ page }) => {
 test('checkout before the invoice has loaded', async ({ page }) => {
   const restoreRequests = await holdRequests(page, 'GET /v1/invoices/*/payments');
   await openCheckout(page);
-  await captureWithText(page, 'Pay by card', 'checkout', 'loading');
+  await expect(page.getByText('Pay by card')).toBeVisible();
+  await capture(page, 'checkout', 'loading');
   await restoreRequests();
 
   await failRequests(page, 'GET /v1/invoices/*/payments');

@@ -20,7 +20,7 @@ const ICON_BY_METHOD = { card: CreditCard, transfer: Landmark, reversal: Undo2 }
 function describeOutcome(payment: Payment, formatter: Formatter): { text: string; tone: Tone } {
   const { method, status, failureReason, receivedDate, isReversed } = payment;
   if (method === 'reversal') return { text: 'Recorded by mistake', tone: 'neutral' };
-  if (status === 'pending') return { text: 'Waiting for the bank', tone: 'warning' };
+  if (status === 'pending') return { text: 'Waiting for the bank', tone: 'accent' };
   if (failureReason !== null) {
     return {
       text: FAILURE_WORDING[failureReason].title,

@@ -8,6 +8,10 @@ import { Notice } from '../notice';
 import { useFormContext, type SubmitIntent } from './form-context';
 import type { FormError } from './form-errors';
 
+export function clearServerErrors(form: AnyFormApi): void {
+  form.setErrorMap({ onServer: { form: undefined, fields: {} } });
+}
+
 /** Submits `form` unless a submission is in progress. Use it for a keyboard's return key. */
 export function submitForm(form: AnyFormApi, intent: SubmitIntent = 'primary'): void {
   if (form.state.isSubmitting) {
@@ -15,7 +19,7 @@ export function submitForm(form: AnyFormApi, intent: SubmitIntent = 'primary'): 
   }
   Keyboard.dismiss();
   // A refusal would otherwise block the retry of unchanged values.
-  form.setErrorMap({ onServer: { form: undefined, fields: {} } });
+  clearServerErrors(form);
   void form.handleSubmit(intent);
 }
 

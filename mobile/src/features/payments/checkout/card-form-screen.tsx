@@ -52,7 +52,7 @@ export function CardFormScreen({ invoice, form, failureReason }: CardFormScreenP
           <CardFields form={form} />
         </Card>
         <Text variant="caption" tone="secondary" align="center" style={styles.footnote}>
-          The money goes straight to the carrier. Fleetbook keeps only the card’s brand and last four digits.
+          Paid straight to the carrier. Fleetbook does not store your card number.
         </Text>
       </FormScreen>
     </form.AppForm>

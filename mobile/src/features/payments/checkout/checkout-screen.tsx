@@ -9,13 +9,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Landmark from 'lucide-react-native/icons/landmark';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { ConnectionError } from '../../../sync/api-client';
 import { QueryScreen } from '../../../sync/components/query-screen';
 import { describeError } from '../../../sync/describe-error';
 import { useClientId } from '../../../sync/use-client-id';
 import { Button } from '../../../ui/button';
+import { clearServerErrors } from '../../../ui/form/submit-button';
 import { useAppForm } from '../../../ui/form/use-app-form';
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { InvoiceSkeleton } from '../../invoices/detail/invoice-amount';
@@ -57,7 +58,9 @@ function Checkout({ invoice, payment }: { invoice: Invoice; payment: Payment | u
   const formatter = useFormatter();
   const options = usePaymentOptions(invoice.id);
   const { id, renewId } = useClientId();
-  const [earlierFailureId] = useState(payment?.status === 'failed' ? payment.id : undefined);
+  const [earlierFailureId, setEarlierFailureId] = useState(
+    payment?.status === 'failed' ? payment.id : undefined,
+  );
   const submission = usePaymentMutation((client, input: CardPaymentInput) =>
     payByCard(client, invoice.id, input),
   );
@@ -72,10 +75,16 @@ function Checkout({ invoice, payment }: { invoice: Invoice; payment: Payment | u
     describeError: (error) =>
       error instanceof ConnectionError ? CONNECTION_LOST : describeError(error, formatter),
     onSubmit: async ({ card }) => {
+      if (payment?.status === 'failed') setEarlierFailureId(payment.id);
       const result = await submission.mutateAsync({ id, card });
       if (result.confirmationUrl !== null) confirmation.mutate(result);
     },
   });
+
+  // News of a payment replaces a request's error, such as a lost connection.
+  useEffect(() => {
+    clearServerErrors(form);
+  }, [form, payment?.id, payment?.status]);
 
   const closeCheckout = (): void => router.dismissTo(`/invoices/${invoice.id}`);
   const doneButton = <Button label="Done" onPress={closeCheckout} />;

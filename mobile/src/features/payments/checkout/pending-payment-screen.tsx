@@ -19,12 +19,12 @@ const CONFIRMATION_HEADER: StatusHeaderProps = {
   icon: ShieldCheck,
   tone: 'accent',
   title: 'Confirm with your bank',
-  text: `Your bank needs you to approve this payment. Otherwise it is cancelled after ${CONFIRMATION_TIMEOUT_MINUTES} minutes.`,
+  text: `Approve this payment within ${CONFIRMATION_TIMEOUT_MINUTES} minutes, or it is cancelled.`,
 };
 
 const PENDING_HEADER: StatusHeaderProps = {
   icon: Clock,
-  tone: 'warning',
+  tone: 'accent',
   title: 'Payment pending',
   text: 'The bank has not answered yet. You can leave this screen: the invoice updates by itself, and the card is not charged twice.',
 };
