@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useOfflineReason } from '../../sync/use-is-offline';
 import { Button } from '../../ui/button';
 import { useFormatter } from '../../ui/format/use-formatter';
+import { formatPayLabel } from './payment-labels';
 
 export function PayButton({ invoice }: { invoice: Invoice }): ReactElement {
   const { formatMoney } = useFormatter();
@@ -15,7 +16,7 @@ export function PayButton({ invoice }: { invoice: Invoice }): ReactElement {
   if (invoice.hasPendingPayment) return <Button label="View pending payment" onPress={openCheckout} />;
   return (
     <Button
-      label={`Pay ${formatMoney(invoice.total, invoice.currency)}`}
+      label={formatPayLabel(formatMoney(invoice.total, invoice.currency))}
       icon={CreditCard}
       onPress={openCheckout}
       disabledReason={offlineReason}

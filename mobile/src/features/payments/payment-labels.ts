@@ -20,3 +20,8 @@ export function formatPaymentMethod({ method, cardBrand, cardLastFour }: Payment
   if (method === 'card') return `${cardBrand ?? 'Card'} ••\u00a0${cardLastFour}`;
   return method === 'transfer' ? 'Bank transfer' : 'Transfer reversed';
 }
+
+/** Replaces the no-break space after a currency code, so that a long amount in large text can wrap. */
+export function formatPayLabel(formattedTotal: string): string {
+  return `Pay ${formattedTotal.replace(/([A-Z])\u00a0/, '$1 ')}`;
+}

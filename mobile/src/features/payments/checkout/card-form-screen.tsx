@@ -15,7 +15,7 @@ import { FormScreen } from '../../../ui/screen/form-screen';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
 import { InvoiceAmount } from '../../invoices/detail/invoice-amount';
-import { FAILURE_WORDING } from '../payment-labels';
+import { FAILURE_WORDING, formatPayLabel } from '../payment-labels';
 import { CardFields } from './card-fields';
 import { CHECKOUT_TITLE } from './outcome-screen';
 
@@ -40,7 +40,7 @@ export function CardFormScreen({ invoice, form, failureReason }: CardFormScreenP
           text={`Nothing was charged. ${failure.advice}`}
         />
       )}
-      <form.SubmitButton label={`Pay ${total}`} icon={Lock} disabledReason={offlineReason} />
+      <form.SubmitButton label={formatPayLabel(total)} icon={Lock} disabledReason={offlineReason} />
     </Column>
   );
 
