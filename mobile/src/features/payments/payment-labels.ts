@@ -1,5 +1,7 @@
 import type { FailureReason, Payment } from '@fleetbook/domain/payments/payments.schemas';
 
+import { allowAmountWrap } from '../../ui/format/allow-amount-wrap';
+
 export const FAILURE_WORDING: Record<FailureReason, { title: string; advice: string }> = {
   declined: { title: 'Card declined', advice: 'Try another card, or ask your bank why.' },
   insufficientFunds: { title: 'Not enough funds', advice: 'Try another card, or raise this card’s limit.' },
@@ -21,7 +23,6 @@ export function formatPaymentMethod({ method, cardBrand, cardLastFour }: Payment
   return method === 'transfer' ? 'Bank transfer' : 'Transfer reversed';
 }
 
-/** Replaces the no-break space after a currency code, so that a long amount in large text can wrap. */
 export function formatPayLabel(formattedTotal: string): string {
-  return `Pay ${formattedTotal.replace(/([A-Z])\u00a0/, '$1 ')}`;
+  return `Pay ${allowAmountWrap(formattedTotal)}`;
 }

@@ -2,6 +2,7 @@ import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { allowAmountWrap } from '../../../ui/format/allow-amount-wrap';
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { Column } from '../../../ui/layout';
 import { Skeleton, SkeletonBlock } from '../../../ui/skeleton';
@@ -28,8 +29,7 @@ export function InvoiceAmount({ invoice, partyName }: { invoice: Invoice; partyN
         maxFontSizeMultiplier={1.2}
         style={isVoid && styles.voidAmount}
       >
-        {/* With large text, a currency code can move to a line of its own. */}
-        {amount.replace(/([A-Z])\u00a0/, '$1 ')}
+        {allowAmountWrap(amount)}
       </Text>
       <InvoicePill invoice={invoice} />
     </Column>
