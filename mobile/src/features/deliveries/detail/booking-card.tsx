@@ -2,13 +2,14 @@ import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCompany } from '../../../sync/use-session';
 import { Avatar } from '../../../ui/avatar';
 import { Card } from '../../../ui/card';
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { IconButton } from '../../../ui/icon-button';
-import { Column, Row } from '../../../ui/layout';
+import { Column, Row, SplitRow } from '../../../ui/layout';
 import { Plate } from '../../../ui/plate';
 import { Text } from '../../../ui/text';
 import { useCallPhone } from '../../../ui/use-call-phone';
@@ -29,20 +30,22 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
     <Card variant="muted">
       <Row gap="md">
         <Avatar name={name} variant="surface" />
-        <Column gap="none" fill>
-          <Text variant="bodyStrong">{name}</Text>
-          <Row wrap gap="xs">
-            <Text variant="caption" tone="secondary">
-              {driver && !isCarrier ? carrierName : TRUCK_TYPE_LABELS[truck.type]}
+        <SplitRow fill>
+          <Column gap="none" style={styles.names}>
+            <Text variant="bodyStrong">{name}</Text>
+            <Row wrap gap="xs">
+              <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.company}>
+                {driver && !isCarrier ? carrierName : TRUCK_TYPE_LABELS[truck.type]}
+              </Text>
+              <Plate plate={truck.plate} />
+            </Row>
+          </Column>
+          {!driver && !isCarrier && isActive && quote && (
+            <Text variant="bodyStrong" tabular>
+              {formatter.formatMoney(quote.price, quote.currency)}
             </Text>
-            <Plate plate={truck.plate} />
-          </Row>
-        </Column>
-        {!driver && !isCarrier && isActive && quote && (
-          <Text variant="bodyStrong" tabular>
-            {formatter.formatMoney(quote.price, quote.currency)}
-          </Text>
-        )}
+          )}
+        </SplitRow>
         {driver && driver.phone !== '' && (
           <IconButton
             icon={Phone}
@@ -59,3 +62,8 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  company: { maxWidth: '100%' },
+});

@@ -143,7 +143,7 @@ function describeDropoff(
   const at = getStatusTime(timeline, status);
   return {
     title: at === undefined ? verb : `${verb} ${formatter.formatShortDayTime(at, dropoff.timeZone)}`,
-    detail: `${formatAddress(dropoff)} · window ${formatStopWindow(dropoff, formatter)}`,
+    detail: `${formatAddress(dropoff)}\nDrop-off window: ${formatStopWindow(dropoff, formatter)}`,
   };
 }
 
