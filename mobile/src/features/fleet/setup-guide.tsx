@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { ProgressSteps } from '../../ui/progress-steps';
@@ -10,48 +10,33 @@ import { useCurrentSlots, useDrivers } from './fleet.queries';
 
 const STEP_NAMES = ['Truck', 'Driver', 'Published slot'];
 
-/** The next step towards a request, for a carrier that has a truck. Renders nothing once all are done. */
-export function SetupGuide({ truckId }: { truckId: string }): ReactNode {
+const STEPS = {
+  driver: {
+    completedCount: 1,
+    title: 'Next, add a driver',
+    text: 'You choose a driver each time you accept a request.',
+  },
+  slot: {
+    completedCount: 2,
+    title: 'Publish a slot to get requests',
+    text: 'Shippers cannot find your trucks yet. Say when one is available, where, and at what rate.',
+  },
+};
+
+type SetupStep = keyof typeof STEPS;
+
+/** What a carrier with a truck still needs to take a request; null when nothing is missing, and while loading. */
+export function useSetupStep(): SetupStep | null {
   const drivers = useDrivers(false).data;
   const publishedSlots = useCurrentSlots({ published: true, limit: 1 }).data;
 
-  if (drivers?.length === 0) {
-    return (
-      <SetupStep
-        completedCount={1}
-        title="Next, add a driver"
-        text="You choose a driver each time you accept a request."
-      >
-        <Button label="Add driver" size="medium" onPress={() => router.push('/drivers/new')} />
-      </SetupStep>
-    );
-  }
-  if (drivers !== undefined && publishedSlots?.length === 0) {
-    return (
-      <SetupStep
-        completedCount={2}
-        title="Publish a slot to get requests"
-        text="Shippers cannot find your trucks yet. Say when one is available, where, and at what rate."
-      >
-        <Button
-          label="Offer a truck"
-          size="medium"
-          onPress={() => router.push(`/trucks/${truckId}/new-slot`)}
-        />
-      </SetupStep>
-    );
-  }
-  return null;
+  if (drivers === undefined) return null;
+  if (drivers.length === 0) return 'driver';
+  return publishedSlots?.length === 0 ? 'slot' : null;
 }
 
-interface SetupStepProps {
-  completedCount: number;
-  title: string;
-  text: string;
-  children: ReactNode;
-}
-
-function SetupStep({ completedCount, title, text, children }: SetupStepProps): ReactNode {
+export function SetupGuide({ step, truckId }: { step: SetupStep; truckId: string }): ReactElement {
+  const { completedCount, title, text } = STEPS[step];
   return (
     <Card>
       <ProgressSteps steps={STEP_NAMES} completedCount={completedCount} hasLabels />
@@ -59,7 +44,23 @@ function SetupStep({ completedCount, title, text, children }: SetupStepProps): R
         <Heading>{title}</Heading>
         <Text tone="secondary">{text}</Text>
       </Column>
-      {children}
+      {step === 'driver' ? (
+        <ButtonRow>
+          <Button
+            label="I drive too"
+            variant="secondary"
+            size="medium"
+            onPress={() => router.push('/account/driving')}
+          />
+          <Button label="Add driver" size="medium" onPress={() => router.push('/drivers/new')} />
+        </ButtonRow>
+      ) : (
+        <Button
+          label="Offer a truck"
+          size="medium"
+          onPress={() => router.push(`/trucks/${truckId}/new-slot`)}
+        />
+      )}
     </Card>
   );
 }

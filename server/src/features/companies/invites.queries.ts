@@ -26,21 +26,9 @@ function selectInvites(database: Database): SelectQueryBuilder<DB, 'invites', In
     );
 }
 
-/** Selects the invites that can still be used. Archiving a driver suspends that driver's invite. */
+/** Selects the invites that can still be used. */
 function selectOpenInvites(database: Database, now: Date): SelectQueryBuilder<DB, 'invites', Invite> {
-  return selectInvites(database)
-    .where('usedBy', 'is', null)
-    .where('expiresAt', '>', now.toISOString())
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('drivers')
-            .select('id')
-            .whereRef('drivers.id', '=', 'invites.driverId')
-            .where('archived', '=', true),
-        ),
-      ),
-    );
+  return selectInvites(database).where('usedBy', 'is', null).where('expiresAt', '>', now.toISOString());
 }
 
 export async function readOpenInvitePage(

@@ -6,19 +6,20 @@ import { QueryList } from '../../../sync/components/query-list';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { useTrucks } from '../fleet.queries';
-import { SetupGuide } from '../setup-guide';
+import { SetupGuide, useSetupStep } from '../setup-guide';
 import { ScheduleLegend, ScheduleStrip } from './schedule-strip';
 import { TruckSummary } from './truck-summary';
 
 export function TruckList({ isArchived }: { isArchived: boolean }): ReactElement {
   const trucks = useTrucks(isArchived);
+  const setupStep = useSetupStep();
   const firstTruck = isArchived ? undefined : trucks.data?.[0];
 
   return (
     <QueryList
       query={trucks}
       subject="your trucks"
-      header={firstTruck && <SetupGuide truckId={firstTruck.id} />}
+      header={firstTruck && setupStep && <SetupGuide step={setupStep} truckId={firstTruck.id} />}
       renderItem={(truck) => <TruckCard truck={truck} />}
       empty={
         isArchived ? (
