@@ -19,11 +19,15 @@ const slotFieldsSchema = z.object({
   baseName: shortTextSchema.min(1).optional(),
   ratePerKm: z
     .string('Enter the rate per km')
-    .regex(/^\d{1,6}(\.\d{1,4})?$/, 'Enter a rate with at most 4 decimals')
+    .regex(/^\d+(\.\d+)?$/, { error: 'Enter the rate per km', abort: true })
+    .regex(/^\d{1,6}(\.|$)/, 'Enter a rate below 1,000,000')
+    .regex(/^\d+(\.\d{1,4})?$/, 'Use at most 4 decimals')
     .regex(/[1-9]/, 'Enter a rate above 0'),
   minCharge: z
-    .string('Enter the minimum charge')
-    .regex(/^\d{1,9}(\.\d{1,2})?$/, 'Enter an amount with at most 2 decimals'),
+    .string('Enter an amount, or 0')
+    .regex(/^\d+(\.\d+)?$/, { error: 'Enter an amount, or 0', abort: true })
+    .regex(/^\d{1,9}(\.|$)/, 'Enter an amount below 1,000,000,000')
+    .regex(/^\d+(\.\d{1,2})?$/, 'Use at most 2 decimals'),
   published: z.boolean(),
 });
 

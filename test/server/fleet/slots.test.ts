@@ -34,6 +34,19 @@ test.each([
   });
 });
 
+test.each([
+  ['ratePerKm', '', 'Enter the rate per km'],
+  ['ratePerKm', '1000000', 'Enter a rate below 1,000,000'],
+  ['ratePerKm', '1.23456', 'Use at most 4 decimals'],
+  ['minCharge', '', 'Enter an amount, or 0'],
+])('explains why %s %j is refused', async (field, value, expectedMessage) => {
+  const { carrier, truck } = await createFleet();
+
+  await expect(addSlot(carrier, truck, { [field]: value })).rejects.toMatchObject({
+    fieldErrors: { [field]: expectedMessage },
+  });
+});
+
 test('accepts one day with no minimum charge', async () => {
   const { carrier, truck } = await createFleet();
   const input = { from: '2027-01-12', to: '2027-01-12', minCharge: '0' };
