@@ -35,7 +35,7 @@ module.exports = {
           '^mobile/index\\.ts$',
           '^dev/(server|mobile/index)\\.tsx?$',
           '^test/(server|mobile)/adapters/',
-          '^test/support/',
+          '^test/(support/|server/payments/stripe)',
         ],
       },
       to: { path: '^(server|mobile)/src/adapters/' },

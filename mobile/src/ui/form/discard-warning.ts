@@ -6,7 +6,7 @@ import { useDependencies } from '../../ports/dependencies';
 import { useFormContext } from './form-context';
 
 /** Asks before the screen is left while `isDirty`, by the back button, the swipe or Android's back. */
-export function useDiscardWarning(isDirty: boolean): void {
+function useDiscardWarning(isDirty: boolean): void {
   const { dialogs } = useDependencies();
   const navigation = useNavigation();
 
