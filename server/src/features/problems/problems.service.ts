@@ -1,0 +1,68 @@
+import { ApiError, createFieldError } from '@fleetbook/domain/common/errors';
+import { requirePermission } from '@fleetbook/domain/companies/permissions';
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { MAX_PROBLEMS_PER_JOB, type ProblemReport } from '@fleetbook/domain/problems/problems.schemas';
+import { calculateClockOffsetMs } from '@fleetbook/domain/tracking/clock-offset';
+import { addMilliseconds, min } from 'date-fns';
+
+import type { RequestContext } from '../../context';
+import { lockDelivery, lockDeliveryById, readDeliveryRow } from '../deliveries/deliveries.queries';
+import { readDelivery } from '../deliveries/delivery-details';
+import { applyDeliveryEvent } from '../deliveries/delivery-events';
+import { findLostJob } from '../tracking/former-driver';
+import { findEventRow, readEventRows } from '../tracking/trips.queries';
+
+/** Also accepts a report that was written offline and arrives after the office recorded the delivery. */
+export function reportProblem(context: RequestContext, deliveryId: string, report: ProblemReport): Promise<Delivery> {
+  const { database, clock, member } = context;
+  const now = clock.now();
+
+  return database.transaction().execute(async (transaction) => {
+    const delivery = await lockDeliveryById(transaction, deliveryId);
+    const timeline = await readEventRows(transaction, deliveryId);
+    const lostJob = findLostJob(delivery, timeline, member.driverId);
+    if (lostJob) throw lostJob.error;
+
+    await readDeliveryRow(transaction, member, deliveryId);
+    if (member.driverId === null || delivery.driverId !== member.driverId) {
+      throw new ApiError('forbidden', `Member ${member.uid} is not the driver of delivery ${deliveryId}`);
+    }
+
+    const problems = timeline.filter((event) => event.problem && event.bookingId === delivery.bookingId);
+    const isReplay = problems.some(({ id }) => id === report.id);
+    if (isReplay) return readDelivery(transaction, member, deliveryId);
+    if (await findEventRow(transaction, report.id)) {
+      throw new ApiError('not-found', `Cannot find problem report ${report.id}`);
+    }
+    if (problems.length >= MAX_PROBLEMS_PER_JOB) {
+      throw createFieldError('type', `A job holds at most ${MAX_PROBLEMS_PER_JOB} problem reports`);
+    }
+
+    await applyDeliveryEvent(context, transaction, delivery, {
+      type: 'problemReported',
+      id: report.id,
+      at: min([now, addMilliseconds(report.at, calculateClockOffsetMs(report.sentAt, now))]),
+      note: report.note,
+      problem: { type: report.type, photoId: report.photoId ?? null },
+      update: { alerts: [...delivery.alerts, 'problem'] },
+    });
+    return readDelivery(transaction, member, deliveryId);
+  });
+}
+
+/** Closes every open problem of the job. A repeated call changes nothing. */
+export function resolveProblems(context: RequestContext, deliveryId: string): Promise<Delivery> {
+  const { database, member } = context;
+  requirePermission(member, 'problems.resolve');
+
+  return database.transaction().execute(async (transaction) => {
+    const delivery = await lockDelivery(transaction, member, deliveryId);
+    if (delivery.alerts.includes('problem')) {
+      await applyDeliveryEvent(context, transaction, delivery, {
+        type: 'problemResolved',
+        isRecordedByOffice: true,
+      });
+    }
+    return readDelivery(transaction, member, deliveryId);
+  });
+}
