@@ -25,6 +25,9 @@ export type Reassignment = z.infer<typeof reassignmentSchema>;
 export const declineSchema = z.object({ reason: noteSchema.optional() });
 export type Decline = z.infer<typeof declineSchema>;
 
+export const handBackSchema = z.object({ reason: noteSchema.min(1, 'Tell the shipper why') });
+export type HandBack = z.infer<typeof handBackSchema>;
+
 export const bookingSchema = z.object({
   id: z.string(),
   deliveryId: z.string(),

@@ -9,6 +9,7 @@ const GRANTS = {
   'fleet.manage': { companyTypes: ['carrier'], roles: OFFICE_ROLES },
   'bookings.respond': { companyTypes: ['carrier'], roles: OFFICE_ROLES },
   'prices.read': { companyTypes: ['shipper', 'carrier'], roles: OFFICE_ROLES },
+  'problems.resolve': { companyTypes: ['shipper', 'carrier'], roles: OFFICE_ROLES },
   'invoices.manage': { companyTypes: ['carrier'], roles: OFFICE_ROLES },
   'invoices.pay': { companyTypes: ['shipper'], roles: OFFICE_ROLES },
 } satisfies Record<string, { companyTypes: readonly CompanyType[]; roles: readonly Role[] }>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { alertTypeSchema } from '../alerts/alerts.schemas';
 import { bookingStateSchema } from '../bookings/bookings.schemas';
 import {
   createRequiredTextSchema,
@@ -80,6 +81,8 @@ export const deliverySchema = z.object({
   proof: proofSchema.nullable(),
   lastPos: positionSchema.nullable(),
   locationSharing: locationSharingSchema,
+  /** What needs attention now, most urgent first. */
+  alerts: z.array(alertTypeSchema),
   /** Oldest first. A carrier sees the events of its own booking only. */
   timeline: z.array(timelineEventSchema),
   updatedAt: z.string(),

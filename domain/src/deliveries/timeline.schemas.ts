@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { problemSchema } from '../problems/problems.schemas';
 import { DRIVER_STATUSES } from './delivery-status';
 
 const timelineEventTypeSchema = z.enum([
@@ -8,6 +9,7 @@ const timelineEventTypeSchema = z.enum([
   'declined',
   'expired',
   'bookingCancelled',
+  'handedBack',
   'cancelled',
   'driverChanged',
   'driverRemoved',
@@ -15,6 +17,8 @@ const timelineEventTypeSchema = z.enum([
   ...DRIVER_STATUSES,
   'arrivalUndone',
   'notDelivered',
+  'problemReported',
+  'problemResolved',
 ]);
 export type TimelineEventType = z.infer<typeof timelineEventTypeSchema>;
 
@@ -29,5 +33,7 @@ export const timelineEventSchema = z.object({
   recordedBy: z.string().nullable(),
   /** A reason, the new driver's name or the new truck's plate, depending on `type`. */
   note: z.string().nullable(),
+  /** Set on a `problemReported` event. */
+  problem: problemSchema.nullable(),
 });
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;

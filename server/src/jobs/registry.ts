@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context';
+import { sweepAlerts } from '../features/alerts/alerts.jobs';
 import { sweepExpiredCredentials } from '../features/auth/auth.jobs';
 import { sweepUnansweredRequests } from '../features/bookings/bookings.jobs';
 import { sweepOverdueInvoices } from '../features/invoices/invoices.jobs';
@@ -21,6 +22,7 @@ export const TASKS: Tasks = { notify, sendPush, sendEmail, checkPushReceipts };
 export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> = {
   sweepExpiredCredentials,
   sweepUnansweredRequests,
+  sweepAlerts,
   sweepExpiredPings,
   sweepOverdueInvoices,
   sweepPendingPayments,

@@ -7,6 +7,7 @@ import {
   type BookingListQuery,
   bookingSchema,
   type Decline,
+  type HandBack,
   type Reassignment,
 } from '@fleetbook/domain/bookings/bookings.schemas';
 import { createPageSchema, type Page } from '@fleetbook/domain/common/common.schemas';
@@ -63,6 +64,15 @@ export function cancelBooking(client: ApiClient, bookingId: string): Promise<Boo
   return client.send({
     method: 'POST',
     path: `/v1/bookings/${bookingId}/cancel`,
+    responseSchema: bookingSchema,
+  });
+}
+
+export function handBackBooking(client: ApiClient, bookingId: string, handBack: HandBack): Promise<Booking> {
+  return client.send({
+    method: 'POST',
+    path: `/v1/bookings/${bookingId}/hand-back`,
+    body: handBack,
     responseSchema: bookingSchema,
   });
 }

@@ -5,6 +5,7 @@ import {
   bookingListQuerySchema,
   bookingSchema,
   declineSchema,
+  handBackSchema,
   reassignmentSchema,
 } from '@fleetbook/domain/bookings/bookings.schemas';
 import { createPageSchema, idParamsSchema } from '@fleetbook/domain/common/common.schemas';
@@ -12,7 +13,14 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext } from '../../http/access';
 import { acceptBooking, getAssignmentOptions, reassignBooking } from './assignment.service';
-import { cancelBooking, createBooking, declineBooking, getBooking, listBookings } from './bookings.service';
+import {
+  cancelBooking,
+  createBooking,
+  declineBooking,
+  getBooking,
+  handBackBooking,
+  listBookings,
+} from './bookings.service';
 
 export const bookingRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
@@ -49,6 +57,12 @@ export const bookingRoutes: FastifyPluginAsyncZod = async (app) => {
     '/v1/bookings/:id/cancel',
     { schema: { params: idParamsSchema, response: { 200: bookingSchema } } },
     (request) => cancelBooking(getRequestContext(request), request.params.id),
+  );
+
+  app.post(
+    '/v1/bookings/:id/hand-back',
+    { schema: { params: idParamsSchema, body: handBackSchema, response: { 200: bookingSchema } } },
+    (request) => handBackBooking(getRequestContext(request), request.params.id, request.body),
   );
 
   app.patch(

@@ -10,6 +10,7 @@ import type {
   BookingInput,
   BookingListQuery,
   Decline,
+  HandBack,
 } from '@fleetbook/domain/bookings/bookings.schemas';
 import type { Offer } from '@fleetbook/domain/capacity/capacity.schemas';
 import type { Page } from '@fleetbook/domain/common/common.schemas';
@@ -141,6 +142,29 @@ export function cancelBooking(context: RequestContext, bookingId: string): Promi
     if (locked.booking.state === 'accepted') assertCancellable(locked.delivery);
 
     await endBooking(context, transaction, locked, { state: 'cancelled' });
+    return readBooking(transaction, member, bookingId);
+  });
+}
+
+export function handBackBooking(
+  context: RequestContext,
+  bookingId: string,
+  { reason }: HandBack,
+): Promise<Booking> {
+  const { database, member } = context;
+  requirePermission(member, 'bookings.respond');
+
+  return database.transaction().execute(async (transaction) => {
+    const locked = await lockDeliveryAndBooking(
+      transaction,
+      await readBooking(transaction, member, bookingId),
+    );
+    if (locked.booking.state === 'pending') {
+      throw new ApiError('invalid-transition', `Cannot hand back booking ${bookingId} in state "pending"`);
+    }
+    if (locked.booking.state === 'accepted') assertCancellable(locked.delivery);
+
+    await endBooking(context, transaction, locked, { state: 'cancelled', reason, isHandedBack: true });
     return readBooking(transaction, member, bookingId);
   });
 }

@@ -4,6 +4,13 @@ import type { Transaction } from '../../database/database';
 import { type ActorContext, applyDeliveryEvent } from '../deliveries/delivery-events';
 import { type LockedBooking, saveBooking } from './bookings.queries';
 
+interface BookingEnding {
+  state: keyof typeof EVENT_TYPE_BY_STATE;
+  reason?: string;
+  /** The carrier cancelled the booking, and not the shipper. */
+  isHandedBack?: boolean;
+}
+
 const EVENT_TYPE_BY_STATE = {
   declined: 'declined',
   expired: 'expired',
@@ -15,14 +22,14 @@ export async function endBooking(
   context: ActorContext,
   transaction: Transaction,
   { delivery, booking }: LockedBooking,
-  { state, reason }: { state: keyof typeof EVENT_TYPE_BY_STATE; reason?: string },
+  { state, reason, isHandedBack = false }: BookingEnding,
 ): Promise<void> {
   if (booking.state === state) return;
   assertBookingTransition(booking, state);
 
-  await saveBooking(transaction, booking.id, { state, reason: reason || null });
+  await saveBooking(transaction, booking.id, { state, reason: reason || null, isHandedBack });
   await applyDeliveryEvent(context, transaction, delivery, {
-    type: EVENT_TYPE_BY_STATE[state],
+    type: isHandedBack ? 'handedBack' : EVENT_TYPE_BY_STATE[state],
     note: reason,
     update: { status: 'draft', bookingId: null, carrierId: null, driverId: null, locationSharing: 'unknown' },
   });

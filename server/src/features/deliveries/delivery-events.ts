@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 import type { TimelineEventType } from '@fleetbook/domain/deliveries/timeline.schemas';
+import type { Problem } from '@fleetbook/domain/problems/problems.schemas';
 import type { Updateable } from 'kysely';
 
 import type { Transaction } from '../../database/database';
 import type { Deliveries } from '../../database/tables.generated';
 import type { Clock } from '../../ports/clock';
+import { clearEndedAlerts } from '../alerts/clear-alerts';
 import { publishChange } from '../events/publish';
 import { enqueueNotification } from '../notifications/enqueue-notification';
 import { type DeliveryRow, saveDelivery } from './deliveries.queries';
@@ -22,13 +24,14 @@ interface DeliveryEvent {
   type: TimelineEventType;
   update?: Updateable<Deliveries>;
   note?: string;
+  problem?: Problem;
   id?: string;
   /** When the event happened, if the phone recorded it before now. */
   at?: Date;
   isRecordedByOffice?: boolean;
 }
 
-/** Every change of a locked delivery's state goes through here: update, timeline, sockets, notification. */
+/** Every change of a locked delivery's state goes through here: update, timeline, sockets, notification, alerts. */
 export async function applyDeliveryEvent(
   { clock, member }: ActorContext,
   transaction: Transaction,
@@ -52,13 +55,21 @@ export async function applyDeliveryEvent(
     actorId: actorUid,
     isRecordedByOffice: event.isRecordedByOffice ?? false,
     note,
+    problem: event.problem,
   });
   await publishDeliveryChange(transaction, after, before);
   if (bookingId !== null) {
     const driverIds = collectIds([after.driverId, before.driverId]);
-    await enqueueNotification(transaction, { type: event.type, bookingId, driverIds, actorUid, note });
+    await enqueueNotification(transaction, {
+      type: event.type,
+      bookingId,
+      driverIds,
+      actorUid,
+      note,
+      problemType: event.problem?.type,
+    });
   }
-  return after;
+  return clearEndedAlerts(transaction, after, now);
 }
 
 type Parties = Pick<DeliveryRow, 'id' | 'shipperId'> & Partial<Pick<DeliveryRow, 'carrierId' | 'driverId'>>;

@@ -2,6 +2,7 @@ import { type Page, timestampSchema } from '@fleetbook/domain/common/common.sche
 import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 import { type DeliveryListQuery, MAX_DELIVERY_COUNT } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import {
+  type DeliveryGroup,
   type DeliveryStatus,
   deliveryStatusSchema,
   STATUSES_BY_GROUP,
@@ -12,12 +13,52 @@ import type { Database } from '../../database/database';
 import { createPage, isAfterCursor } from '../../database/pagination';
 import { type DeliveryRow, isVisibleTo } from './deliveries.queries';
 
-/** Open work is listed by earliest pickup, and history by latest. */
+const ATTENTION_FIRST_GROUPS: (DeliveryGroup | undefined)[] = [
+  'active',
+  'unfinished',
+  'upcoming',
+  'onTheRoad',
+];
+/** Marks a cursor among the deliveries that need attention. A dot is not a base64url character. */
+const ATTENTION_CURSOR_PREFIX = 'attention.';
+
+/** An office's open work has two sections, each in its own index: what needs attention, and then the rest. */
 export async function readDeliveryRowPage(
   database: Database,
   member: Member,
   query: DeliveryListQuery,
 ): Promise<Page<DeliveryRow>> {
+  const { group, cursor, limit } = query;
+  if (member.role === 'driver' || query.assignedToMe || !ATTENTION_FIRST_GROUPS.includes(group)) {
+    return createPage(await readDeliveryRows(database, member, query, sql`true`), limit, getSortKey);
+  }
+
+  const readSection = (condition: Expression<SqlBool>, sectionCursor?: string): Promise<DeliveryRow[]> =>
+    readDeliveryRows(database, member, { ...query, cursor: sectionCursor }, condition);
+  if (cursor !== undefined && !cursor.startsWith(ATTENTION_CURSOR_PREFIX)) {
+    return createPage(await readSection(sql`not needs_attention`, cursor), limit, getSortKey);
+  }
+
+  const sections = await Promise.all([
+    readSection(sql`needs_attention`, cursor?.slice(ATTENTION_CURSOR_PREFIX.length)),
+    readSection(sql`not needs_attention`),
+  ]);
+  const { items, nextCursor } = createPage(sections.flat(), limit, getSortKey);
+  const prefix = items.at(-1)?.needsAttention ? ATTENTION_CURSOR_PREFIX : '';
+  return { items, nextCursor: nextCursor && prefix + nextCursor };
+}
+
+function getSortKey(row: DeliveryRow): { value: string; id: string } {
+  return { value: row.pickupStart, id: row.id };
+}
+
+/** Returns up to `limit + 1` rows. Open work is listed by earliest pickup, and history by latest. */
+function readDeliveryRows(
+  database: Database,
+  member: Member,
+  query: DeliveryListQuery,
+  condition: Expression<SqlBool>,
+): Promise<DeliveryRow[]> {
   const { group, cursor, limit } = query;
   const statuses = group === undefined ? deliveryStatusSchema.options : STATUSES_BY_GROUP[group];
   const searchWords = query.query?.match(/\S+/g) ?? [];
@@ -37,12 +78,13 @@ export async function readDeliveryRowPage(
     .where('status', '=', sql<DeliveryStatus>`listed_status`)
     .where(query.assignedToMe ? sql<SqlBool>`driver_id = ${member.driverId}` : sql<SqlBool>`true`)
     .where(({ and }) => and(searchWords.map((word) => matchesWord(member, word))))
+    .where(condition)
     .where(isAfterCursor(cursor, ordering))
     .orderBy('pickupStart', direction)
     .orderBy('id', direction)
     .limit(limit + 1);
 
-  const rows = await database
+  return database
     .selectFrom(sql`unnest(${statuses}::delivery_status[])`.as('listedStatus'))
     .crossJoinLateral(pageOfOneStatus.as('page'))
     .selectAll('page')
@@ -50,7 +92,6 @@ export async function readDeliveryRowPage(
     .orderBy('page.id', direction)
     .limit(limit + 1)
     .execute();
-  return createPage(rows, limit, (row) => ({ value: row.pickupStart, id: row.id }));
 }
 
 function matchesWord(member: Member, word: string): Expression<SqlBool> {

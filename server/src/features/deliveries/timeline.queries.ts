@@ -16,7 +16,7 @@ export function readTimelineEvents(
       join.onRef('members.id', '=', 'events.actorId').on('events.isRecordedByOffice', '=', true),
     )
     .select(['events.id', 'events.deliveryId', 'events.bookingId', 'events.type', 'events.at', 'events.note'])
-    .select(['companies.name as carrierName', 'members.displayName as recordedBy'])
+    .select(['events.problem', 'companies.name as carrierName', 'members.displayName as recordedBy'])
     .where('events.deliveryId', 'in', deliveryIds)
     .orderBy('events.sequenceNumber')
     .execute();

@@ -1,9 +1,10 @@
 import { DRIVER_STATUSES } from '@fleetbook/domain/deliveries/delivery-status';
 import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
+import { PROBLEM_LABELS } from '@fleetbook/domain/problems/problems.schemas';
 
 import type { Database } from '../../database/database';
 import { getBookingTexts, type Text } from './booking-texts';
-import { formatMoney, formatWindow } from './message-format';
+import { formatDayTime, formatMoney, formatWindow } from './message-format';
 import type { AddressedMessage, BookingNotification, Message } from './notification';
 
 type EventType = BookingNotification['type'];
@@ -13,11 +14,16 @@ const TRIP_EVENT_TYPES: readonly EventType[] = [
   'arrivalUndone',
   'notDelivered',
   'lateDriverReport',
+  'problemReported',
+  'pickupMissed',
+  'late',
+  'silent',
 ];
 
 /** After these events the driver can no longer open the job. */
 const JOB_ENDING_EVENT_TYPES: readonly EventType[] = [
   'bookingCancelled',
+  'handedBack',
   'cancelled',
   'driverRemoved',
   'notDelivered',
@@ -27,7 +33,7 @@ export async function createBookingMessages(
   database: Database,
   notification: BookingNotification,
 ): Promise<AddressedMessage[]> {
-  const { type, bookingId, driverIds, note } = notification;
+  const { type, bookingId, driverIds, note, problemType, estimatedArrival } = notification;
   const [driverId, replacedDriverId] = driverIds;
   const job = await database
     .selectFrom('bookings')
@@ -59,6 +65,10 @@ export async function createBookingMessages(
     pickupCity: pickup.city,
     dropoffCity: dropoff.city,
     pickupWindow: formatWindow(pickup),
+    dropoffWindow: formatWindow(dropoff),
+    arrivalTime: estimatedArrival && formatDayTime(estimatedArrival, dropoff.timeZone),
+    problemLabel: problemType && PROBLEM_LABELS[problemType],
+    note,
     reason: note === null ? '' : ` Reason: ${note}`,
   });
   const isStatus = DRIVER_STATUSES.some((status) => status === type);

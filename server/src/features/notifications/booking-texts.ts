@@ -9,6 +9,10 @@ export interface BookingFacts {
   pickupCity: string;
   dropoffCity: string;
   pickupWindow: string;
+  dropoffWindow: string;
+  arrivalTime: string | undefined;
+  problemLabel: string | undefined;
+  note: string | null;
   /** The reason that the member gave, with a leading space, or an empty string. */
   reason: string;
 }
@@ -20,6 +24,10 @@ export type BookingTexts = Partial<Record<'shipper' | 'carrier' | 'driver' | 're
 
 function tellAll(text: Text): BookingTexts {
   return { shipper: text, carrier: text, driver: text };
+}
+
+function tellOffices(text: Text): BookingTexts {
+  return { shipper: text, carrier: text };
 }
 
 export function getBookingTexts(type: BookingNotification['type'], facts: BookingFacts): BookingTexts {
@@ -35,6 +43,7 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
     reason,
   } = facts;
   const newJob: Text = ['New job', `Pickup in ${pickupCity}, ${pickupWindow}, with ${plate}.`];
+  const cancelledJob: Text = ['Job cancelled', `Do not go to the pickup in ${pickupCity}.`];
   const lostJob: Text = ['Job reassigned', 'This job is no longer yours.'];
 
   switch (type) {
@@ -66,7 +75,16 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
     case 'cancelled':
       return {
         carrier: ['Booking cancelled', `${shipperName} no longer needs ${plate}.`],
-        driver: ['Job cancelled', `Do not go to the pickup in ${pickupCity}.`],
+        driver: cancelledJob,
+      };
+    case 'handedBack':
+      return {
+        shipper: [
+          'Find another truck',
+          `${carrierName} handed this delivery back. It is a draft again.${reason}`,
+        ],
+        carrier: ['Job handed back', `The job went back to ${shipperName}, and ${plate} is free.${reason}`],
+        driver: cancelledJob,
       };
     case 'driverChanged':
       return {
@@ -100,12 +118,28 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
       return tellAll(['Arrival undone', `${driverName} has not arrived at the pickup yet.`]);
     case 'notDelivered':
       return tellAll(['Not delivered', `${carrierName} closed the trip without delivering.${reason}`]);
-    case 'lateDriverReport': {
-      const text: Text = [
+    case 'lateDriverReport':
+      return tellOffices([
         'Check with the driver',
         `${driverName} reported progress after this job was cancelled or reassigned.`,
-      ];
-      return { shipper: text, carrier: text };
-    }
+      ]);
+    case 'problemReported':
+      return tellOffices([
+        `Problem: ${facts.problemLabel}`,
+        facts.note === null ? `${driverName} reported it, in ${plate}.` : `${driverName}: ${facts.note}`,
+      ]);
+    case 'problemResolved':
+      return {};
+    case 'pickupMissed':
+      return tellOffices(['Pickup missed', `The window was ${pickupWindow}, and ${plate} has not arrived.`]);
+    case 'late':
+      return tellOffices([
+        'Running late',
+        facts.arrivalTime === undefined
+          ? `The drop-off window was ${facts.dropoffWindow}, and ${plate} has not arrived.`
+          : `Estimated arrival ${facts.arrivalTime}. The drop-off window is ${facts.dropoffWindow}.`,
+      ]);
+    case 'silent':
+      return tellOffices(['No signal', `${driverName}'s phone has sent no position for 30 minutes.`]);
   }
 }

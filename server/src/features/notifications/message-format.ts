@@ -16,3 +16,7 @@ export function formatWindow({ windowStart, windowEnd, timeZone }: Stop): string
   const [start, end] = [new TZDate(windowStart, timeZone), new TZDate(windowEnd, timeZone)];
   return `${format(start, DAY_AND_TIME_PATTERN)}–${format(end, isSameDay(start, end) ? 'HH:mm' : DAY_AND_TIME_PATTERN)}`;
 }
+
+export function formatDayTime(at: string, timeZone: string): string {
+  return format(new TZDate(at, timeZone), DAY_AND_TIME_PATTERN);
+}

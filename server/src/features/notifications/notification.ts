@@ -1,13 +1,17 @@
+import type { AlertType } from '@fleetbook/domain/alerts/alerts.schemas';
 import type { TimelineEventType } from '@fleetbook/domain/deliveries/timeline.schemas';
 import type { NotificationCategory } from '@fleetbook/domain/notifications/notifications.schemas';
+import type { ProblemType } from '@fleetbook/domain/problems/problems.schemas';
 
 export interface BookingNotification {
   /** `lateDriverReport`: a driver reported progress on a job that had been cancelled or reassigned. */
-  type: TimelineEventType | 'requestOverdue' | 'lateDriverReport';
+  type: TimelineEventType | Exclude<AlertType, 'problem'> | 'requestOverdue' | 'lateDriverReport';
   bookingId: string;
   /** The drivers whom the event affects: the assigned one first, then the one replaced. */
   driverIds: string[];
   note: string | null;
+  problemType?: ProblemType;
+  estimatedArrival?: string;
 }
 
 export interface InvoiceNotification {

@@ -13,7 +13,11 @@ import { findLostJob } from '../tracking/former-driver';
 import { findEventRow, readEventRows } from '../tracking/trips.queries';
 
 /** Also accepts a report that was written offline and arrives after the office recorded the delivery. */
-export function reportProblem(context: RequestContext, deliveryId: string, report: ProblemReport): Promise<Delivery> {
+export function reportProblem(
+  context: RequestContext,
+  deliveryId: string,
+  report: ProblemReport,
+): Promise<Delivery> {
   const { database, clock, member } = context;
   const now = clock.now();
 
@@ -44,7 +48,7 @@ export function reportProblem(context: RequestContext, deliveryId: string, repor
       at: min([now, addMilliseconds(report.at, calculateClockOffsetMs(report.sentAt, now))]),
       note: report.note,
       problem: { type: report.type, photoId: report.photoId ?? null },
-      update: { alerts: [...delivery.alerts, 'problem'] },
+      update: { alerts: [...new Set(['problem' as const, ...delivery.alerts])] },
     });
     return readDelivery(transaction, member, deliveryId);
   });

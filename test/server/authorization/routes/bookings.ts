@@ -54,6 +54,10 @@ export const ROUTES: RouteTable = {
     allowed: SHIPPER_OFFICE,
     createRequest: buildRequestFactory(createAssignedJob),
   },
+  'POST /v1/bookings/:id/hand-back': {
+    allowed: CARRIER_OFFICE,
+    createRequest: buildRequestFactory(createAssignedJob, () => ({ reason: 'The truck is in repair.' })),
+  },
   'PATCH /v1/bookings/:id': {
     allowed: CARRIER_OFFICE,
     createRequest: buildRequestFactory(createAssignedJob, buildAssignment),

@@ -14,6 +14,7 @@ export const EVENT_TITLES: Record<TimelineEventType, string> = {
   declined: 'Request declined',
   expired: 'Request expired',
   bookingCancelled: 'Booking cancelled',
+  handedBack: 'Job handed back',
   cancelled: 'Delivery cancelled',
   driverChanged: 'Driver changed',
   driverRemoved: 'Driver removed',
@@ -24,12 +25,16 @@ export const EVENT_TITLES: Record<TimelineEventType, string> = {
   delivered: TRIP_STEPS.delivered.label,
   arrivalUndone: 'Arrival undone',
   notDelivered: 'Not delivered',
+  problemReported: 'Problem reported',
+  problemResolved: 'Problem resolved',
 };
 
 const FAILED_TYPES: TimelineEventType[] = [
   'declined',
   'expired',
   'bookingCancelled',
+  'handedBack',
+  'problemReported',
   'cancelled',
   'notDelivered',
 ];
@@ -83,6 +88,7 @@ function describeEvent(event: TimelineEvent, delivery: Delivery, formatter: Form
     case 'accepted':
       return quote ? formatter.formatMoney(quote.price, quote.currency) : event.carrierName;
     case 'declined':
+    case 'handedBack':
       return event.note === null ? event.carrierName : `${event.carrierName}: ${event.note}`;
     case 'atPickup':
       return formatAddress(delivery.pickup);
