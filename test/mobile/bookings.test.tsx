@@ -7,7 +7,7 @@ import { removeMember } from '@fleetbook/mobile/src/features/companies/companies
 import { getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
 import { toWallClock } from '@fleetbook/mobile/src/ui/format/wall-clock';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 
 import { createFakeClock } from '../../dev/fakes/mobile/fake-clock';
 import { renderApp } from '../support/mobile/render-app';
@@ -38,6 +38,16 @@ function openDelivery(user, delivery, dependencies = {}) {
 
 function createClockAfter(hours) {
   return createFakeClock(new Date(getTimeAfter(server, hours)));
+}
+
+async function openDeclineAfterConflict() {
+  const { carrier } = await createConflictingRequest(server);
+  await renderApp({ user: carrier, path: '/requests' });
+  await press(/^Accept D-/);
+  await press(/^Accept for/);
+  await screen.findByText('Truck already booked');
+  await press(/^Decline (?!D-)/);
+  await screen.findByText('Decline this request?');
 }
 
 describe('Requests', () => {
@@ -94,6 +104,20 @@ describe('Requests', () => {
     await press(/^Accept for/);
 
     expect(await screen.findByText('This has just changed')).toBeOnTheScreen();
+  });
+
+  test('Decline after a truck conflict opens in the same modal window', async () => {
+    await openDeclineAfterConflict();
+
+    expect(screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible)).toHaveLength(1);
+  });
+
+  test("Android's back button returns from Decline to the truck conflict", async () => {
+    await openDeclineAfterConflict();
+
+    fireEvent(screen.getByText('Decline this request?'), 'requestClose');
+
+    expect(await screen.findByText('Truck already booked')).toBeOnTheScreen();
   });
 
   test('Decline sends the reason', async () => {

@@ -1,5 +1,5 @@
 import { getNotificationPreferences } from '@fleetbook/mobile/src/features/notifications/notifications.api';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createFakePush } from '../../dev/fakes/mobile/fake-push';
 import { renderApp } from '../support/mobile/render-app';
@@ -13,6 +13,38 @@ test('creates an Android channel for each category', async () => {
   await waitFor(() =>
     expect(app.dependencies.push.channels.map(({ id }) => id)).toEqual(['bookings', 'trips', 'invoices']),
   );
+});
+
+test('requests the push token once at launch', async () => {
+  const push = createFakePush();
+  const getToken = jest.spyOn(push, 'getToken');
+
+  await renderApp({ user: await createShipper(server), path: '/map', dependencies: { push } });
+
+  await screen.findByText('No trucks on the road');
+  expect(getToken).toHaveBeenCalledTimes(1);
+});
+
+test('does not ask for the permission again on the return from its prompt', async () => {
+  const push = Object.assign(createFakePush(), { promptAnswer: 'undetermined' });
+  const requestPermission = jest.spyOn(push, 'requestPermission');
+  const app = await renderApp({ user: await createShipper(server), dependencies: { push } });
+  await waitFor(() => expect(requestPermission).toHaveBeenCalled());
+  await act(async () => app.dependencies.appLifecycle.setForeground(false));
+
+  await act(async () => app.dependencies.appLifecycle.setForeground(true));
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('removes the displayed notifications at sign-out', async () => {
+  const push = Object.assign(createFakePush(), { displayedTitles: ['D-1042 delivered'] });
+  await renderApp({ user: await createShipper(server), path: '/account', dependencies: { push } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  fireEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name: 'Sign out' }));
+
+  await waitFor(() => expect(push.displayedTitles).toEqual([]));
 });
 
 test('opens the screen of a tapped push', async () => {

@@ -9,6 +9,8 @@ export interface FakePush extends Push {
   /** What the user answers when an undetermined permission is requested. */
   promptAnswer: PermissionStatus;
   token: string;
+  /** The notifications in the notification centre. */
+  displayedTitles: string[];
   changeToken: (token: string) => void;
   /** Called before the app is rendered, this is a cold start from a notification. */
   tapNotification: (data: unknown) => void;
@@ -24,6 +26,7 @@ export function createFakePush(initialToken = `ExponentPushToken[${crypto.random
     permission: 'undetermined',
     promptAnswer: 'granted',
     token: initialToken,
+    displayedTitles: [],
     async createChannels(channels) {
       push.channels = channels;
     },
@@ -32,7 +35,14 @@ export function createFakePush(initialToken = `ExponentPushToken[${crypto.random
       if (push.permission === 'undetermined') push.permission = push.promptAnswer;
       return push.permission;
     },
-    getToken: async () => push.token,
+    async getToken() {
+      // Both platforms report the device token as an event whenever it is requested.
+      setTimeout(() => tokenListeners.emit(push.token));
+      return push.token;
+    },
+    async dismissNotifications() {
+      push.displayedTitles = [];
+    },
     subscribeToTokenChanges: tokenListeners.subscribe,
     subscribeToTaps(listener) {
       undeliveredTaps.splice(0).forEach((data) => listener(data));

@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { z } from 'zod';
 
 function isTimeZone(name: string): boolean {
@@ -13,7 +11,17 @@ function isTimeZone(name: string): boolean {
 
 export const timeZoneSchema = z.string('Choose a time zone').max(64).refine(isTimeZone, 'Choose a time zone');
 
-/** Returns the calendar date of `instant` in `timeZone`, as YYYY-MM-DD. */
+const dateFormatByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Returns the calendar date of `instant` in `timeZone`, as YYYY-MM-DD.
+ * The app calls it too, and @date-fns/tz does not work on Hermes without Intl polyfills.
+ */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return format(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
+  const dateFormat =
+    dateFormatByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  dateFormatByTimeZone.set(timeZone, dateFormat);
+  const [day, month, year] = dateFormat.format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
 }

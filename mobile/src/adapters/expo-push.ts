@@ -34,6 +34,7 @@ export function createExpoPush(): Push {
     getToken: async () => (await Notifications.getExpoPushTokenAsync()).data,
     subscribeToTokenChanges,
     subscribeToTaps,
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
   };
 }
 

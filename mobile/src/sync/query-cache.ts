@@ -23,10 +23,21 @@ export interface QueryCache {
 
 export function createQueryCache(storage: KeyValueStorage): QueryCache {
   const queryClient = createQueryClient();
-  const persister = createAsyncStoragePersister({ storage, key: 'query-cache', serialize: serializeCache });
+  let isCleared = false;
+  const persister = createAsyncStoragePersister({
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      // The persister throttles its writes, so one can still be due after `clear`.
+      setItem: (key, value) => (isCleared ? undefined : storage.setItem(key, value)),
+      removeItem: (key) => storage.removeItem(key),
+    },
+    key: 'query-cache',
+    serialize: serializeCache,
+  });
   let stopPersisting: (() => void) | undefined;
 
   async function open(membershipKey: string): Promise<void> {
+    isCleared = false;
     const [unsubscribe, restoration] = persistQueryClient({
       queryClient,
       persister,
@@ -41,6 +52,7 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
   }
 
   async function clear(): Promise<void> {
+    isCleared = true;
     stopPersisting?.();
     queryClient.clear();
     await persister.removeClient();

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
   type PropsWithChildren,
@@ -37,6 +37,12 @@ export function SyncProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (membershipKey !== null) return startLiveUpdates(sync, dependencies);
   }, [sync, dependencies, membershipKey]);
+
+  // Location tracking keeps timers running in the background, where no query should poll.
+  useEffect(() => {
+    focusManager.setFocused(dependencies.appLifecycle.isForeground());
+    return dependencies.appLifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground));
+  }, [dependencies]);
 
   return (
     <SyncContext value={sync}>

@@ -22,6 +22,8 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void } | undefined;
   /** Runs the title and the text together on one line, as a banner. */
   isInline?: boolean;
+  /** Makes a screen reader read the notice when it appears. A danger notice is read by default. */
+  isAnnounced?: boolean;
 }
 
 const APPEARANCE_BY_TONE: Record<NoticeTone, { colorTone: Tone; defaultIcon: LucideIcon }> = {
@@ -31,11 +33,19 @@ const APPEARANCE_BY_TONE: Record<NoticeTone, { colorTone: Tone; defaultIcon: Luc
   danger: { colorTone: 'danger', defaultIcon: CircleAlert },
 };
 
-export function Notice({ tone, title, text, icon, action, isInline = false }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  title,
+  text,
+  icon,
+  action,
+  isInline = false,
+  isAnnounced = tone === 'danger',
+}: NoticeProps): ReactElement {
   const styles = useStyles();
   const { colorTone, defaultIcon } = APPEARANCE_BY_TONE[tone];
   const backgroundColor = useTheme().tintColors[colorTone];
-  useAnnouncement(tone === 'danger' ? [title, text].filter(Boolean).join('. ') : undefined);
+  useAnnouncement(isAnnounced ? [title, text].filter(Boolean).join('. ') : undefined);
 
   const titleText = title !== undefined && (
     <Text variant="captionStrong" tone={colorTone}>

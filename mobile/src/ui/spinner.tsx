@@ -11,5 +11,13 @@ interface SpinnerProps {
 
 export function Spinner({ tone = 'secondary', label }: SpinnerProps): ReactElement {
   const color = useTheme().textColors[tone];
-  return <ActivityIndicator color={color} aria-label={label} aria-hidden={label === undefined} />;
+  // ActivityIndicator does not translate `aria-label` for the native control.
+  return (
+    <ActivityIndicator
+      color={color}
+      accessible={label !== undefined}
+      accessibilityLabel={label}
+      aria-hidden={label === undefined}
+    />
+  );
 }

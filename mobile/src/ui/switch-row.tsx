@@ -25,7 +25,8 @@ export function SwitchRow({
       {...contentProps}
       trailing={
         <Switch
-          aria-label={accessibilityLabel ?? contentProps.title}
+          // Switch does not translate `aria-label` for the native control.
+          accessibilityLabel={accessibilityLabel ?? contentProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

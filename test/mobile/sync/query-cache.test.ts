@@ -96,3 +96,16 @@ test('stores only the 300 most recently fetched queries', async () => {
   expect(queryClient.getQueryData(['deliveries', 0])).toBeUndefined();
   expect(queryClient.getQueryData(['deliveries', 1])).toEqual(JOBS);
 });
+
+test('stores nothing when it is cleared right after a change', async () => {
+  const cache = await openCache();
+  cache.queryClient.setQueryData(JOBS_KEY, []);
+  await jest.advanceTimersByTimeAsync(100);
+  cache.queryClient.setQueryData(JOBS_KEY, JOBS);
+  await jest.advanceTimersByTimeAsync(100);
+
+  await cache.clear();
+
+  await flushWrites();
+  expect([...cache.storage.entries.keys()]).toEqual([]);
+});

@@ -4,7 +4,7 @@ import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { type LatLng, Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapProps } from '../../ports/map';
+import type { MapProps, MapVehicle } from '../../ports/map';
 import { CenterPin } from '../../ui/map/center-pin';
 import { calculateFitBounds, NO_PADDING } from '../../ui/map/fit-bounds';
 import { useVehiclePress } from '../../ui/map/use-vehicle-press';
@@ -12,9 +12,19 @@ import { useTheme } from '../../ui/theme';
 import { MOTION_DURATION_MS } from '../../ui/tokens';
 import { createGoogleMapStyle } from './google-map-style';
 import { StopMarker, VehicleMarker } from './native-markers';
+import { useMarkerSlots } from './use-marker-slots';
 
 // Android measures the pattern in pixels, iOS in points.
 const DOT_PATTERN = [1, Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(5) : 7];
+
+// A transparent marker still takes taps, so it is also moved to Antarctica.
+const HIDDEN_VEHICLE: MapVehicle = {
+  id: '',
+  position: { lat: -84, lng: 0 },
+  heading: null,
+  isStale: true,
+  accessibilityLabel: '',
+};
 
 export function NativeMapView(props: MapProps): ReactElement {
   const { stops = [], vehicles = [], trail = [], remainingRoute = [], isInteractive = true } = props;
@@ -23,6 +33,7 @@ export function NativeMapView(props: MapProps): ReactElement {
   const mapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
   const edgePadding = { ...NO_PADDING, ...props.edgePadding };
   const handleVehiclePress = useVehiclePress(props.onVehiclePress);
+  const markerSlots = useMarkerSlots(vehicles);
   const isMotionReduced = useReducedMotion();
 
   const mapRef = useRef<MapView>(null);
@@ -65,30 +76,31 @@ export function NativeMapView(props: MapProps): ReactElement {
           if (isMovedByUser.current) onCenterChange?.({ lat: latitude, lng: longitude });
         }}
       >
-        {remainingRoute.length > 1 && (
-          <Polyline
-            coordinates={remainingRoute.map(convertToLatLng)}
-            strokeColor={colors.text}
-            strokeWidth={3}
-            lineCap="round"
-            lineDashPattern={DOT_PATTERN}
-          />
-        )}
-        {trail.length > 1 && (
-          <Polyline coordinates={trail.map(convertToLatLng)} strokeColor={colors.accent} strokeWidth={4} />
-        )}
+        {/* The lines are mounted also while empty: see useMarkerSlots. */}
+        <Polyline
+          coordinates={remainingRoute.map(convertToLatLng)}
+          strokeColor={colors.text}
+          strokeWidth={3}
+          lineCap="round"
+          lineDashPattern={DOT_PATTERN}
+        />
+        <Polyline coordinates={trail.map(convertToLatLng)} strokeColor={colors.accent} strokeWidth={4} />
         {stops.map((stop, index) => (
           <StopMarker key={index} {...stop} />
         ))}
-        {vehicles.map(({ position, ...vehicle }) => (
-          <VehicleMarker
-            key={vehicle.id}
-            {...vehicle}
-            lat={position.lat}
-            lng={position.lng}
-            onPress={handleVehiclePress}
-          />
-        ))}
+        {markerSlots.map((slot, index) => {
+          const { position, ...vehicle } = slot ?? HIDDEN_VEHICLE;
+          return (
+            <VehicleMarker
+              key={index}
+              {...vehicle}
+              lat={position.lat}
+              lng={position.lng}
+              isHidden={slot === undefined}
+              onPress={handleVehiclePress}
+            />
+          );
+        })}
       </MapView>
       {onCenterChange && <CenterPin edgePadding={edgePadding} />}
     </View>

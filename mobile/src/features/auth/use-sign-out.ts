@@ -11,6 +11,8 @@ export function useSignOut(): () => Promise<void> {
     const token = await session.getToken();
     if (token !== null) await storeSignedOutToken(dependencies, token);
     await session.end();
+    // They name the account's deliveries and amounts, and the phone may pass to another user.
+    dependencies.push.dismissNotifications().catch(() => undefined);
     // A failed revocation is repeated when the connection returns.
     revokeSignedOutToken(dependencies).catch(() => undefined);
   };

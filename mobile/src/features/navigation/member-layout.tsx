@@ -6,6 +6,7 @@ import { getMembershipKey } from '../../sync/session';
 import { useIsOffline } from '../../sync/use-is-offline';
 import { useMember, useProfile } from '../../sync/use-session';
 import { ScreenBannerProvider } from '../../ui/screen/screen-banner';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { PushRegistration } from '../notifications/push-registration';
 import { TripSupervisor } from '../trips/trip-supervisor';
 import { getRouteAccess } from './route-access';
@@ -16,6 +17,8 @@ export function MemberLayout(): ReactNode {
   // The cache is cleared when the membership changes, so the screens start again too.
   const membershipKey = getMembershipKey(useProfile());
   const isOffline = useIsOffline();
+  // Not in the banner, which every mounted screen has.
+  useAnnouncement(isOffline ? 'Offline' : undefined);
 
   return (
     <ScreenBannerProvider key={membershipKey} banner={isOffline && <OfflineBanner />}>

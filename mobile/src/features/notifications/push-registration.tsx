@@ -1,6 +1,6 @@
 import { screenLinkSchema } from '@fleetbook/domain/notifications/notifications.schemas';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useDependencies } from '../../ports/dependencies';
 import { useApiClient } from '../../sync/sync-provider';
@@ -15,27 +15,32 @@ export function PushRegistration(): null {
   const client = useApiClient();
   const { role } = useMember();
   const isOffline = useIsOffline();
+  const hasPromptedRef = useRef(false);
 
   useEffect(() => {
     if (isOffline) return undefined;
 
     let registeredToken: string | undefined;
-    const register = async (): Promise<void> => {
-      await push.createChannels(listCategories(role));
-      if ((await push.getPermission()) === 'undetermined') await push.requestPermission();
-      if ((await push.getPermission()) !== 'granted') return;
-
-      const token = await push.getToken();
+    const registerToken = async (token: string): Promise<void> => {
       if (token === registeredToken) return;
       await registerPushToken(client, { token });
       registeredToken = token;
+    };
+    const register = async (): Promise<void> => {
+      await push.createChannels(listCategories(role));
+      // Closing Android's prompt is a return to the app, and the permission can still be undetermined then.
+      if ((await push.getPermission()) === 'undetermined' && !hasPromptedRef.current) {
+        hasPromptedRef.current = true;
+        await push.requestPermission();
+      }
+      if ((await push.getPermission()) === 'granted') await registerToken(await push.getToken());
     };
     // The lists stay correct without pushes, and the next return to the app tries again.
     const tryRegister = (): void => void register().catch(() => undefined);
 
     tryRegister();
     const unsubscribes = [
-      push.subscribeToTokenChanges(tryRegister),
+      push.subscribeToTokenChanges((token) => void registerToken(token).catch(() => undefined)),
       appLifecycle.subscribe((isForeground) => isForeground && tryRegister()),
     ];
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());

@@ -11,6 +11,11 @@ export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
   if (error === null) return null;
   const { title, message } = describeError(error, formatter);
   return (
-    <Notice tone={error instanceof ConnectionError ? 'warning' : 'danger'} title={title} text={message} />
+    <Notice
+      tone={error instanceof ConnectionError ? 'warning' : 'danger'}
+      title={title}
+      text={message}
+      isAnnounced
+    />
   );
 }

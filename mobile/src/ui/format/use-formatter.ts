@@ -23,5 +23,9 @@ export function createFormatter(localization: Localization, clock: Clock): Forma
 
 export function useFormatter(): Formatter {
   const { localization, clock } = useDependencies();
-  return useMemo(() => createFormatter(localization, clock), [localization, clock]);
+  const { timeZone } = localization;
+  return useMemo(
+    () => createFormatter({ ...localization, timeZone }, clock),
+    [localization, timeZone, clock],
+  );
 }

@@ -1,14 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { use, useEffect, useImperativeHandle, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../icon-button';
@@ -18,6 +13,7 @@ import { createStyles } from '../theme';
 import { MOTION_DURATION_MS, spacing } from '../tokens';
 import { SheetGrabber, useSheetStyles } from './sheet-parts';
 import { SheetScrollView } from './sheet-scroll-view';
+import { SheetWindow, SheetWindowContext } from './sheet-window';
 
 const DISMISS_DISTANCE = 96;
 const SLIDE_ANIMATION = { duration: MOTION_DURATION_MS };
@@ -39,20 +35,26 @@ interface SheetProps {
 }
 
 /** A modal sheet. Its children are mounted only while it is open, and keep the caller's React context. */
-export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
+export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactNode {
+  const hasWindow = use(SheetWindowContext) !== null;
+  const overlay = <SheetOverlay {...panelProps} />;
+  return hasWindow ? (
+    isOpen && overlay
+  ) : (
+    <SheetWindow isOpen={isOpen} label={panelProps.title}>
+      {overlay}
+    </SheetWindow>
+  );
+}
+
+function SheetOverlay(panelProps: Omit<SheetProps, 'isOpen'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  useImperativeHandle(use(SheetWindowContext), () => panelProps.onClose);
+
   return (
-    <Modal
-      visible={isOpen}
-      aria-label={panelProps.title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={panelProps.onClose}
-    >
+    // A Sheet among the children opens its own window.
+    <SheetWindowContext value={null}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.backdrop}>
         <KeyboardAvoidingView
@@ -69,7 +71,7 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
           <SheetPanel {...panelProps} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetWindowContext>
   );
 }
 

@@ -8,6 +8,7 @@ import { Button } from '../../../ui/button';
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { Column, Divider } from '../../../ui/layout';
 import { Sheet } from '../../../ui/screen/sheet';
+import { SheetWindow } from '../../../ui/screen/sheet-window';
 import { RowListSkeleton } from '../../../ui/skeleton';
 import { formatJob } from '../booking-labels';
 import type { BookingSheetProps } from '../booking-sheet-props';
@@ -67,7 +68,7 @@ export function AssignmentSheet(props: BookingSheetProps): ReactElement {
     />
   );
 
-  return (
+  const sheet = (
     <Sheet
       isOpen
       title={title}
@@ -111,7 +112,12 @@ export function AssignmentSheet(props: BookingSheetProps): ReactElement {
       >
         <TruckOptions trucks={trucks} selectedId={truckId} onSelect={selectTruck} />
       </Sheet>
-      {nestedSheet === 'decline' && <DeclineSheet {...props} onClose={closeNestedSheet} />}
     </Sheet>
+  );
+
+  return (
+    <SheetWindow isOpen label={title}>
+      {nestedSheet === 'decline' ? <DeclineSheet {...props} onClose={closeNestedSheet} /> : sheet}
+    </SheetWindow>
   );
 }
