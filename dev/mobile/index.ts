@@ -17,6 +17,7 @@ import { createFakeSharing } from '../fakes/mobile/fake-sharing';
 import { createFakeStorage } from '../fakes/mobile/fake-storage';
 import { drawPhoto } from './draw-photo';
 import { getElement } from './get-element';
+import { ignoreListWarnings } from './ignore-list-warnings';
 import { PreviewMapView } from './map/preview-map-view';
 import { openLink, shareItem } from './other-apps';
 import { connectPhoneControls } from './phone-controls';
@@ -67,4 +68,5 @@ startRouteSimulation(client, dependencies.location);
 if (sessionStorage.getItem('hideControls') === null) startPushPolling(client, push);
 else getElement('controls', HTMLElement).hidden = true;
 
+ignoreListWarnings();
 registerRootComponent(createApp(dependencies));

@@ -33,7 +33,7 @@ export async function seedTrips(
 ): Promise<void> {
   const onTime: DeliveryPlan = {
     shipper,
-    pickup: [warsaw, -5, -3],
+    pickup: [plock, -5, -3],
     dropoff: [berlin, 4, 9],
     load: ['Chilled dairy', 8000, 18],
     orderNumber: 'CHECK-9',
@@ -77,8 +77,8 @@ export async function seedTrips(
 
   const unloading: DeliveryPlan = {
     shipper,
-    pickup: [warsaw, -5, -3],
-    dropoff: [lodz, -2, 2],
+    pickup: [warsaw, -6, -4],
+    dropoff: [krakow, -2, 2],
     load: ['Flour', 23_000, 24],
   };
   const unloadingJob = await seedJob(clock, unloading, trucks.warsawTractor, drivers.kamil);
@@ -132,7 +132,7 @@ export async function seedUpcomingJobs(
 
 export async function seedRequestsAndDrafts(
   clock: FakeClock,
-  { mazovia: shipper, nordtrans, trucks }: DemoCompanies,
+  { mazovia: shipper, odra, nordtrans, trucks }: DemoCompanies,
 ): Promise<void> {
   await seedRequest(
     clock,
@@ -145,6 +145,13 @@ export async function seedRequestsAndDrafts(
     },
     trucks.warsawSpareRigid,
     0.3,
+  );
+
+  await seedRequest(
+    clock,
+    { shipper: odra, pickup: [dresden, 50, 54], dropoff: [wroclaw, 56, 60], load: ['Wood pulp', 22_800, 24] },
+    trucks.dresdenTractor,
+    1.1,
   );
 
   const declined = await seedRequest(

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import type { StopInput } from '@fleetbook/domain/deliveries/stops.schemas';
 import type { Place } from '@fleetbook/domain/places/places.schemas';
 
@@ -5,13 +7,16 @@ import { PLACES } from '../fakes/server/fixed-places';
 
 export type Site = Omit<StopInput, 'windowStart' | 'windowEnd'>;
 
+const CALLING_CODES: Record<string, string> = { AT: '+43', CZ: '+420', DE: '+49', PL: '+48' };
+
 function createSite(
   { name, country, lat, lng }: Place,
   address: string,
   contactName: string,
   notes?: string,
 ): Site {
-  return { address, city: name, country, lat, lng, contactName, contactPhone: '+48 555 010 200', notes };
+  const contactPhone = `${CALLING_CODES[country]} 555 010 ${randomInt(100, 999)}`;
+  return { address, city: name, country, lat, lng, contactName, contactPhone, notes };
 }
 
 export const SITES = {

@@ -12,15 +12,16 @@ interface AvatarProps {
   variant?: 'muted' | 'surface';
 }
 
-/** Returns the first letters of the first two words, or the first two letters of a single word. */
+/** Returns the first letters of the first two words. */
 function getInitials(name: string): string {
-  const [firstWord = [], secondWord] = name
+  return name
     .trim()
     .split(/\s+/)
     .filter((word) => word !== '&')
-    .map((word) => Array.from(word));
-  const letters = secondWord ? [firstWord[0], secondWord[0]] : firstWord.slice(0, 2);
-  return letters.join('').toUpperCase();
+    .slice(0, 2)
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }
 
 export function Avatar({ name, size = 'medium', variant = 'muted' }: AvatarProps): ReactElement {

@@ -46,5 +46,5 @@ const useStyles = createStyles(({ spacing }) => ({
   fullScreen: { flexGrow: 1, paddingTop: spacing.xxl, paddingBottom: 64 },
   title: { marginTop: spacing.md },
   text: { maxWidth: 300 },
-  action: { minWidth: 190, maxWidth: '100%', marginTop: spacing.lg },
+  action: { minWidth: 220, maxWidth: '100%', marginTop: spacing.lg },
 }));

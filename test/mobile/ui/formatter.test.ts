@@ -1,3 +1,4 @@
+import { formatTimeAgo } from '@fleetbook/mobile/src/ui/format/durations';
 import { createFormatter } from '@fleetbook/mobile/src/ui/format/use-formatter';
 
 import { createFakeClock } from '../../../dev/fakes/mobile/fake-clock';
@@ -24,8 +25,8 @@ test('keeps the third decimal of a rate', () => {
 });
 
 test.each([
-  [1, '1 pallet'],
-  [1200, '1,200 pallets'],
+  [1, '1\u00a0pallet'],
+  [1200, '1,200\u00a0pallets'],
 ])('counts %d as %j', (count, expected) => {
   expect(createPhoneFormatter().formatCount(count, 'pallet')).toBe(expected);
 });
@@ -68,20 +69,27 @@ test.each([
 });
 
 test.each([
-  [130, '2 h 10 min'],
-  [59.9, '1 h'],
-  [45, '45 min'],
-  [76 * 60, '3 d 4 h'],
-  [-5, '0 min'],
+  [130, '2\u00a0h 10\u00a0min'],
+  [59.9, '1\u00a0h'],
+  [45, '45\u00a0min'],
+  [76 * 60, '3\u00a0d 4\u00a0h'],
+  [-5, '0\u00a0min'],
 ])('formats %d minutes as %j', (minuteCount, expected) => {
   expect(createPhoneFormatter().formatDuration(minuteCount * MINUTE_MS)).toBe(expected);
 });
 
 test.each([
-  ['2027-01-11T08:59:48Z', '12 s'],
-  ['2027-01-11T08:53:10Z', '6 min'],
-  ['2027-01-11T05:30:00Z', '3 h'],
-  ['2035-01-01T00:00:00Z', '0 s'],
+  ['2027-01-11T08:59:48Z', '12\u00a0s'],
+  ['2027-01-11T08:53:10Z', '6\u00a0min'],
+  ['2027-01-11T05:30:00Z', '3\u00a0h'],
+  ['2035-01-01T00:00:00Z', '0\u00a0s'],
 ])('formats the age of %s as %j', (timestamp, expected) => {
   expect(createPhoneFormatter().formatAge(timestamp, NOW)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-11T08:59:51Z', 'just now'],
+  ['2027-01-11T08:59:50Z', '10\u00a0s ago'],
+])('describes %s as %j', (timestamp, expected) => {
+  expect(formatTimeAgo(timestamp, NOW)).toBe(expected);
 });

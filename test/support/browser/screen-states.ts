@@ -50,15 +50,16 @@ export function setNarrowViewport(page: Page) {
 /** Scales the text that is on the page now, as a phone at 200% does. A browser has no such setting. */
 export function doubleTextSize(page: Page) {
   return page.evaluate(() => {
-    // A browser ignores `maxFontSizeMultiplier`, which limits display sizes, tab labels and avatars.
-    const maxScaleByFontSize = { '42px': 1.15, '30px': 1.4, '26px': 1.5, '21px': 1.7 };
+    // A browser ignores `maxFontSizeMultiplier`, which limits display sizes, tab labels, step labels and avatars.
+    const maxScaleByFontSize = { '42px': 1.15, '30px': 1.2, '26px': 1.4, '21px': 1.7 };
     const elements = document.querySelectorAll<HTMLElement>(
       '[dir="auto"], [dir="auto"] span, input, textarea',
     );
     const sizes = [...elements].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const scale =
-        maxScaleByFontSize[fontSize] ?? (element.closest('[role="tab"], [aria-hidden="true"]') ? 1.2 : 2);
+        maxScaleByFontSize[fontSize] ??
+        (element.closest('[role="tab"], [role="progressbar"], [aria-hidden="true"]') ? 1.2 : 2);
       return { element, fontSize, lineHeight, scale };
     });
     for (const { element, fontSize, lineHeight, scale } of sizes) {

@@ -2,6 +2,7 @@ import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
 import type { ReactElement } from 'react';
 
+import { formatTimeAgo } from '../../ui/format/durations';
 import { useFormatter } from '../../ui/format/use-formatter';
 import { Text } from '../../ui/text';
 import { useSignal } from './use-signal';
@@ -18,7 +19,7 @@ export function SignalText({ delivery }: { delivery: Delivery }): ReactElement |
     if (state === 'notShared') return MISSING_SIGNAL_TEXTS.notShared;
     if (position === null) return MISSING_SIGNAL_TEXTS.noPosition;
     return state === 'live'
-      ? `Updated ${formatter.formatAge(position.at, now)} ago`
+      ? `Updated ${formatTimeAgo(position.at, now)}`
       : `No signal since ${formatter.formatShortDayTime(position.at)}`;
   }
 

@@ -35,7 +35,9 @@ export function JobCard({ job }: { job: Job }): ReactElement {
           {isCurrent || isDelivered ? (
             <StatusPill status={job.status} />
           ) : (
-            <Pill label={formatter.formatRelativeDay(job.pickup.windowStart, job.pickup.timeZone)} />
+            <Pill
+              label={`Pickup ${formatter.formatShortDayTime(job.pickup.windowStart, job.pickup.timeZone)}`}
+            />
           )}
           {job.unsentStatus !== null && <Pill label="Not sent yet" tone="warning" />}
         </Row>

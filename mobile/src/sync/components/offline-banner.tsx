@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../ui/notice';
 
-export function OfflineBanner({ text = 'Showing what was last loaded.' }: { text?: string }): ReactNode {
+export function OfflineBanner({ text = 'Showing saved data.' }: { text?: string }): ReactNode {
   return <Notice isInline tone="warning" icon={CloudOff} title="Offline." text={text} />;
 }

@@ -1,3 +1,4 @@
+import { attachUnit } from './attach-unit';
 import { getNumberFormat } from './intl-cache';
 
 /** Intl's own default differs between engines: some drop the minor unit of HUF and RSD. */
@@ -40,10 +41,16 @@ export function createNumberFormatter(locale: string): NumberFormatter {
     formatMoney: (amount, currency) => formatCurrency(amount, currency),
     formatRate: (ratePerKm, currency) => `${formatCurrency(ratePerKm, currency, 4)}/km`,
     formatPercent: (fraction) => formatValue(fraction, { style: 'percent', maximumFractionDigits: 2 }),
-    formatWeight: (weightKg) => `${formatValue(weightKg, { maximumFractionDigits: 1 })} kg`,
+    formatWeight: (weightKg) => attachUnit(formatValue(weightKg, { maximumFractionDigits: 1 }), 'kg'),
     formatDistance: (distanceKm, fractionDigits = 1) =>
-      `${formatValue(distanceKm, { minimumFractionDigits: fractionDigits, maximumFractionDigits: fractionDigits })} km`,
+      attachUnit(
+        formatValue(distanceKm, {
+          minimumFractionDigits: fractionDigits,
+          maximumFractionDigits: fractionDigits,
+        }),
+        'km',
+      ),
     formatCount: (count, singular, plural = `${singular}s`) =>
-      `${formatValue(count, {})} ${count === 1 ? singular : plural}`,
+      attachUnit(formatValue(count, {}), count === 1 ? singular : plural),
   };
 }

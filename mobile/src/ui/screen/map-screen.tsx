@@ -4,7 +4,7 @@ import BottomSheet, {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row } from '../layout';
@@ -46,6 +46,13 @@ export function MapScreen({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const [mapHeight, setMapHeight] = useState(windowHeight);
+  const [isCovered, setIsCovered] = useState(false);
+
+  // A screen that is covered by another can report a height of zero.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setIsCovered(layout.height === 0);
+    if (layout.height > 0) setMapHeight(layout.height);
+  }
 
   const headerHeight = insets.top + sizes.header + spacing.sm;
   const expandedHeight = Math.max(mapHeight - headerHeight, COLLAPSED_HEIGHT + 2);
@@ -60,19 +67,15 @@ export function MapScreen({
 
   return (
     <View style={styles.screen}>
-      <View
-        style={styles.mapArea}
-        // A screen that is covered by another reports a height of zero.
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.height > 0 && setMapHeight(nativeEvent.layout.height)
-        }
-      >
+      <View style={styles.mapArea} onLayout={handleLayout}>
         <View style={StyleSheet.absoluteFill}>{renderMap({ top: headerHeight, bottom: restingHeight })}</View>
         <View style={[styles.header, { top: insets.top + 10 }]}>
           <Row style={styles.headerGroup}>{headerStart}</Row>
           <Row style={styles.headerGroup}>{headerEnd}</Row>
         </View>
         <BottomSheet
+          // A sheet in a container of zero height collapses, and stays collapsed unless it is mounted again.
+          key={String(isCovered)}
           index={RESTING_INDEX}
           snapPoints={snapPoints}
           enableDynamicSizing={false}

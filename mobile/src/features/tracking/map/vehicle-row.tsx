@@ -3,7 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Truck from 'lucide-react-native/icons/truck';
 import { memo, type ReactElement } from 'react';
 
-import { formatAge } from '../../../ui/format/durations';
+import { formatTimeAgo } from '../../../ui/format/durations';
 import { IconBadge } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
@@ -32,7 +32,7 @@ export const VehicleRow = memo(function VehicleRow({ vehicle, onPress }: Vehicle
       }
       title={formatRoute(vehicle)}
       subtitle={`${vehicle.reference} · ${describeProgress(vehicle, estimate?.time)}`}
-      value={position === null ? undefined : `${formatAge(position.at, now)} ago`}
+      value={position === null ? undefined : formatTimeAgo(position.at, now)}
       valueTone={state === 'live' ? 'secondary' : 'warning'}
       hasChevron={false}
       onPress={() => onPress(vehicle.id)}
