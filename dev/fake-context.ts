@@ -18,7 +18,7 @@ export interface FakeContext extends ServerContext {
 export function createFakeContext(databaseUrl: string, clock: ServerContext['clock']): FakeContext {
   const logger = createLogger('warn');
   const context: FakeContext = {
-    ...connectDatabase(databaseUrl, logger, 6),
+    ...connectDatabase(databaseUrl, logger, 8),
     logger,
     clock,
     geocoder: fixedPlacesGeocoder,

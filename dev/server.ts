@@ -39,7 +39,7 @@ if (process.argv.includes('--seed-only')) process.exit();
 context.mailer = createFakeMailer(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
 context.notifier = createFakeNotifier(({ title, body }) => console.log(`Push: ${title}: ${body}`));
 await createDevServer(context).listen({ host, port });
-await startWorker(context);
+startWorker(context);
 await simulateTrucks({ url: `http://127.0.0.1:${port}` });
 console.log(
   `The dev server is listening on http://${host}:${port}. The sign-in code is ${FIXED_SIGN_IN_CODE}.`,

@@ -19,7 +19,7 @@ const environmentSchema = z
     METRICS_HOST: z.string().default('127.0.0.1'),
     METRICS_PORT: portSchema.optional(),
     TRUSTED_PROXY_COUNT: countSchema.min(0).default(0),
-    DATABASE_POOL_SIZE: countSchema.min(5).default(15),
+    DATABASE_POOL_SIZE: countSchema.min(8).default(17),
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.min(1).default(60),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
     EXPO_PUSH_URL: httpUrlSchema.default('https://exp.host'),

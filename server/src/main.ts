@@ -66,7 +66,7 @@ async function runServer(environment: Environment): Promise<void> {
   const app = createServer(context);
   const metricsServer = environment.METRICS_PORT === undefined ? undefined : createMetricsServer(app);
   await metricsServer?.listen({ host: environment.METRICS_HOST, port: environment.METRICS_PORT });
-  const worker = await startWorker(context);
+  const worker = startWorker(context);
   await app.listen({ host: environment.HOST, port: environment.PORT });
 
   await stopSignal;

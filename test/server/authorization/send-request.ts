@@ -6,13 +6,16 @@ export interface RouteRequest {
   contentType?: string;
 }
 
+export function buildUrl(server, routeName, { params, query }: RouteRequest) {
+  const path = routeName.split(' ')[1].replace(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name]));
+  return `${server.url}${path}?${new URLSearchParams(query)}`;
+}
+
 /** Returns the response's `status`, its `text`, and the `code` of an error. */
 export async function sendRequest(server, { token }, routeName, request: RouteRequest) {
-  const { params, query, body, contentType = 'application/json' } = request;
-  const [method, pattern] = routeName.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name]));
-  const response = await fetch(`${server.url}${path}?${new URLSearchParams(query)}`, {
-    method,
+  const { body, contentType = 'application/json' } = request;
+  const response = await fetch(buildUrl(server, routeName, request), {
+    method: routeName.split(' ')[0],
     redirect: 'manual',
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),

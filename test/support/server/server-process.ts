@@ -9,7 +9,7 @@ import { createFakeContext } from '../../../dev/fake-context';
 const databaseUrl = await createTemporaryDatabase();
 const context = createFakeContext(databaseUrl, systemClock);
 const app = createDevServer(context);
-const worker = await startWorker(context);
+const worker = startWorker(context);
 const url = await app.listen({ host: '127.0.0.1', port: Number(process.env.PORT ?? 0) });
 context.settings.publicUrl = url;
 console.log(url);

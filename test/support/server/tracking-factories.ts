@@ -6,7 +6,7 @@ import { getPhotoPath, sendPings } from '@fleetbook/mobile/src/features/tracking
 import { addDriver, createAssignedJob, getTimeAfter, recordStatus } from './factories';
 
 /** A ping west of Warsaw, recorded now. */
-function buildPing(server, overrides = {}) {
+export function buildPing(server, overrides = {}) {
   return { lat: 52.2, lng: 20.6, speedKph: 80, heading: 270, at: getTimeAfter(server, 0), ...overrides };
 }
 

@@ -70,6 +70,14 @@ export async function saveSlot(transaction: Transaction, { from, to, ...fields }
 }
 
 export async function deleteSlotRow(transaction: Transaction, slotId: string): Promise<void> {
+  // The delete sets `bookings.slot_id` to null, and the lock order puts a delivery before its booking.
+  await transaction
+    .selectFrom('deliveries')
+    .select('id')
+    .where('id', 'in', transaction.selectFrom('bookings').select('deliveryId').where('slotId', '=', slotId))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   await transaction.deleteFrom('slots').where('id', '=', slotId).execute();
 }
 

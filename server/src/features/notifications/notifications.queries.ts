@@ -1,3 +1,4 @@
+import { ApiError } from '@fleetbook/domain/common/errors';
 import type { Role } from '@fleetbook/domain/companies/companies.schemas';
 import {
   DEFAULT_NOTIFICATION_PREFERENCES,
@@ -71,12 +72,14 @@ export async function replacePushToken(
   sessionId: string,
   token: string,
 ): Promise<void> {
-  await transaction
+  const session = await transaction
     .selectFrom('sessions')
     .select('id')
     .where('id', '=', sessionId)
     .forNoKeyUpdate()
-    .execute();
+    .executeTakeFirst();
+  if (!session) throw new ApiError('unauthenticated', `Session ${sessionId} has ended`);
+
   await transaction.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute();
   await transaction
     .insertInto('pushTokens')

@@ -51,8 +51,9 @@ export async function recordStatusChange(
 
   // A former driver's refusal is returned and not thrown, so that the notification to the offices commits.
   const result = await database.transaction().execute(async (transaction) => {
-    await lockAssignedDriver(transaction, deliveryId);
+    const lockedDriverId = await lockAssignedDriver(transaction, deliveryId);
     const delivery = await lockDeliveryById(transaction, deliveryId);
+    if (delivery.driverId !== lockedDriverId) return undefined;
     const entry = { delivery, timeline: await readEventRows(transaction, deliveryId), change, at };
 
     const managesJob = hasPermission(member, 'bookings.respond') && delivery.carrierId === member.companyId;
@@ -67,7 +68,8 @@ export async function recordStatusChange(
     return readDelivery(transaction, member, deliveryId);
   });
   if (result instanceof ApiError) throw result;
-  return result;
+  // The job changed its driver between the two locks: start again, to lock the new driver.
+  return result ?? recordStatusChange(context, deliveryId, change);
 }
 
 async function recordEntry(

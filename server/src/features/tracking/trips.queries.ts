@@ -18,10 +18,19 @@ export function findEventRow(database: Database, eventId: string): Promise<Event
   return database.selectFrom('timelineEvents').selectAll().where('id', '=', eventId).executeTakeFirst();
 }
 
-/** Locks the delivery's driver, if it has one. The lock order puts a driver before a delivery. */
-export async function lockAssignedDriver(transaction: Transaction, deliveryId: string): Promise<void> {
+/** Locks the delivery's driver, if it has one, and returns its id. The lock order puts a driver before a delivery. */
+export async function lockAssignedDriver(
+  transaction: Transaction,
+  deliveryId: string,
+): Promise<string | null> {
   const driverId = transaction.selectFrom('deliveries').select('driverId').where('id', '=', deliveryId);
-  await transaction.selectFrom('drivers').select('id').where('id', '=', driverId).forNoKeyUpdate().execute();
+  const driver = await transaction
+    .selectFrom('drivers')
+    .select('id')
+    .where('id', '=', driverId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return driver?.id ?? null;
 }
 
 /** Returns false when this driver's report on this booking is already recorded. */
