@@ -61,3 +61,7 @@ export function calculateHoldPeriod({ pickup, dropoff }: { pickup: Window; dropo
     end: max([new Date(pickup.windowEnd), new Date(dropoff.windowEnd)]),
   };
 }
+
+export function getConfirmationFilename(reference: string): string {
+  return `booking-${reference}.pdf`;
+}

@@ -40,6 +40,9 @@ export const deliveryUpdateSchema = cargoFieldsSchema
   .partial();
 export type DeliveryUpdate = z.infer<typeof deliveryUpdateSchema>;
 
+export const repeatInputSchema = z.object({ id: idSchema.optional() });
+export type RepeatInput = z.infer<typeof repeatInputSchema>;
+
 const currentBookingSchema = z.object({
   id: z.string(),
   state: bookingStateSchema,
@@ -54,6 +57,11 @@ const currentBookingSchema = z.object({
       ratePerKm: z.string(),
       isMinimumCharge: z.boolean(),
       distanceToPickupKm: z.number(),
+      /** The carrier's other price, while it waits for the shipper's answer. */
+      counterPrice: z.string().nullable(),
+      counterNote: z.string().nullable(),
+      /** `price` comes from an accepted counter-offer, and not from the rate. */
+      isNegotiated: z.boolean(),
     })
     .nullable(),
   truck: z.object({ id: z.string(), plate: z.string(), type: truckTypeSchema, payloadKg: z.number() }),

@@ -5,6 +5,9 @@ import { DRIVER_STATUSES } from './delivery-status';
 
 const timelineEventTypeSchema = z.enum([
   'requested',
+  'countered',
+  'counterDeclined',
+  'counterExpired',
   'accepted',
   'declined',
   'expired',

@@ -160,7 +160,7 @@ export async function unassignDriver(
   }
 }
 
-async function assertTruckAvailable(
+export async function assertTruckAvailable(
   transaction: Transaction,
   { delivery, booking }: LockedBooking,
   truck: Truck,

@@ -15,10 +15,11 @@ export async function sweepUnansweredRequests(context: ServerContext): Promise<v
 
     await context.database.transaction().execute(async (transaction) => {
       const { delivery, booking } = await lockDeliveryAndBooking(transaction, request);
-      if (booking.state !== 'pending') return;
+      if (booking.state !== 'pending' || booking.respondBy !== request.respondBy) return;
 
       if (isExpired) {
-        await endBooking(context, transaction, { delivery, booking }, { state: 'expired' });
+        const eventType = booking.counterPrice === null ? undefined : 'counterExpired';
+        await endBooking(context, transaction, { delivery, booking }, { state: 'expired', eventType });
       } else if (!booking.isOverdueNotified) {
         await saveBooking(transaction, booking.id, { isOverdueNotified: true });
         await enqueueNotification(transaction, {

@@ -164,7 +164,7 @@ export function handBackBooking(
     }
     if (locked.booking.state === 'accepted') assertCancellable(locked.delivery);
 
-    await endBooking(context, transaction, locked, { state: 'cancelled', reason, isHandedBack: true });
+    await endBooking(context, transaction, locked, { state: 'cancelled', reason, eventType: 'handedBack' });
     return readBooking(transaction, member, bookingId);
   });
 }

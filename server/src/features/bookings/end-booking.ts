@@ -7,8 +7,8 @@ import { type LockedBooking, saveBooking } from './bookings.queries';
 interface BookingEnding {
   state: keyof typeof EVENT_TYPE_BY_STATE;
   reason?: string;
-  /** The carrier cancelled the booking, and not the shipper. */
-  isHandedBack?: boolean;
+  /** Replaces the state's usual event, when the other party ends the booking. */
+  eventType?: 'handedBack' | 'counterDeclined' | 'counterExpired';
 }
 
 const EVENT_TYPE_BY_STATE = {
@@ -22,14 +22,18 @@ export async function endBooking(
   context: ActorContext,
   transaction: Transaction,
   { delivery, booking }: LockedBooking,
-  { state, reason, isHandedBack = false }: BookingEnding,
+  { state, reason, eventType }: BookingEnding,
 ): Promise<void> {
   if (booking.state === state) return;
   assertBookingTransition(booking, state);
 
-  await saveBooking(transaction, booking.id, { state, reason: reason || null, isHandedBack });
+  await saveBooking(transaction, booking.id, {
+    state,
+    reason: reason || null,
+    isHandedBack: eventType === 'handedBack',
+  });
   await applyDeliveryEvent(context, transaction, delivery, {
-    type: isHandedBack ? 'handedBack' : EVENT_TYPE_BY_STATE[state],
+    type: eventType ?? EVENT_TYPE_BY_STATE[state],
     note: reason,
     update: { status: 'draft', bookingId: null, carrierId: null, driverId: null, locationSharing: 'unknown' },
   });

@@ -9,7 +9,10 @@ import {
   deliveryListQuerySchema,
   deliverySchema,
   deliveryUpdateSchema,
+  repeatInputSchema,
 } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { stopSchema } from '@fleetbook/domain/deliveries/stops.schemas';
+import { placeQuerySchema } from '@fleetbook/domain/places/places.schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext } from '../../http/access';
@@ -22,6 +25,7 @@ import {
   listDeliveries,
   updateDelivery,
 } from './deliveries.service';
+import { listEarlierStops, repeatDelivery } from './reuse.service';
 
 export const deliveryRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
@@ -65,5 +69,17 @@ export const deliveryRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get('/v1/delivery-counts', { schema: { response: { 200: deliveryCountsSchema } } }, (request) =>
     getDeliveryCounts(getRequestContext(request)),
+  );
+
+  app.post(
+    '/v1/deliveries/:id/repeats',
+    { schema: { params: idParamsSchema, body: repeatInputSchema, response: { 200: deliverySchema } } },
+    (request) => repeatDelivery(getRequestContext(request), request.params.id, request.body),
+  );
+
+  app.get(
+    '/v1/earlier-stops',
+    { schema: { querystring: placeQuerySchema, response: { 200: createPageSchema(stopSchema) } } },
+    (request) => listEarlierStops(getRequestContext(request), request.query),
   );
 };

@@ -80,6 +80,9 @@ async function readCurrentBookings(
         ratePerKm: sql<string>`rate_per_km::text`,
         isMinimumCharge: ref('isMinimumCharge'),
         distanceToPickupKm: ref('distanceToPickupKm'),
+        counterPrice: sql<string | null>`case when state = 'pending' then counter_price::text end`,
+        counterNote: ref('counterNote'),
+        isNegotiated: sql<boolean>`price is not distinct from counter_price`,
       }).as('quote'),
       jsonBuildObject({
         id: ref('trucks.id'),

@@ -15,6 +15,7 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext } from '../../http/access';
+import { sendPdf } from '../../http/send-pdf';
 import {
   createInvoice,
   deleteInvoice,
@@ -51,14 +52,9 @@ export const invoiceRoutes: FastifyPluginAsyncZod = async (app) => {
     (request) => getInvoice(getRequestContext(request), request.params.id),
   );
 
-  app.get('/v1/invoices/:id/pdf', { schema: { params: idParamsSchema } }, async (request, reply) => {
-    const { filename, content } = await getInvoicePdf(getRequestContext(request), request.params.id);
-    return reply
-      .type('application/pdf')
-      .header('Content-Disposition', `attachment; filename="${filename}"`)
-      .header('Cache-Control', 'no-store')
-      .send(content);
-  });
+  app.get('/v1/invoices/:id/pdf', { schema: { params: idParamsSchema } }, async (request, reply) =>
+    sendPdf(reply, await getInvoicePdf(getRequestContext(request), request.params.id)),
+  );
 
   app.post(
     '/v1/invoices',

@@ -42,7 +42,15 @@ export async function createBookingMessages(
     .innerJoin('companies as carrier', 'carrier.id', 'bookings.carrierId')
     .innerJoin('trucks', 'trucks.id', 'bookings.truckId')
     .leftJoin('drivers', (join) => join.on('drivers.id', '=', driverId ?? null))
-    .select(['deliveryId', 'bookings.shipperId', 'bookings.carrierId', 'price', 'bookings.currency', 'plate'])
+    .select([
+      'deliveryId',
+      'bookings.shipperId',
+      'bookings.carrierId',
+      'price',
+      'counterPrice',
+      'bookings.currency',
+      'plate',
+    ])
     .select([
       'reference',
       'pickup',
@@ -62,6 +70,7 @@ export async function createBookingMessages(
     ...job,
     driverName: job.driverName ?? 'The driver',
     price: formatMoney(job.price, job.currency),
+    counterPrice: formatMoney(job.counterPrice ?? job.price, job.currency),
     pickupCity: pickup.city,
     dropoffCity: dropoff.city,
     pickupWindow: formatWindow(pickup),

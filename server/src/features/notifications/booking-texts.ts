@@ -6,6 +6,8 @@ export interface BookingFacts {
   driverName: string;
   plate: string;
   price: string;
+  /** The carrier's other price, or `price` when it made no counter-offer. */
+  counterPrice: string;
   pickupCity: string;
   dropoffCity: string;
   pickupWindow: string;
@@ -56,6 +58,21 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
         shipper: ['Booking accepted', `${carrierName} is sending ${driverName} in ${plate}.`],
         driver: newJob,
       };
+    case 'countered':
+      return {
+        shipper: ['Counter-offer', `${carrierName} can do it for ${facts.counterPrice} instead of ${price}.`],
+      };
+    case 'counterAccepted':
+      return { carrier: ['Counter-offer accepted', `${shipperName} booked ${plate} for ${price}.`] };
+    case 'counterDeclined':
+      return { carrier: ['Counter-offer declined', `${shipperName} will not pay ${facts.counterPrice}.`] };
+    case 'counterExpired': {
+      const text: Text = [
+        'Counter-offer expired',
+        `The offer of ${facts.counterPrice} was not answered in time.`,
+      ];
+      return { shipper: text, carrier: text };
+    }
     case 'declined':
       return { shipper: ['Request declined', `${carrierName} cannot take this delivery.${reason}`] };
     case 'requestOverdue':

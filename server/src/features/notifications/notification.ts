@@ -5,7 +5,12 @@ import type { ProblemType } from '@fleetbook/domain/problems/problems.schemas';
 
 export interface BookingNotification {
   /** `lateDriverReport`: a driver reported progress on a job that had been cancelled or reassigned. */
-  type: TimelineEventType | Exclude<AlertType, 'problem'> | 'requestOverdue' | 'lateDriverReport';
+  type:
+    | TimelineEventType
+    | Exclude<AlertType, 'problem'>
+    | 'requestOverdue'
+    | 'counterAccepted'
+    | 'lateDriverReport';
   bookingId: string;
   /** The drivers whom the event affects: the assigned one first, then the one replaced. */
   driverIds: string[];

@@ -11,7 +11,7 @@ import {
 import { BOTH_OFFICES, CARRIER_OFFICE, FOREIGN_ADMINS, SHIPPER_OFFICE } from '../actors';
 import type { RouteTable } from '../route-table';
 
-function buildRequestFactory(createBooking, buildBody?) {
+export function buildRequestFactory(createBooking, buildBody?) {
   return async (parties) => ({
     params: { id: (await createBooking(parties.server, parties)).booking.id },
     body: await buildBody?.(parties),

@@ -10,6 +10,9 @@ import { formatAddress, formatLoad, formatStopWindow, STOP_LABELS, type StopKind
 
 export const EVENT_TITLES: Record<TimelineEventType, string> = {
   requested: 'Booking requested',
+  countered: 'Counter-offer made',
+  counterDeclined: 'Counter-offer declined',
+  counterExpired: 'Counter-offer expired',
   accepted: 'Booking accepted',
   declined: 'Request declined',
   expired: 'Request expired',
@@ -31,6 +34,8 @@ export const EVENT_TITLES: Record<TimelineEventType, string> = {
 
 const FAILED_TYPES: TimelineEventType[] = [
   'declined',
+  'counterDeclined',
+  'counterExpired',
   'expired',
   'bookingCancelled',
   'handedBack',
@@ -82,6 +87,9 @@ function describeEvent(event: TimelineEvent, delivery: Delivery, formatter: Form
   const quote = event.bookingId === delivery.bookingId ? delivery.booking?.quote : undefined;
   switch (event.type) {
     case 'requested':
+    case 'countered':
+    case 'counterDeclined':
+    case 'counterExpired':
     case 'expired':
     case 'bookingCancelled':
       return event.carrierName;

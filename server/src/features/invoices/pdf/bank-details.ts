@@ -2,7 +2,7 @@ import { formatIban } from '@fleetbook/domain/companies/iban';
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 import QRCode from 'qrcode';
 
-import { COLORS, CONTENT_WIDTH, createField, MARGIN, PANEL_PADDING, writePanel } from './layout';
+import { COLORS, CONTENT_WIDTH, createField, MARGIN, PANEL_PADDING, writePanel } from '../../../pdf/layout';
 import { buildSepaPayload } from './sepa-transfer';
 
 const FIELD_GAP = 14;

@@ -3,8 +3,8 @@ import { calculateLineAmount, convertToPercent } from '@fleetbook/domain/invoice
 import type { Invoice, InvoiceLine, InvoiceParty } from '@fleetbook/domain/invoices/invoices.schemas';
 import Big from 'big.js';
 
-import { normalizeText } from './formats';
-import { findVatId } from './vat-id';
+import { normalizeText } from '../../../pdf/formats';
+import { findVatId } from '../../../pdf/vat-id';
 
 type UblInvoice = UblDocument['ubl:Invoice'];
 type UblParty = UblInvoice['cac:AccountingSupplierParty']['cac:Party'];

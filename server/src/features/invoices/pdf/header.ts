@@ -1,22 +1,10 @@
 import { getLocalDate } from '@fleetbook/domain/common/time-zones';
 import { getInvoiceTitle } from '@fleetbook/domain/invoices/invoice-labels';
-import type { Invoice, InvoiceParty } from '@fleetbook/domain/invoices/invoices.schemas';
+import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatCountry, formatDate, formatMoney } from './formats';
-import {
-  COLORS,
-  type Column,
-  CONTENT_WIDTH,
-  createField,
-  drawDivider,
-  type Paragraph,
-  SECTION_GAP,
-  writeRow,
-} from './layout';
-import { findVatId } from './vat-id';
-
-const QUARTER_WIDTH = CONTENT_WIDTH / 4;
-const COLUMN_GAP = 14;
+import { formatDate, formatMoney } from '../../../pdf/formats';
+import { COLORS, createField, type Paragraph, SECTION_GAP, writeRow } from '../../../pdf/layout';
+import { createColumn, writeLetterhead } from '../../../pdf/letterhead';
 
 const STATE_MARKS = {
   draft: { title: 'DRAFT', text: 'Not a tax invoice', color: COLORS.warning },
@@ -39,46 +27,17 @@ function describeState({ state, total, currency, dueDate, paidAt, carrier }: Inv
   return [amount, { text: `Paid on ${paidDate}`, style: 'strong', color: COLORS.success }];
 }
 
-function describeParty(label: string, party: InvoiceParty): Paragraph[] {
-  const { street, postalCode, city, country } = party.address;
-  const vatId = findVatId(party);
-  return [
-    ...createField(label, party.name),
-    { text: street, style: 'body' },
-    { text: `${postalCode} ${city}, ${formatCountry(country)}`, style: 'body' },
-    { text: vatId === undefined ? `Tax ID ${party.taxId}` : `VAT ID ${vatId}`, style: 'body' },
-  ];
-}
-
-/** Places `paragraphs` on a grid of four columns. */
-function createColumn(index: number, span: number, paragraphs: Paragraph[]): Column {
-  return { offset: index * QUARTER_WIDTH, width: span * QUARTER_WIDTH - COLUMN_GAP, paragraphs };
-}
-
 export function writeHeader(document: PDFKit.PDFDocument, invoice: Invoice): void {
   const { reference, orderNumber } = invoice.delivery;
-
-  writeRow(document, [
-    createColumn(0, 2, [
-      { text: getInvoiceTitle(invoice), style: 'title' },
-      { text: `Road freight, delivery ${reference}`, style: 'secondary' },
-    ]),
-    {
-      offset: 2 * QUARTER_WIDTH,
-      width: 2 * QUARTER_WIDTH,
-      align: 'right',
-      paragraphs: describeState(invoice),
-    },
-  ]);
-  document.y += 14;
-  drawDivider(document);
-  document.y += 16;
-
-  writeRow(document, [
-    createColumn(0, 2, describeParty('From', invoice.carrier)),
-    createColumn(2, 2, describeParty('Bill to', invoice.shipper)),
-  ]);
-  document.y += 14;
+  writeLetterhead(document, {
+    title: getInvoiceTitle(invoice),
+    reference,
+    summary: describeState(invoice),
+    parties: [
+      ['From', invoice.carrier],
+      ['Bill to', invoice.shipper],
+    ],
+  });
 
   writeRow(document, [
     createColumn(

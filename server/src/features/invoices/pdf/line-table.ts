@@ -2,7 +2,7 @@ import { getTaxName, UNIT_SYMBOLS } from '@fleetbook/domain/invoices/invoice-lab
 import { calculateLineAmount, convertToPercent } from '@fleetbook/domain/invoices/invoice-totals';
 import type { Invoice, InvoiceLine } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatMoney, formatNumber } from './formats';
+import { formatMoney, formatNumber } from '../../../pdf/formats';
 import {
   COLORS,
   type Column,
@@ -13,7 +13,7 @@ import {
   reserveHeight,
   SECTION_GAP,
   writeRow,
-} from './layout';
+} from '../../../pdf/layout';
 
 const CELL_PADDING = 6;
 const TABLE_HEADER_HEIGHT = 16;

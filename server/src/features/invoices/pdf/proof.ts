@@ -1,6 +1,6 @@
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatDateTime } from './formats';
+import { formatDateTime } from '../../../pdf/formats';
 import {
   COLORS,
   type Column,
@@ -10,7 +10,7 @@ import {
   measureRow,
   reserveHeight,
   writeRow,
-} from './layout';
+} from '../../../pdf/layout';
 
 const PHOTO_GAP = 8;
 const PHOTO_SIZE = (CONTENT_WIDTH - 4 * PHOTO_GAP) / 5;

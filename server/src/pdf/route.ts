@@ -26,7 +26,7 @@ function describeCargo({ cargo, pallets, weightKg, distanceKm }: Invoice['delive
   return [...createField('Cargo', cargo), { text: facts.join(' · '), style: 'secondary' }];
 }
 
-export function writeRoute(document: PDFKit.PDFDocument, { delivery }: Invoice): void {
+export function writeRoute(document: PDFKit.PDFDocument, { delivery }: Pick<Invoice, 'delivery'>): void {
   const stopWidth = COLUMN_WIDTH - MARKER_INSET - 10;
   const top = writePanel(document, [
     {
