@@ -13,6 +13,7 @@ import { addHours, addMinutes, startOfHour } from 'date-fns';
 
 import type { FakeClock } from '../fakes/server/fake-clock';
 import { moveTowards } from '../route-geometry';
+import { drawSignature } from './demo-signature';
 import type { Site } from './demo-sites';
 import type { DemoDriver, DemoTruck } from './seed-companies';
 
@@ -99,7 +100,13 @@ export async function seedStatus(
   const at = time.toISOString();
   const recipient = delivery.dropoff.contactName ?? 'Goods-in office';
   const proof =
-    status === 'delivered' ? { recipient, note: `All ${delivery.pallets} pallets, no damage.` } : undefined;
+    status === 'delivered'
+      ? {
+          recipient,
+          note: `All ${delivery.pallets} pallets, no damage.`,
+          signature: drawSignature(recipient),
+        }
+      : undefined;
   await sendStatusChange(driver.client, delivery.id, { id: randomUUID(), status, at, sentAt: at, proof });
 }
 

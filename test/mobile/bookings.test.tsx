@@ -1,8 +1,10 @@
 import {
+  acceptBooking,
   cancelBooking,
   declineBooking,
   getBooking,
 } from '@fleetbook/mobile/src/features/bookings/bookings.api';
+import { linkDriver } from '@fleetbook/mobile/src/features/companies/account.api';
 import { removeMember } from '@fleetbook/mobile/src/features/companies/companies.api';
 import { getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
 import { toWallClock } from '@fleetbook/mobile/src/ui/format/wall-clock';
@@ -172,7 +174,7 @@ describe("a shipper's delivery", () => {
 
     await openDelivery(shipper, delivery);
 
-    expect(await screen.findByText(/Recorded by Anna Nowak\s+Driver's own entry/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Recorded by Anna Nowak\s+Driver’s own entry/)).toBeOnTheScreen();
     expect(screen.getAllByText('Arrived at pickup')).toHaveLength(1);
   });
 
@@ -214,6 +216,18 @@ describe("a carrier's job", () => {
     await press('Assign driver');
 
     expect(await screen.findByRole('button', { name: 'Call Olena Shevchuk' })).toBeOnTheScreen();
+  });
+
+  test('a job that the owner drives leads to the trip', async () => {
+    const { carrier, delivery, booking } = await createPendingBooking(server);
+    const { id: driverId } = await addDriverRecord(carrier);
+    await linkDriver(carrier, { driverId });
+    await acceptBooking(carrier, booking.id, { driverId });
+    const app = await openDelivery(carrier, delivery);
+
+    await press('Open your trip');
+
+    await app.waitForPathname(`/trips/${delivery.id}`);
   });
 
   test('a trip is handed over', async () => {

@@ -30,7 +30,7 @@ export function createFakeDialogs(): FakeDialogs {
       return (await openPrompt({ type: 'alert', title, message, actions, cancelLabel })) !== null;
     },
     async chooseAction({ title, actions }) {
-      const value = await openPrompt({ type: 'actionList', title, actions, cancelLabel: 'Cancel' });
+      const value = await openPrompt({ type: 'actionList', title, actions, cancelLabel: 'Close' });
       return actions.find((action) => action.value === value)?.value ?? null;
     },
     getOpenDialog: () => store.getState()?.options ?? null,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRequiredTextSchema, idSchema, pageQuerySchema, phoneSchema } from '../common/common.schemas';
 
 const driverFieldsSchema = z.object({
-  name: createRequiredTextSchema("Enter the driver's name"),
+  name: createRequiredTextSchema('Enter the driver’s name'),
   licenceNo: createRequiredTextSchema('Enter the licence number'),
   phone: phoneSchema,
 });

@@ -6,8 +6,6 @@ import type { ActionListOptions, AlertOptions, ConfirmOptions, Dialogs } from '.
 import { ActionList } from '../ui/prompts/action-list';
 import { createPromptStore } from '../ui/prompts/prompt-store';
 
-const CANCEL_LABEL = 'Cancel';
-
 export function createNativeDialogs(): Dialogs {
   // An Android alert holds at most three buttons, so there the app draws a bottom sheet.
   const { store, openPrompt } = createPromptStore<ActionListOptions, string>();
@@ -42,7 +40,7 @@ function confirm({
   title,
   message,
   confirmLabel,
-  cancelLabel = CANCEL_LABEL,
+  cancelLabel = 'Cancel',
   isDestructive,
 }: ConfirmOptions): Promise<boolean> {
   return new Promise((resolve) => {
@@ -67,7 +65,8 @@ function showActionSheet({ title, actions }: ActionListOptions): Promise<string 
     ActionSheetIOS.showActionSheetWithOptions(
       {
         title,
-        options: [...actions.map(({ label }) => label), CANCEL_LABEL],
+        // "Cancel" would be ambiguous under an action such as "Cancel delivery".
+        options: [...actions.map(({ label }) => label), 'Close'],
         cancelButtonIndex: actions.length,
         destructiveButtonIndex: actions.flatMap(({ isDestructive }, index) => (isDestructive ? [index] : [])),
       },

@@ -12,7 +12,7 @@ import {
   setNarrowViewport,
 } from '../../support/browser/screen-states';
 import { server } from '../../support/running-server';
-import { createUser } from '../../support/server/factories';
+import { createShipper, createUser } from '../../support/server/factories';
 
 const EMAIL = 'ewa.lis@mazoviafoods.example';
 
@@ -118,4 +118,19 @@ test('unknown link', async ({ page }) => {
   await openApp(page, { path: '/no/such/screen' });
   await expect(page.getByText('This link leads nowhere')).toBeVisible();
   await capture(page, 'not-found', 'default');
+});
+
+test('rendering error', async ({ page }) => {
+  await openApp(page, { user: await createShipper(server), path: '/deliveries' });
+  await expect(page.getByText('No deliveries yet')).toBeVisible();
+  await page.evaluate(() => {
+    window.fleetbookPreview.dependencies.MapView = () => {
+      throw new Error('Injected rendering failure of MapView');
+    };
+  });
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  // React logs the error that the boundary has caught.
+  await page.clearConsoleMessages();
+  await capture(page, 'error-boundary', 'default');
 });

@@ -142,5 +142,5 @@ test('record status', async ({ page }) => {
   await captureWith(page, 'When it happened', 'record-status', 'default');
 
   await pressButton(page, 'Record “Delivered”');
-  await captureWith(page, "Enter the recipient's name", 'record-status', 'invalid');
+  await captureWith(page, 'Enter the recipient’s name', 'record-status', 'invalid');
 });

@@ -15,7 +15,7 @@ test('treats a dismissed confirmation as refused', async () => {
 
 test.each([
   ['Delete', 'delete'],
-  ['Cancel', null],
+  ['Close', null],
 ])('resolves the %s button of an iOS action sheet with %s', async (label, expectedValue) => {
   jest
     .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')

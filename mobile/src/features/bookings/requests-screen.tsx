@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { QueryList } from '../../sync/components/query-list';
-import { EmptyState } from '../../ui/empty-state';
 import { TabScreen } from '../../ui/screen/tab-screen';
 import { useDeliveries } from '../deliveries/deliveries.queries';
-import { useDeliveryCounts } from '../deliveries/use-delivery-counts';
 import { AccountButton } from '../navigation/account-button';
+import { NoRequests } from './no-requests';
 import { RequestCard } from './request-card';
 import { useBookingSheet } from './use-booking-sheet';
 
@@ -25,28 +23,5 @@ export function RequestsScreen(): ReactElement {
       />
       {sheet}
     </TabScreen>
-  );
-}
-
-function NoRequests(): ReactElement {
-  const counts = useDeliveryCounts();
-
-  if (counts && counts.unfinished + counts.delivered > 0) {
-    return (
-      <EmptyState
-        illustration="inbox"
-        title="All caught up"
-        text="New requests for your trucks appear here as they come in."
-        action={{ label: 'View jobs', variant: 'secondary', onPress: () => router.navigate('/jobs') }}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      illustration="inbox"
-      title="No requests yet"
-      text="Shippers can book you once you have a truck and have published when it is free."
-      action={{ label: 'Go to Fleet', onPress: () => router.navigate('/fleet') }}
-    />
   );
 }

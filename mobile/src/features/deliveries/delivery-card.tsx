@@ -39,7 +39,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
     <Card onPress={() => router.push(`/deliveries/${delivery.id}`)}>
       <SplitRow>
         <StatusPill status={status} />
-        <Text variant="caption" tone="secondary" tabular>
+        <Text variant="caption" tone="secondary">
           {delivery.reference}
         </Text>
       </SplitRow>

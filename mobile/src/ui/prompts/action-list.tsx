@@ -43,7 +43,7 @@ export function ActionList({ title, actions, onAnswer }: ActionListProps): React
             </Touchable>
           ))}
         </View>
-        <Button label="Cancel" variant="secondary" onPress={cancel} />
+        <Button label="Close" variant="secondary" onPress={cancel} />
       </PromptSheet>
     </Modal>
   );

@@ -24,36 +24,39 @@ export function DriverChoiceFields({
   newDriverLabel,
 }: DriverChoiceFieldsProps): ReactNode {
   const isNewDriver = useStore(form.store, (state) => state.values.driverId === newDriverId);
+  const isOnlyOption = isNewDriver && drivers.data?.length === 0 && !drivers.hasNextPage;
 
   return (
     <Card>
       <form.AppField name="driverId">
-        {(field) => (
-          <field.CustomField label={label}>
-            <RadioGroup label={label}>
-              {drivers.data
-                ?.filter((driver) => driver.id !== newDriverId)
-                .map(({ id, name, phone }) => (
+        {(field) =>
+          !isOnlyOption && (
+            <field.CustomField label={label}>
+              <RadioGroup label={label}>
+                {drivers.data
+                  ?.filter((driver) => driver.id !== newDriverId)
+                  .map(({ id, name, phone }) => (
+                    <RadioRow
+                      key={id}
+                      leading={<Avatar name={name} />}
+                      title={name}
+                      subtitle={phone}
+                      isSelected={field.state.value === id}
+                      onSelect={() => field.handleChange(id)}
+                    />
+                  ))}
+                {drivers.data && (
                   <RadioRow
-                    key={id}
-                    leading={<Avatar name={name} />}
-                    title={name}
-                    subtitle={phone}
-                    isSelected={field.state.value === id}
-                    onSelect={() => field.handleChange(id)}
+                    leading={<IconBadge icon={Plus} />}
+                    title={newDriverLabel}
+                    isSelected={isNewDriver}
+                    onSelect={() => field.handleChange(newDriverId)}
                   />
-                ))}
-              {drivers.data && (
-                <RadioRow
-                  leading={<IconBadge icon={Plus} />}
-                  title={newDriverLabel}
-                  isSelected={isNewDriver}
-                  onSelect={() => field.handleChange(newDriverId)}
-                />
-              )}
-            </RadioGroup>
-          </field.CustomField>
-        )}
+                )}
+              </RadioGroup>
+            </field.CustomField>
+          )
+        }
       </form.AppField>
       {!drivers.data && (
         <QueryFallback

@@ -4,7 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCompany } from '../../../sync/use-session';
+import { useCompany, useMember } from '../../../sync/use-session';
 import { Avatar } from '../../../ui/avatar';
 import { Card } from '../../../ui/card';
 import { useFormatter } from '../../../ui/format/use-formatter';
@@ -20,6 +20,7 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
   const formatter = useFormatter();
   const callPhone = useCallPhone();
   const isCarrier = useCompany().type === 'carrier';
+  const { driverId: ownDriverId } = useMember();
   if (delivery.booking === null) return null;
 
   const { driver, truck, carrierName, quote } = delivery.booking;
@@ -46,7 +47,7 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
             </Text>
           )}
         </SplitRow>
-        {driver && driver.phone !== '' && (
+        {driver && driver.phone !== '' && driver.id !== ownDriverId && (
           <IconButton
             icon={Phone}
             label={`Call ${driver.name}`}

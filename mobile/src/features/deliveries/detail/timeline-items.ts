@@ -65,7 +65,7 @@ export function createTimelineItems(delivery: Delivery, formatter: Formatter): T
     const lines = [
       describeEvent(event, delivery, formatter),
       event.recordedBy && `Recorded by ${event.recordedBy}`,
-      lateEntry && `Driver's own entry: ${formatter.formatShortDayTime(lateEntry.at, timeZone)}`,
+      lateEntry && `Driver’s own entry: ${formatter.formatShortDayTime(lateEntry.at, timeZone)}`,
     ];
     const progressState = event === currentEvent ? 'current' : 'done';
     return {
@@ -87,6 +87,7 @@ function describeEvent(event: TimelineEvent, delivery: Delivery, formatter: Form
   const quote = event.bookingId === delivery.bookingId ? delivery.booking?.quote : undefined;
   switch (event.type) {
     case 'requested':
+      return `Sent to ${event.carrierName}`;
     case 'countered':
     case 'counterDeclined':
     case 'counterExpired':

@@ -31,7 +31,7 @@ export function ProofCard({ delivery, variant }: ProofCardProps): ReactElement |
       {proof.driverEntry && (
         <>
           <Divider />
-          <ProofDetails title="Driver's own proof" delivery={delivery} entry={proof.driverEntry} />
+          <ProofDetails title="Driver’s own proof" delivery={delivery} entry={proof.driverEntry} />
         </>
       )}
     </Card>
