@@ -29,7 +29,13 @@ export const PLACES = {
   brno: createPlace('Brno', 'South Moravian', 'CZ', 49.19522, 16.60796, 'Europe/Prague'),
   vienna: createPlace('Vienna', 'Vienna', 'AT', 48.20849, 16.37208, 'Europe/Vienna'),
   lisbon: createPlace('Lisbon', 'Lisbon', 'PT', 38.71667, -9.13333, 'Europe/Lisbon'),
+  brestBelarus: createPlace('Brest', 'Brest', 'BY', 52.10894, 23.71749, 'Europe/Minsk'),
+  brestFrance: createPlace('Brest', 'Brittany', 'FR', 48.39029, -4.48628, 'Europe/Paris'),
 };
+
+function isSameName(left: string, right: string): boolean {
+  return left.localeCompare(right, 'en', { sensitivity: 'base' }) === 0;
+}
 
 export const fixedPlacesGeocoder: Geocoder = {
   searchPlaces: async (query) => {
@@ -40,6 +46,14 @@ export const fixedPlacesGeocoder: Geocoder = {
       )
       .map(([, place]) => place);
   },
+  findTowns: async ({ name, areas, country }) =>
+    Object.values(PLACES).filter(
+      (place) =>
+        isSameName(place.name, name) &&
+        (country === undefined ? areas : [...areas, country]).every((area) =>
+          isSameName(place.country, area),
+        ),
+    ),
   findNearestTown: async (coordinates) =>
     Object.values(PLACES).reduce((nearest, place) =>
       calculateGreatCircleKm(place, coordinates) < calculateGreatCircleKm(nearest, coordinates)

@@ -22,6 +22,8 @@ interface ApiRequest<Result> {
   path: string;
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
+  /** A file's content, sent instead of a JSON `body`. */
+  bytes?: ArrayBuffer;
   responseSchema: z.ZodType<Result>;
   timeoutMs?: number;
 }
@@ -59,12 +61,13 @@ async function sendRequest<Result>(options: ApiClientOptions, request: ApiReques
 
 async function fetchJson(
   { baseUrl, fetch, getToken }: ApiClientOptions,
-  { method, path, query = {}, body, timeoutMs = DEFAULT_TIMEOUT_MS }: ApiRequest<unknown>,
+  { method, path, query = {}, body, bytes, timeoutMs = DEFAULT_TIMEOUT_MS }: ApiRequest<unknown>,
 ): Promise<{ response: Response; json: unknown }> {
   const token = await getToken();
   const headers: Record<string, string> = {};
   if (token !== null) headers.Authorization = `Bearer ${token}`;
   if (body !== undefined) headers['Content-Type'] = 'application/json';
+  if (bytes !== undefined) headers['Content-Type'] = 'application/octet-stream';
 
   const abortController = new AbortController();
   const timer = setTimeout(() => abortController.abort(), timeoutMs);
@@ -73,7 +76,7 @@ async function fetchJson(
     response = await fetch(`${baseUrl}${path}${formatQuery(query)}`, {
       method,
       headers,
-      body: JSON.stringify(body),
+      body: bytes ?? JSON.stringify(body),
       signal: abortController.signal,
     });
     return { response, json: await response.json() };

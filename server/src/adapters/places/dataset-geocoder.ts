@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { Geocoder } from '../../ports/geocoder';
+import { findTowns } from './find-towns';
 import { listInterpretations } from './query-interpretations';
 
 const MAX_RESULT_COUNT = 8;
@@ -15,6 +16,7 @@ const NEIGHBOUR_COUNT = 10;
 export function createDatasetGeocoder(database: Database): Geocoder {
   return {
     searchPlaces: (query) => searchPlaces(database, query),
+    findTowns: (query) => findTowns(database, query),
     findNearestTown: (coordinates) => findNearestTown(database, coordinates),
   };
 }

@@ -35,6 +35,7 @@ interface PhotonOptions {
 export function createPhotonGeocoder(options: PhotonOptions): Geocoder {
   const { dataset, logger } = options;
   return {
+    findTowns: dataset.findTowns,
     findNearestTown: dataset.findNearestTown,
     searchPlaces: async (query) => {
       try {

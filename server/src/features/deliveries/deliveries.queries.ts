@@ -67,19 +67,32 @@ export async function lockDeliveryById(transaction: Transaction, deliveryId: str
   return requireFound(delivery, 'delivery', deliveryId);
 }
 
-export async function allocateReference(transaction: Transaction, shipperId: string): Promise<string> {
-  const { lastDeliveryNumber } = await transaction
+/** Reserves `count` consecutive numbers and returns the first. */
+export async function allocateDeliveryNumbers(
+  database: Database,
+  shipperId: string,
+  count: number,
+): Promise<number> {
+  const { lastDeliveryNumber } = await database
     .updateTable('companies')
-    .set((builder) => ({ lastDeliveryNumber: builder('lastDeliveryNumber', '+', 1) }))
+    .set((builder) => ({ lastDeliveryNumber: builder('lastDeliveryNumber', '+', count) }))
     .where('id', '=', shipperId)
     .returning('lastDeliveryNumber')
     .executeTakeFirstOrThrow();
-  return `D-${lastDeliveryNumber}`;
+  return lastDeliveryNumber - count + 1;
+}
+
+export function formatReference(deliveryNumber: number): string {
+  return `D-${deliveryNumber}`;
+}
+
+export async function allocateReference(transaction: Transaction, shipperId: string): Promise<string> {
+  return formatReference(await allocateDeliveryNumbers(transaction, shipperId, 1));
 }
 
 export async function insertDeliveryIfAbsent(
   transaction: Transaction,
-  delivery: Insertable<Deliveries>,
+  delivery: Insertable<Deliveries> | Insertable<Deliveries>[],
 ): Promise<void> {
   await transaction
     .insertInto('deliveries')

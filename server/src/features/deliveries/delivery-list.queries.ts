@@ -27,6 +27,7 @@ export async function readDeliveryRowPage(
   database: Database,
   member: Member,
   query: DeliveryListQuery,
+  condition: Expression<SqlBool> = sql`true`,
 ): Promise<Page<DeliveryRow>> {
   const { group, cursor, limit } = query;
   if (member.role === 'driver' || query.assignedToMe || !ATTENTION_FIRST_GROUPS.includes(group)) {
@@ -78,6 +79,7 @@ function readDeliveryRows(
     .where('status', '=', sql<DeliveryStatus>`listed_status`)
     .where(query.assignedToMe ? sql<SqlBool>`driver_id = ${member.driverId}` : sql<SqlBool>`true`)
     .where(({ and }) => and(searchWords.map((word) => matchesWord(member, word))))
+    .where(condition)
     .where(condition)
     .where(isAfterCursor(cursor, ordering))
     .orderBy('pickupStart', direction)

@@ -60,10 +60,12 @@ export async function readInvoicePage(
   database: Database,
   member: Member,
   { state, bookingId, cursor, limit }: InvoiceListQuery,
+  condition: Expression<SqlBool> = sql`true`,
 ): Promise<Page<Invoice>> {
   const rows = await selectInvoices(database)
     .where(isInvoiceVisibleTo(member))
     .where((builder) => builder.and({ 'invoices.state': state, 'invoices.bookingId': bookingId }))
+    .where(condition)
     .where(isAfterCursor(cursor, ORDERING))
     .orderBy('invoices.listedAt', 'desc')
     .orderBy('invoices.id', 'desc')

@@ -1,0 +1,36 @@
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+
+import { callInChildProcess } from './call-in-child-process';
+import { createFileError, createRowLimitError } from './file-errors';
+import { findHeaderIndex, MAX_HEADER_ROW_NUMBER, type Sheet } from './header';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+/** Leaves room for the empty rows that a spreadsheet saves below its data. */
+const MAX_LINE_COUNT = 100_000;
+
+export async function readCsv(bytes: Buffer): Promise<Sheet[]> {
+  const text = iconv
+    .decode(bytes, (await callInChildProcess<string | null>('chardet', 'detect', bytes)) ?? 'utf8')
+    .replace(/\r+\n?/g, '\n');
+
+  // Papa's own guess compares the first rows, so a title misleads it. The right delimiter reveals the header.
+  const delimiter = DELIMITERS.find(
+    (candidate) => findHeaderIndex(parseRows(text, candidate, MAX_HEADER_ROW_NUMBER).data) >= 0,
+  );
+  if (delimiter === undefined) return [];
+
+  const { data, errors, meta } = parseRows(text, delimiter, MAX_LINE_COUNT);
+  if (meta.truncated) throw createRowLimitError();
+  if (errors[0]?.row !== undefined) {
+    throw createFileError(
+      `Row ${errors[0].row + 1} has a quotation mark (") that is not closed. Remove it, or save the file again from your spreadsheet.`,
+    );
+  }
+  return [{ name: '', rows: data }];
+}
+
+function parseRows(text: string, delimiter: string, maxRowCount: number): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: maxRowCount });
+}

@@ -1,0 +1,44 @@
+import { TRUCK_TYPES } from '@fleetbook/domain/fleet/trucks.schemas';
+import { type NumberReadings, readNumber, readWeight } from '@fleetbook/domain/imports/cell-numbers';
+import type { Column } from '@fleetbook/domain/imports/columns';
+
+import { addProblem, chooseReading, getText, type RowReader } from './row-reader';
+
+const DECIMAL_SEPARATOR = {
+  id: 'decimalSeparator',
+  invalidMessage: 'Write a number, such as 18 or 950.5',
+  formatValue: (value: number) => String(value),
+  getTitle: (text: string) => `Which number is ${text}?`,
+  nameByReading: { point: 'the point marks decimals', comma: 'the comma marks decimals' },
+} as const;
+
+const TRUCK_TYPE_BY_NAME = new Map([
+  ...TRUCK_TYPES.map((type) => [type, type] as const),
+  ['refrigerated', 'reefer'],
+  ['fridge', 'reefer'],
+  ['semi', 'tractor'],
+  ['artic', 'tractor'],
+]);
+
+/** Returns the unvalidated fields of a delivery other than its stops. */
+export function readCargo(reader: RowReader): object {
+  return {
+    orderNumber: getText(reader, 'orderNumber'),
+    cargo: getText(reader, 'cargo'),
+    weightKg: readNumberCell(reader, 'weightKg', readWeight),
+    pallets: readNumberCell(reader, 'pallets', readNumber),
+    truckType:
+      TRUCK_TYPE_BY_NAME.get(getText(reader, 'truckType')?.toLowerCase() ?? '') ??
+      addProblem(reader, 'truckType', `Use one of: ${TRUCK_TYPES.join(', ')}`),
+  };
+}
+
+function readNumberCell(
+  reader: RowReader,
+  column: Column,
+  read: (text: string) => NumberReadings,
+): number | undefined {
+  const cell = reader.cells[column];
+  if (typeof cell !== 'string') return cell;
+  return chooseReading(reader, column, Object.entries(read(cell)), DECIMAL_SEPARATOR);
+}
