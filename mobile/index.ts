@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { androidDatePicker } from './src/adapters/date-picker/android-date-picker';
 import { createIosDatePicker } from './src/adapters/date-picker/ios-date-picker';
+import { expoBackgroundTask } from './src/adapters/expo-background-task';
 import { expoHaptics } from './src/adapters/expo-haptics';
 import { createExpoKeepAwake } from './src/adapters/expo-keep-awake';
 import { expoLinks } from './src/adapters/expo-links';
@@ -34,6 +35,7 @@ const dependencies: AppDependencies = {
   WebSocket,
   appLifecycle: nativeAppLifecycle,
   authService: createHttpAuthService({ serverUrl, fetch }),
+  backgroundTask: expoBackgroundTask,
   clipboard: { copyText: async (text) => void (await setStringAsync(text)) },
   clock: { now: () => new Date() },
   datePicker: Platform.OS === 'ios' ? createIosDatePicker() : androidDatePicker,

@@ -2,6 +2,7 @@ import type { AppDependencies } from '@fleetbook/mobile/src/ports/dependencies';
 
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeAuthService } from './fake-auth-service';
+import { createFakeBackgroundTask } from './fake-background-task';
 import { createFakeClipboard, type FakeClipboard } from './fake-clipboard';
 import { createFakeClock } from './fake-clock';
 import { createFakeDatePicker, type FakeDatePicker } from './fake-date-picker';
@@ -45,6 +46,7 @@ export function createFakeDependencies(overrides: Partial<FakeDependencies> = {}
     serverUrl: 'http://localhost',
     appLifecycle: createFakeAppLifecycle(),
     authService: createFakeAuthService(network),
+    backgroundTask: createFakeBackgroundTask(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
     datePicker: createFakeDatePicker(),

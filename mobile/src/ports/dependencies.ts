@@ -2,6 +2,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import type { AppLifecycle } from './app-lifecycle';
 import type { AuthService } from './auth-service';
+import type { BackgroundTask } from './background-task';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DatePicker } from './date-picker';
@@ -28,6 +29,7 @@ export interface AppDependencies {
   WebSocket: new (url: string, protocols?: string | string[]) => WebSocket;
   appLifecycle: AppLifecycle;
   authService: AuthService;
+  backgroundTask: BackgroundTask;
   clipboard: Clipboard;
   clock: Clock;
   datePicker: DatePicker;

@@ -31,8 +31,8 @@ test('explains exactly the iOS permissions that the app uses', () => {
   });
 });
 
-test('lets the location task run in the background on iOS', () => {
-  expect(infoPlist.UIBackgroundModes).toEqual(['fetch', 'location']);
+test('lets the location and outbox tasks run in the background on iOS', () => {
+  expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location', 'processing']);
 });
 
 test('requests exactly the Android permissions that the app uses', () => {

@@ -7,6 +7,7 @@ import { getOwnerId } from '@fleetbook/mobile/src/sync/outbox/outbox-owner';
 import { TOKEN_KEY, writeProfile } from '@fleetbook/mobile/src/sync/session-storage';
 
 import { createFakeAppLifecycle } from '../../../dev/fakes/mobile/fake-app-lifecycle';
+import { createFakeBackgroundTask } from '../../../dev/fakes/mobile/fake-background-task';
 import { createFakeLocation } from '../../../dev/fakes/mobile/fake-location';
 import { createFakeNetwork, gateFetch } from '../../../dev/fakes/mobile/fake-network';
 import { createFakePhotos } from '../../../dev/fakes/mobile/fake-photos';
@@ -49,6 +50,7 @@ export async function createDriverPhone({ driver, delivery }) {
     clock: server.clock,
     idGenerator: { generateId: randomUUID },
     appLifecycle: createFakeAppLifecycle(),
+    backgroundTask: createFakeBackgroundTask(),
     keyValueStorage: createFakeStorage(),
     secureStorage: createFakeStorage(),
     photos: createFakePhotos({ fetch }),

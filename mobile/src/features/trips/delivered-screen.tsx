@@ -62,7 +62,7 @@ export function DeliveredScreen({ job }: { job: Job }): ReactElement {
         <Text variant="caption" tone="secondary" align="center">
           {isSent
             ? 'Location sharing has stopped.'
-            : 'Location sharing has stopped. Open Fleetbook when you have a signal, and the proof is sent by itself.'}
+            : 'Location sharing has stopped. The proof is sent by itself once you have a signal, and soonest with Fleetbook open.'}
         </Text>
       </ScrollContent>
     </StackScreen>

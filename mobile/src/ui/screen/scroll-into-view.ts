@@ -7,7 +7,7 @@ import { spacing } from '../tokens';
 /** Long enough for every invalid field of one submission to report its position. */
 const BATCH_WINDOW_MS = 50;
 
-type ScrollIntoView = (view: View) => void;
+type ScrollIntoView = (view: Pick<View, 'measureLayout'>) => void;
 
 /** Provided by FormScreen and Sheet; null outside a scrolling container. */
 export const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);

@@ -1,5 +1,5 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
 import { spacing } from '../tokens';
 import { ScrollIntoViewContext, useScrollIntoView } from './scroll-into-view';
@@ -8,6 +8,16 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollIntoView = useScrollIntoView(scrollViewRef, contentRef);
+
+  // The keyboard shortens the sheet, and iOS does not keep the focused input in view when it does.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const focusedInput = TextInput.State.currentlyFocusedInput();
+      if (focusedInput) scrollIntoView(focusedInput);
+    });
+    return () => subscription.remove();
+  }, [scrollIntoView]);
+
   return (
     <ScrollView
       ref={scrollViewRef}

@@ -11,15 +11,16 @@ import { JobScreen } from '../job-screen';
 import { useOutboxBanner } from '../outbox-banner';
 import { useOwnerId, useTripRecorder } from '../use-trip-recorder';
 import { PhotoPicker } from './photo-picker';
+import type { ProofDraft } from './proof-draft';
 import { SignaturePad } from './signature-pad';
-import { type ProofDraft, useProofDraft } from './use-proof-draft';
+import { useProofDraft } from './use-proof-draft';
 
 export function ProofScreen(): ReactElement {
   return <JobScreen>{(job) => <ProofStep job={job} />}</JobScreen>;
 }
 
 function ProofStep({ job }: { job: Job }): ReactNode {
-  const draft = useProofDraft(job.id);
+  const draft = useProofDraft(job);
   const isAtDropoff = job.status === 'atDropoff';
 
   useEffect(() => {
