@@ -41,7 +41,8 @@ export function createFakeOutboxStore(rows = new Map<string, string>()): OutboxS
     async readGroups(ownerId) {
       const groupsByKey = new Map<string, EntryGroup>();
       for (const { sequence, entry, refusal } of readEntries(ownerId)) {
-        const key = [entry.deliveryId, entry.kind, refusal, entry.kind === 'status' && sequence].join();
+        const isUngrouped = entry.kind === 'status' || entry.kind === 'problem';
+        const key = [entry.deliveryId, entry.kind, refusal, isUngrouped && sequence].join();
         const group = groupsByKey.get(key) ?? { sequence, entry, refusal, count: 0 };
         groupsByKey.set(key, { ...group, count: group.count + 1 });
       }

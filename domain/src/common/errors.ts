@@ -26,6 +26,8 @@ const HTTP_STATUS_BY_CODE = {
   'truck-conflict': 409,
   'truck-unsuitable': 409,
   'cancellation-too-late': 409,
+  'hand-back-too-late': 409,
+  'too-many-problems': 409,
   'job-cancelled': 409,
   'job-reassigned': 409,
   'not-delivered': 409,

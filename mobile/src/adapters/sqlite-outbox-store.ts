@@ -76,7 +76,8 @@ export function createSqliteOutboxStore(database: Database): OutboxStore {
       readRows(
         groupRowSchema,
         `select min(sequence) as sequence, entry, refusal, count(*) as count from entries where owner_id = ?
-         group by delivery_id, kind, refusal, iif(kind = 'status', entries.sequence, null) order by 1`,
+         group by delivery_id, kind, refusal, iif(kind in ('status', 'problem'), entries.sequence, null)
+         order by 1`,
         [ownerId],
       ),
     async setRefusal(entries, refusal) {

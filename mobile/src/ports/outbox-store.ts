@@ -8,7 +8,7 @@ export interface StoredEntry {
   refusal: string | null;
 }
 
-/** The oldest of `count` entries with the same job, kind and refusal. Each status is a group of its own. */
+/** The oldest of `count` entries with the same job, kind and refusal. A status or problem is never grouped. */
 export interface EntryGroup extends StoredEntry {
   count: number;
 }

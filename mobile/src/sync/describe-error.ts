@@ -66,6 +66,8 @@ const WORDING_BY_CODE: Record<ErrorCode, Wording> = {
     'Too late to cancel',
     'The driver has already arrived at the pickup. Call the carrier to agree what to do.',
   ],
+  'hand-back-too-late': ['Too late to hand back', 'The driver has already arrived at the pickup. You can close the job as not delivered.'],
+  'too-many-problems': ['Too many reports on this job', 'Call your office instead.'],
   'job-cancelled': ['This job was cancelled', 'Call your office before you drive on.'],
   'job-reassigned': ['This job went to another driver', 'Call your office before you drive on.'],
   'not-delivered': ['Not delivered yet', 'You can invoice this job once it is delivered.'],

@@ -1,4 +1,5 @@
 import type { DriverStatus } from '@fleetbook/domain/deliveries/delivery-status';
+import type { ProblemDetails } from '@fleetbook/domain/problems/problems.schemas';
 import type { ProofInput } from '@fleetbook/domain/tracking/tracking.schemas';
 
 import type { AppDependencies } from '../../ports/dependencies';
@@ -17,6 +18,8 @@ export interface TripRecorder {
     proof?: ProofInput,
   ) => Promise<void>;
   undoHeldStatus: (ownerId: string) => Promise<void>;
+  /** Resolves once the report is durable. It sends nothing. */
+  recordProblem: (ownerId: string, job: JobIdentity, details: ProblemDetails) => Promise<void>;
 }
 
 /** Call once while the entry module loads: it defines the location task, which runs with no screen mounted. */
@@ -36,11 +39,7 @@ export function createTripRecorder(dependencies: AppDependencies): TripRecorder 
     async recordStatus(ownerId, job, status, proof) {
       const at = clock.now().toISOString();
       const entry: StatusEntry = { ...job, kind: 'status', id: idGenerator.generateId(), status, at, proof };
-      const photos = (proof?.photoIds ?? []).map((photoId): OutboxEntry => ({
-        ...job,
-        kind: 'photo',
-        photoId,
-      }));
+      const photos = (proof?.photoIds ?? []).map((photoId) => createPhotoEntry(job, photoId));
 
       outbox.store.setState({ heldStatus: status === 'delivered' ? null : entry });
       await outbox.append(ownerId, [entry, ...photos]);
@@ -53,12 +52,21 @@ export function createTripRecorder(dependencies: AppDependencies): TripRecorder 
       // Without its arrival there was no trip, so the pings recorded since then are deleted too.
       const isTripStart = heldStatus.status === 'atPickup';
       if (isTripStart) await tracker.endTrip(heldStatus.deliveryId);
-      await outbox.discard(
-        ownerId,
-        heldStatus.deliveryId,
-        ({ entry }) => isTripStart || (entry.kind === 'status' && entry.id === heldStatus.id),
-      );
+      await outbox.discard(ownerId, heldStatus.deliveryId, ({ entry }) => {
+        if (entry.kind === 'problem' || entry.kind === 'photo') return false;
+        return isTripStart || (entry.kind === 'status' && entry.id === heldStatus.id);
+      });
       outbox.store.setState({ heldStatus: null });
     },
+    recordProblem(ownerId, job, details) {
+      const at = clock.now().toISOString();
+      const entry: OutboxEntry = { ...job, ...details, kind: 'problem', id: idGenerator.generateId(), at };
+      const photos = details.photoId === undefined ? [] : [createPhotoEntry(job, details.photoId)];
+      return outbox.append(ownerId, [entry, ...photos]);
+    },
   };
+}
+
+function createPhotoEntry(job: JobIdentity, photoId: string): OutboxEntry {
+  return { ...job, kind: 'photo', photoId };
 }

@@ -1,3 +1,4 @@
+import { PROBLEM_LABELS } from '@fleetbook/domain/problems/problems.schemas';
 import { useMutation } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
@@ -17,6 +18,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Heading } from '../../ui/text';
+import { PROBLEM_ICONS } from '../problems/problem-icons';
 import { STATUS_LABELS } from './job';
 import { countEntries } from './unsent-updates';
 import { useOwnerId, useTripRecorder } from './use-trip-recorder';
@@ -83,6 +85,8 @@ function describeGroup(
         title: STATUS_LABELS[entry.status],
         detail: formatter.formatShortDayTime(entry.at),
       };
+    case 'problem':
+      return { icon: PROBLEM_ICONS[entry.type], title: PROBLEM_LABELS[entry.type], detail: formatter.formatShortDayTime(entry.at) };
     case 'ping':
       return {
         icon: Route,

@@ -1,4 +1,5 @@
 import { DRIVER_STATUSES } from '@fleetbook/domain/deliveries/delivery-status';
+import { problemTypeSchema } from '@fleetbook/domain/problems/problems.schemas';
 import { z } from 'zod';
 
 // Entries written by earlier releases must stay readable, so these schemas describe the stored shape and
@@ -37,8 +38,19 @@ const statusEntrySchema = jobIdentitySchema.extend({
 });
 export type StatusEntry = z.infer<typeof statusEntrySchema>;
 
+const problemEntrySchema = jobIdentitySchema.extend({
+  kind: z.literal('problem'),
+  /** The idempotency key. */
+  id: z.string(),
+  type: problemTypeSchema,
+  at: z.string(),
+  note: z.string().optional(),
+  photoId: z.string().optional(),
+});
+
 export const outboxEntrySchema = z.discriminatedUnion('kind', [
   statusEntrySchema,
+  problemEntrySchema,
   jobIdentitySchema.extend({ kind: z.literal('ping'), fix: fixSchema }),
   jobIdentitySchema.extend({ kind: z.literal('sharing'), state: z.enum(['on', 'off']) }),
   jobIdentitySchema.extend({ kind: z.literal('photo'), photoId: z.string() }),

@@ -33,7 +33,7 @@ export function appliesToWholeJob(refusal: string): boolean {
 const DRIVER_WORDING: Record<string, ErrorDescription> = {
   [PHOTO_MISSING]: {
     title: 'A photo is no longer on this phone',
-    message: 'Tell your office that it is missing from the proof.',
+    message: 'Tell your office that it is missing.',
   },
   'payload-too-large': {
     title: 'Too large for this network',

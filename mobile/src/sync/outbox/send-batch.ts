@@ -1,6 +1,7 @@
 import { isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
 
 import { getDelivery } from '../../features/deliveries/deliveries.api';
+import { sendProblemReport } from '../../features/problems/problems.api';
 import { sendLocationSharing, sendPings, sendStatusChange } from '../../features/tracking/tracking.api';
 import type { AppDependencies } from '../../ports/dependencies';
 import type { StoredEntry } from '../../ports/outbox-store';
@@ -37,6 +38,10 @@ export async function sendBatch(
       const { id, status, at, proof } = entry;
       const delivery = await sendStatusChange(client, entry.deliveryId, { id, status, at, proof, sentAt });
       return createAcknowledgements(keyValueStorage).add(delivery);
+    }
+    case 'problem': {
+      const { id, type, at, note, photoId } = entry;
+      return void (await sendProblemReport(client, entry.deliveryId, { id, type, at, note, photoId, sentAt }));
     }
     case 'ping': {
       const pings = batch.flatMap((stored) => (stored.entry.kind === 'ping' ? [stored.entry.fix] : []));

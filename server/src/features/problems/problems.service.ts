@@ -1,4 +1,4 @@
-import { ApiError, createFieldError } from '@fleetbook/domain/common/errors';
+import { ApiError } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { MAX_PROBLEMS_PER_JOB, type ProblemReport } from '@fleetbook/domain/problems/problems.schemas';
@@ -39,7 +39,7 @@ export function reportProblem(
       throw new ApiError('not-found', `Cannot find problem report ${report.id}`);
     }
     if (problems.length >= MAX_PROBLEMS_PER_JOB) {
-      throw createFieldError('type', `A job holds at most ${MAX_PROBLEMS_PER_JOB} problem reports`);
+      throw new ApiError('too-many-problems', `A job holds at most ${MAX_PROBLEMS_PER_JOB} problem reports`);
     }
 
     await applyDeliveryEvent(context, transaction, delivery, {
