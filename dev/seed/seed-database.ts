@@ -7,6 +7,7 @@ import type pg from 'pg';
 
 import { createFakeClock } from '../fakes/server/fake-clock';
 import { createFakeMailer } from '../fakes/server/fake-mailer';
+import { seedAlerts } from './demo-alerts';
 import { seedDemoCompanies } from './demo-companies';
 import { seedRequestsAndDrafts, seedTrips, seedUpcomingJobs } from './demo-deliveries';
 import { seedHistory } from './demo-invoices';
@@ -40,6 +41,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     const companies = await seedDemoCompanies({ url: await app.listen({ host: '127.0.0.1', port: 0 }) });
     await seedHistory(clock, companies);
     await seedTrips(clock, companies);
+    await seedAlerts(clock, companies);
     await seedUpcomingJobs(clock, companies);
     await seedRequestsAndDrafts(clock, companies);
 

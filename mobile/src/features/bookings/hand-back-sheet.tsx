@@ -13,9 +13,12 @@ const SUGGESTIONS = ['Truck broke down', 'Driver unavailable', 'Previous job is 
 export function HandBackSheet({ delivery, booking, onClose, onDeclined }: BookingSheetProps): ReactElement {
   const toast = useToast();
   const offlineReason = useOfflineReason('hand this job back');
-  const mutation = useApiMutation((client, handBack: HandBack) => handBackBooking(client, booking.id, handBack), {
-    invalidates: ['deliveries'],
-  });
+  const mutation = useApiMutation(
+    (client, handBack: HandBack) => handBackBooking(client, booking.id, handBack),
+    {
+      invalidates: ['deliveries'],
+    },
+  );
 
   return (
     <ReasonSheet
@@ -24,7 +27,7 @@ export function HandBackSheet({ delivery, booking, onClose, onDeclined }: Bookin
       label="Reason"
       hint={`${delivery.shipperName} will see it.`}
       suggestions={SUGGESTIONS}
-      submitLabel="Hand back job"
+      submitLabel="Hand back"
       disabledReason={offlineReason}
       schema={handBackSchema}
       onClose={onClose}

@@ -3,7 +3,16 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { useDependencies } from '../../ports/dependencies';
+import type { ConfirmOptions } from '../../ports/dialogs';
 import { useFormContext } from './form-context';
+
+export const DISCARD_QUESTION: ConfirmOptions = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /** Asks before the screen is left while `isDirty`, by the back button, the swipe or Android's back. */
 function useDiscardWarning(isDirty: boolean): void {
@@ -12,13 +21,7 @@ function useDiscardWarning(isDirty: boolean): void {
 
   usePreventRemove(isDirty, ({ data }) => {
     void dialogs
-      .confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      })
+      .confirm(DISCARD_QUESTION)
       .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 }
