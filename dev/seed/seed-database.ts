@@ -9,6 +9,7 @@ import { createFakeClock } from '../fakes/server/fake-clock';
 import { createFakeMailer } from '../fakes/server/fake-mailer';
 import { seedAlerts } from './demo-alerts';
 import { seedDemoCompanies } from './demo-companies';
+import { seedCounterOffer } from './demo-counter-offer';
 import { seedRequestsAndDrafts, seedTrips, seedUpcomingJobs } from './demo-deliveries';
 import { seedHistory } from './demo-invoices';
 
@@ -43,6 +44,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     await seedTrips(clock, companies);
     await seedAlerts(clock, companies);
     await seedUpcomingJobs(clock, companies);
+    await seedCounterOffer(clock, companies);
     await seedRequestsAndDrafts(clock, companies);
 
     for (const sweep of Object.values(SWEEPS)) await sweep(context);

@@ -12,7 +12,7 @@ export const TRIP_STEPS: Record<DriverStatus, { label: string; stopKind: StopKin
   delivered: { label: 'Delivered', stopKind: 'dropoff' },
 };
 
-type Quote = NonNullable<CurrentBooking['quote']>;
+export type Quote = NonNullable<CurrentBooking['quote']>;
 
 /** Rigid · 12,000 kg */
 export function formatTruck({ type, payloadKg }: CurrentBooking['truck'], formatter: Formatter): string {
@@ -27,6 +27,7 @@ export function formatJob(delivery: Delivery, formatter: Formatter): string {
 
 /** 620.6 km · €1.35/km */
 export function formatPriceBasis(distanceKm: number, quote: Quote, formatter: Formatter): string {
+  if (quote.isNegotiated) return `${formatter.formatDistance(distanceKm)} · agreed price`;
   const rate = quote.isMinimumCharge
     ? 'minimum charge'
     : formatter.formatRate(quote.ratePerKm, quote.currency);

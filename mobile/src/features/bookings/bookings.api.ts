@@ -97,3 +97,7 @@ export function getAssignmentOptions(client: ApiClient, bookingId: string): Prom
     responseSchema: assignmentOptionsSchema,
   });
 }
+
+export function getConfirmationUrl(client: ApiClient, bookingId: string): string {
+  return `${client.baseUrl}/v1/bookings/${bookingId}/confirmation`;
+}

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 
 import { useOfflineReason } from '../../sync/use-is-offline';
 import { Button, type ButtonProps, ButtonRow } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { CounterOfferAction } from './counter-offer-action';
 import type { OpenSheet } from './use-booking-sheet';
 
 interface RequestButtonsProps extends Pick<ButtonProps, 'size'> {
@@ -19,22 +21,25 @@ export function RequestButtons({ delivery, now, size, openSheet }: RequestButton
   const subject = `${delivery.reference} from ${delivery.shipperName}`;
 
   return (
-    <ButtonRow disabledReason={offlineReason ?? endedReason}>
-      <Button
-        label="Decline"
-        accessibilityLabel={`Decline ${subject}`}
-        variant="secondary"
-        size={size}
-        isDisabled={offlineReason !== undefined}
-        onPress={() => openSheet('decline', delivery)}
-      />
-      <Button
-        label="Accept"
-        accessibilityLabel={`Accept ${subject}`}
-        size={size}
-        isDisabled={offlineReason !== undefined || hasPickupEnded}
-        onPress={() => openSheet('assignment', delivery)}
-      />
-    </ButtonRow>
+    <Column gap="sm">
+      <CounterOfferAction delivery={delivery} isDisabled={offlineReason !== undefined || hasPickupEnded} />
+      <ButtonRow disabledReason={offlineReason ?? endedReason}>
+        <Button
+          label="Decline"
+          accessibilityLabel={`Decline ${subject}`}
+          variant="secondary"
+          size={size}
+          isDisabled={offlineReason !== undefined}
+          onPress={() => openSheet('decline', delivery)}
+        />
+        <Button
+          label="Accept"
+          accessibilityLabel={`Accept ${subject}`}
+          size={size}
+          isDisabled={offlineReason !== undefined || hasPickupEnded}
+          onPress={() => openSheet('assignment', delivery)}
+        />
+      </ButtonRow>
+    </Column>
   );
 }

@@ -46,7 +46,7 @@ export function RequestCard({
               <Text variant="price" tabular>
                 {formatter.formatMoney(quote.price, quote.currency)}
               </Text>
-              <DeadlinePill respondBy={booking.respondBy} pickup={pickup} now={now} />
+              <DeadlinePill booking={booking} pickup={pickup} now={now} />
             </SplitRow>
             <Text variant="caption" tone="secondary" tabular>
               {formatPriceBasis(delivery.distanceKm, quote, formatter)}

@@ -38,7 +38,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   return (
     <Card onPress={() => router.push(`/deliveries/${delivery.id}`)}>
       <SplitRow>
-        <StatusPill status={status} />
+        <StatusPill status={status} booking={booking} />
         <Text variant="caption" tone="secondary">
           {delivery.reference}
         </Text>
@@ -70,7 +70,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
         )}
         {quote && (
           <Text variant="bodyStrong" tabular>
-            {formatter.formatMoney(quote.price, quote.currency)}
+            {formatter.formatMoney(quote.counterPrice ?? quote.price, quote.currency)}
           </Text>
         )}
       </SplitRow>

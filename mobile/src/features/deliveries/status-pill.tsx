@@ -1,3 +1,4 @@
+import type { CurrentBooking } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import type { DeliveryStatus } from '@fleetbook/domain/deliveries/delivery-status';
 import type { ReactElement } from 'react';
 
@@ -17,8 +18,24 @@ const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { label: string; carrierLabel
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
+const COUNTER_OFFER_APPEARANCE = {
+  label: 'Counter-offer',
+  carrierLabel: 'Offer sent',
+  tone: 'warning',
+} as const;
+
 /** Words the status for the signed-in member's side of the booking. */
-export function StatusPill({ status }: { status: DeliveryStatus }): ReactElement {
-  const { label, carrierLabel = label, tone } = APPEARANCE_BY_STATUS[status];
+export function StatusPill({
+  status,
+  booking,
+}: {
+  status: DeliveryStatus;
+  booking?: CurrentBooking | null;
+}): ReactElement {
+  const {
+    label,
+    carrierLabel = label,
+    tone,
+  } = booking?.quote?.counterPrice ? COUNTER_OFFER_APPEARANCE : APPEARANCE_BY_STATUS[status];
   return <Pill label={useCompany().type === 'carrier' ? carrierLabel : label} tone={tone} />;
 }

@@ -1,3 +1,4 @@
+import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
 import type { Place } from '@fleetbook/domain/places/places.schemas';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
@@ -11,10 +12,16 @@ import { PlaceSearch } from './place-search';
 interface PlaceFieldProps extends PickerOptions {
   /** Leaves out the street line and the pin. */
   isTownOnly?: boolean;
+  /** Offers the company's earlier stops. The caller fills this field and the stop's other fields from it. */
+  onSelectStop?: (stop: Stop) => void;
 }
 
 /** Render it inside an AppField whose value is `Place | null`. */
-export function PlaceField({ isTownOnly = false, ...pickerProps }: PlaceFieldProps): ReactElement {
+export function PlaceField({
+  isTownOnly = false,
+  onSelectStop,
+  ...pickerProps
+}: PlaceFieldProps): ReactElement {
   const field = useFieldContext<Place | null>();
   const place = field.state.value;
   const [isOpen, setIsOpen] = useState(false);
@@ -33,6 +40,11 @@ export function PlaceField({ isTownOnly = false, ...pickerProps }: PlaceFieldPro
     } else {
       setIsSearching(false);
     }
+  }
+
+  function selectStop(stop: Stop): void {
+    onSelectStop?.(stop);
+    setIsOpen(false);
   }
 
   return (
@@ -59,7 +71,11 @@ export function PlaceField({ isTownOnly = false, ...pickerProps }: PlaceFieldPro
             onDone={() => setIsOpen(false)}
           />
         ) : (
-          <PlaceSearch isTownOnly={isTownOnly} onSelect={selectPlace} />
+          <PlaceSearch
+            isTownOnly={isTownOnly}
+            onSelect={selectPlace}
+            onSelectStop={onSelectStop && selectStop}
+          />
         )}
       </Sheet>
     </>

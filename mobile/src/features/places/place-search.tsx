@@ -1,7 +1,8 @@
 import { MAX_NAME_LENGTH } from '@fleetbook/domain/common/limits';
+import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
 import type { Place } from '@fleetbook/domain/places/places.schemas';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryFallback } from '../../sync/components/query-fallback';
@@ -14,19 +15,25 @@ import { RowListSkeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useDebouncedValue } from '../../ui/use-debounced-value';
-import { usePlaces } from './places.queries';
+import { EarlierStops } from './earlier-stops';
+import { useEarlierStops, usePlaces } from './places.queries';
 
 interface PlaceSearchProps {
   isTownOnly: boolean;
   onSelect: (place: Place) => void;
+  /** When given, the company's earlier stops are listed first. */
+  onSelectStop?: (stop: Stop) => void;
 }
 
-export function PlaceSearch({ isTownOnly, onSelect }: PlaceSearchProps): ReactElement {
+export function PlaceSearch({ isTownOnly, onSelect, onSelectStop }: PlaceSearchProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const places = usePlaces(query);
+  const { data: earlierStops = [] } = useEarlierStops(query, onSelectStop !== undefined);
+  const hasEarlierStops = onSelectStop !== undefined && earlierStops.length > 0;
 
-  function renderResults(): ReactElement | ReactElement[] {
+  function renderResults(): ReactNode {
+    if (hasEarlierStops && (query === '' || !places.data?.length)) return null;
     if (query === '') {
       const text = isTownOnly
         ? 'Type its name in any language.'
@@ -64,6 +71,7 @@ export function PlaceSearch({ isTownOnly, onSelect }: PlaceSearchProps): ReactEl
         autoFocus
       />
       <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+        {hasEarlierStops && <EarlierStops stops={earlierStops} onSelect={onSelectStop} />}
         {renderResults()}
       </ScrollView>
       <Text variant="small" tone="secondary" align="center" style={styles.credit}>

@@ -14,6 +14,7 @@ import { DeliveryFacts } from './delivery-facts';
 import { DeliveryTimeline } from './delivery-timeline';
 import { StatusSummary } from './status-summary';
 import { StopList } from './stop-list';
+import { useConfirmationAction } from './use-confirmation-action';
 
 /** How often deadlines are compared with the clock. */
 export const REFRESH_INTERVAL_MS = 30_000;
@@ -28,8 +29,15 @@ interface DetailLayoutProps {
 }
 
 /** The detail screen as both offices see it. Before the trip the stops come first, and then the timeline does. */
-export function DetailLayout({ delivery, now, actions, footer }: DetailLayoutProps): ReactElement {
+export function DetailLayout({
+  delivery,
+  now,
+  actions: ownActions,
+  footer,
+}: DetailLayoutProps): ReactElement {
   const { status } = delivery;
+  const confirmationAction = useConfirmationAction(delivery);
+  const actions = confirmationAction ? [confirmationAction, ...ownActions] : ownActions;
   const isTimelineFirst = hasReachedPickup(status) || status === 'cancelled';
 
   return (

@@ -83,9 +83,18 @@ function describeIncomingRequest(
 
 function describeSentRequest(
   delivery: Delivery,
-  { carrierName, respondBy }: CurrentBooking,
+  { carrierName, respondBy, quote }: CurrentBooking,
   { now, formatter }: Viewpoint,
 ): Headline {
+  if (quote?.counterPrice) {
+    return {
+      title: formatter.formatMoney(quote.counterPrice, quote.currency),
+      detail: `${carrierName} offers this instead of ${formatter.formatMoney(quote.price, quote.currency)}.`,
+      warning:
+        quote.counterNote === null ? undefined : { title: 'Their note', text: `“${quote.counterNote}”` },
+    };
+  }
+
   const remainingMs = Date.parse(respondBy) - now.getTime();
   const deadline = formatter.formatShortDayTime(respondBy);
   if (remainingMs > 0) {

@@ -8,17 +8,24 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useOfflineReason } from '../../../sync/use-is-offline';
 import { Button, ButtonRow } from '../../../ui/button';
+import { useFormatter } from '../../../ui/format/use-formatter';
 import { useNow } from '../../../ui/format/use-now';
+import { CounterOfferButtons } from '../../bookings/counter-offer-buttons';
 import { useDeleteDraft } from '../use-delete-draft';
+import { useNextDraft } from '../use-next-draft';
 import type { DeliveryAction } from './actions';
 import { DetailLayout, REFRESH_INTERVAL_MS } from './detail-layout';
 import { useCancelBookingAction, useCancelDeliveryAction } from './use-cancel-actions';
+import { useRepeatAction } from './use-repeat-action';
 
 export function ShipperDetail({ delivery }: { delivery: Delivery }): ReactElement {
   const now = useNow(REFRESH_INTERVAL_MS);
-  const offlineReason = useOfflineReason('change the request');
+  const offlineReason = useOfflineReason('make changes');
   const cancelBooking = useCancelBookingAction(delivery);
   const cancelDelivery = useCancelDeliveryAction(delivery);
+  const repeat = useRepeatAction(delivery);
+  const nextDraft = useNextDraft(delivery, now);
+  const formatter = useFormatter();
   const { deleteDraft, isDeleting } = useDeleteDraft(delivery);
 
   const { id, status, booking } = delivery;
@@ -32,12 +39,15 @@ export function ShipperDetail({ delivery }: { delivery: Delivery }): ReactElemen
     if (status === 'draft') {
       const run = (): void => void deleteDraft();
       return [
+        repeat,
         cancelDelivery,
         { label: 'Delete draft', icon: Trash, isDestructive: true, isPending: isDeleting, run },
       ];
     }
     const editContacts = { label: 'Edit contacts and notes', icon: Pencil, run: openEditor };
-    return cancelBooking ? [editContacts, cancelBooking, cancelDelivery] : [editContacts, cancelDelivery];
+    return cancelBooking
+      ? [repeat, editContacts, cancelBooking, cancelDelivery]
+      : [repeat, editContacts, cancelDelivery];
   }
 
   function renderFooter(): ReactNode {
@@ -49,6 +59,30 @@ export function ShipperDetail({ delivery }: { delivery: Delivery }): ReactElemen
           <Button label="Edit" variant="secondary" onPress={openEditor} />
           <Button label="Find capacity" onPress={openCapacity} />
         </ButtonRow>
+      );
+    }
+    if (!canEditContacts(status)) {
+      return (
+        <Button
+          label={repeat.label}
+          icon={repeat.icon}
+          variant="secondary"
+          isLoading={repeat.isPending}
+          disabledReason={offlineReason}
+          onPress={repeat.run}
+        />
+      );
+    }
+    if (booking?.quote?.counterPrice) {
+      const price = formatter.formatMoney(booking.quote.counterPrice, booking.quote.currency);
+      return <CounterOfferButtons bookingId={booking.id} price={price} hasPickupEnded={hasPickupEnded} />;
+    }
+    if (!isOverdue && nextDraft) {
+      return (
+        <Button
+          label="Book next draft"
+          onPress={() => router.replace(`/deliveries/${nextDraft.id}/capacity`)}
+        />
       );
     }
     if (!isOverdue || !cancelBooking) return null;

@@ -26,9 +26,9 @@ export function StatusSummary({ delivery, now }: { delivery: Delivery; now: Date
       <Column gap="sm">
         <SplitRow>
           {isCarrier && status === 'requested' && booking ? (
-            <DeadlinePill respondBy={booking.respondBy} pickup={delivery.pickup} now={now} />
+            <DeadlinePill booking={booking} pickup={delivery.pickup} now={now} />
           ) : (
-            <StatusPill status={status} />
+            <StatusPill status={status} booking={booking} />
           )}
           <SignalText delivery={delivery} />
         </SplitRow>

@@ -61,7 +61,7 @@ export function toDeliveryValues(delivery: Delivery): DeliveryValues {
   };
 }
 
-function toStopValues(stop: Stop): StopValues {
+export function toStopValues(stop: Stop): StopValues {
   const { city, country, lat, lng, timeZone } = stop;
   return {
     place: { name: city, region: null, country, lat, lng, timeZone, street: getStreetLine(stop) ?? null },

@@ -1,3 +1,4 @@
+import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
 import { useStore } from '@tanstack/react-form';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
@@ -14,7 +15,7 @@ import { Touchable } from '../../../ui/touchable';
 import { PlaceField } from '../../places/place-field';
 import { STOP_LABELS, type StopKind } from '../delivery-labels';
 import { ContactFields } from './contact-fields';
-import type { DeliveryValues } from './delivery-values';
+import { type DeliveryValues, toStopValues } from './delivery-values';
 import type { WindowFollower } from './follow-windows';
 
 interface StopCardProps {
@@ -33,10 +34,19 @@ export function StopCard({ form, kind, follower }: StopCardProps): ReactElement 
   const timeZone = stop.place?.timeZone ?? localization.timeZone;
   const timeProps = { timeZone, minimumDate: toCalendarDate(clock.now(), timeZone) };
 
+  function copyStop(earlierStop: Stop): void {
+    const values = toStopValues(earlierStop);
+    form.setFieldValue(`${kind}.place`, values.place);
+    for (const name of ['contactName', 'contactPhone', 'notes'] as const) {
+      form.setFieldValue(`${kind}.${name}`, values[name]);
+      if (values[name] !== '') setHasContactFields(true);
+    }
+  }
+
   return (
     <Card>
       <form.AppField name={`${kind}.place`} listeners={{ onChange: follower.followPlace }}>
-        {() => <PlaceField label={label} />}
+        {() => <PlaceField label={label} onSelectStop={copyStop} />}
       </form.AppField>
       <FieldRow>
         <form.AppField

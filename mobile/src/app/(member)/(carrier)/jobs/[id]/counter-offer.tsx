@@ -1,0 +1,1 @@
+export { CounterOfferScreen as default } from '../../../../../features/bookings/counter-offer-screen';

@@ -1,0 +1,54 @@
+import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { QueryScreen } from '../../sync/components/query-screen';
+import { EmptyState } from '../../ui/empty-state';
+import { navigateBack } from '../../ui/screen/back-button';
+import { ScrollContent } from '../../ui/screen/scroll-content';
+import { StackScreen } from '../../ui/screen/stack-screen';
+import { useDelivery } from '../deliveries/deliveries.queries';
+import type { Quote } from './booking-labels';
+import { useAssignmentOptions } from './bookings.queries';
+import { COUNTER_OFFER_TITLE, CounterOfferForm } from './counter-offer-form';
+
+export function CounterOfferScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen query={useDelivery(id)} title={COUNTER_OFFER_TITLE} subject="this request">
+      {(delivery) => <RequestGate delivery={delivery} />}
+    </QueryScreen>
+  );
+}
+
+/** Decides once, so that the refetch after sending does not replace the form while it closes. */
+function RequestGate({ delivery }: { delivery: Delivery }): ReactElement {
+  const [booking] = useState(delivery.booking);
+  if (booking?.state === 'pending' && booking.quote?.counterPrice === null) {
+    return <DriverLoader delivery={delivery} bookingId={booking.id} quote={booking.quote} />;
+  }
+  return (
+    <StackScreen title={COUNTER_OFFER_TITLE}>
+      <ScrollContent>
+        <EmptyState
+          illustration="gone"
+          title="Already answered"
+          text="This request no longer takes an offer."
+          action={{ label: 'Go back', onPress: navigateBack }}
+        />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+function DriverLoader(props: { delivery: Delivery; bookingId: string; quote: Quote }): ReactElement {
+  return (
+    <QueryScreen
+      query={useAssignmentOptions(props.bookingId)}
+      title={COUNTER_OFFER_TITLE}
+      subject="your drivers"
+    >
+      {({ drivers }) => <CounterOfferForm {...props} drivers={drivers} />}
+    </QueryScreen>
+  );
+}
