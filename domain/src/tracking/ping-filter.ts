@@ -47,18 +47,20 @@ export function selectTripPings(
     );
     if (!isInTrip || atMs >= MAX_TIME_MS) return [];
 
+    const at = new Date(atMs).toISOString();
     return {
       lat: ping.lat,
       lng: ping.lng,
       speedKph: keepInRange(ping.speedKph, MAX_SPEED_KPH),
       heading: keepInRange(ping.heading, 360),
       accuracyMeters: keepInRange(ping.accuracyMeters, MAX_ACCURACY_METERS),
-      at: new Date(atMs).toISOString(),
-      correctedAt: new Date(correctedMs).toISOString(),
+      at,
+      correctedAt: correctedMs === atMs ? at : new Date(correctedMs).toISOString(),
       isInFuture,
     };
   });
-  return tripPings.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+  // UTC timestamps sort as text.
+  return tripPings.sort((first, second) => Number(first.at > second.at) - Number(first.at < second.at));
 }
 
 function isPosition(ping: PingInput): boolean {

@@ -29,8 +29,10 @@ function isReachable(from: Fix, to: Fix): boolean {
 
 /** Judges one ping against the marker, and returns the marker that results. `marker` itself if nothing changes. */
 export function applyPing(marker: Marker | null, ping: Position): { marker: Marker; isPlausible: boolean } {
+  // The fields are listed, because spreading `ping` takes longer than the rest of this function.
+  const { lat, lng, speedKph, heading, at } = ping;
   const moveMarker = (isConfirmed: boolean): ReturnType<typeof applyPing> => ({
-    marker: { ...ping, isConfirmed, outlier: null },
+    marker: { lat, lng, speedKph, heading, at, isConfirmed, outlier: null },
     isPlausible: true,
   });
   if (marker === null) return moveMarker(false);
@@ -45,7 +47,7 @@ export function applyPing(marker: Marker | null, ping: Position): { marker: Mark
   if (pingCount >= RECOVERY_PING_COUNT[marker.isConfirmed ? 'confirmed' : 'unconfirmed'])
     return moveMarker(true);
   return {
-    marker: { ...marker, outlier: { lat: ping.lat, lng: ping.lng, at: ping.at, pingCount } },
+    marker: { ...marker, outlier: { lat, lng, at, pingCount } },
     isPlausible,
   };
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '@fleetbook/domain/common/errors';
+import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 import type { FastifyRequest } from 'fastify';
 
 import type { AuthenticatedSession, RequestContext, ServerContext, SessionContext } from '../context';
@@ -25,18 +26,25 @@ export async function checkAccess(request: FastifyRequest): Promise<void> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   request.session = token === undefined ? null : await authenticateToken(request.server.context, token);
 
-  if (access === 'session') getSessionContext(request);
-  else getRequestContext(request);
+  if (access === 'session') requireSession(request);
+  else requireMember(request);
 }
 
-export function getSessionContext({ server, session }: FastifyRequest): SessionContext {
+function requireSession({ session }: FastifyRequest): AuthenticatedSession {
   if (session === null) throw new ApiError('unauthenticated', 'The bearer token is missing or not valid');
-  return { ...server.context, session };
+  return session;
+}
+
+export function requireMember(request: FastifyRequest): Member {
+  const { member, userId } = requireSession(request);
+  if (member === null) throw new ApiError('membership-required', `User ${userId} belongs to no company`);
+  return member;
+}
+
+export function getSessionContext(request: FastifyRequest): SessionContext {
+  return { ...request.server.context, session: requireSession(request) };
 }
 
 export function getRequestContext(request: FastifyRequest): RequestContext {
-  const context = getSessionContext(request);
-  const { member, userId } = context.session;
-  if (member === null) throw new ApiError('membership-required', `User ${userId} belongs to no company`);
-  return { ...context, member };
+  return { ...getSessionContext(request), member: requireMember(request) };
 }

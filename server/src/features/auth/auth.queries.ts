@@ -1,10 +1,7 @@
-import { type Selectable, sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Selectable } from 'kysely';
 
-import type { AuthenticatedSession } from '../../context';
 import type { Database, Transaction } from '../../database/database';
 import type { SignInCodes } from '../../database/tables.generated';
-import { selectMembers } from '../companies/members.queries';
 
 type SignInCode = Selectable<SignInCodes>;
 
@@ -62,22 +59,6 @@ export async function insertSession(
   await transaction
     .insertInto('sessions')
     .values({ userId, tokenHash, lastUsedAt: now.toISOString() })
-    .execute();
-}
-
-export type StoredSession = AuthenticatedSession & { tokenHash: Buffer; lastUsedAt: string };
-
-export function readSessions(database: Database, tokenHashes: Buffer[]): Promise<StoredSession[]> {
-  return database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'sessions.userId', 'sessions.tokenHash', 'sessions.lastUsedAt', 'users.email'])
-    .select((builder) =>
-      jsonObjectFrom(selectMembers(database).where('members.userId', '=', builder.ref('users.id'))).as(
-        'member',
-      ),
-    )
-    .where('sessions.tokenHash', '=', sql<Buffer>`any(${tokenHashes})`)
     .execute();
 }
 

@@ -22,10 +22,10 @@ export async function createSession(transaction: Transaction, userId: string, no
 }
 
 export async function authenticateToken(
-  { database, clock }: ServerContext,
+  { database, pool, clock }: ServerContext,
   token: string,
 ): Promise<AuthenticatedSession | null> {
-  const session = await loadSession(database, hashToken(token));
+  const session = await loadSession({ database, pool }, hashToken(token));
   if (!session) return null;
 
   const now = clock.now();

@@ -1,7 +1,7 @@
 import { type Page, type PageQuery, shortTextSchema } from '@fleetbook/domain/common/common.schemas';
 import { ApiError, requireFound } from '@fleetbook/domain/common/errors';
 import type { ListedMember, Member, Role } from '@fleetbook/domain/companies/companies.schemas';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database, Transaction } from '../../database/database';
 import { createPage, isAfterCursor } from '../../database/pagination';
@@ -34,7 +34,7 @@ export function selectMembers(database: Database): SelectQueryBuilder<DB, 'membe
         .whereRef('drivers.memberId', '=', 'members.id')
         .as('driverId'),
     ])
-    .where('members.active', '=', true);
+    .where('members.active', '=', sql.lit(true));
 }
 
 function selectMemberRows(

@@ -3,7 +3,7 @@ import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 
 import type { Database } from '../../database/database';
 import { type DeliveryRow, findDeliveryRow } from '../deliveries/deliveries.queries';
-import { readTrackedDeliveries } from './pings.queries';
+import { findTrackedDelivery } from './ping-ingest.queries';
 import type { EventRow } from './trips.queries';
 
 export interface LostJob {
@@ -36,7 +36,7 @@ export async function readJob(database: Database, member: Member, deliveryId: st
   const delivery = await findDeliveryRow(database, member, deliveryId);
   if (delivery) return delivery;
 
-  const [tracked] = await readTrackedDeliveries(database, [deliveryId]);
+  const tracked = await findTrackedDelivery(database, deliveryId);
   const lostJob = tracked && findLostJob(tracked, tracked.timeline, member.driverId);
   throw lostJob?.error ?? new ApiError('not-found', `Cannot find delivery ${deliveryId}`);
 }

@@ -10,7 +10,7 @@ import {
 import DataLoader from 'dataloader';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-import { getRequestContext } from '../../http/access';
+import { getRequestContext, requireMember } from '../../http/access';
 import { createPositionPublisher } from '../events/position-publisher';
 import { getTrail, listPings, type PingRequest, recordPings } from './pings.service';
 
@@ -37,7 +37,7 @@ export const pingRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     (request) =>
       pingLoader.load({
-        member: getRequestContext(request).member,
+        member: requireMember(request),
         deliveryId: request.params.id,
         batch: request.body,
       }),

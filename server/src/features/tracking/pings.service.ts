@@ -11,14 +11,8 @@ import type { RequestContext, ServerContext } from '../../context';
 import { readDeliveryRow } from '../deliveries/deliveries.queries';
 import type { PositionPublisher } from '../events/position-publisher';
 import { findLostJob } from './former-driver';
-import {
-  type PingRow,
-  readPingPage,
-  readTrackedDeliveries,
-  samplePings,
-  savePings,
-  type TrackedDelivery,
-} from './pings.queries';
+import { type PingRow, readTrackedDeliveries, savePings, type TrackedDelivery } from './ping-ingest.queries';
+import { readPingPage, samplePings } from './pings.queries';
 
 const TRAIL_INTERVAL_COUNT = 500;
 /** About 20 m. */
@@ -32,13 +26,13 @@ export interface PingRequest {
 
 /** Handles concurrent requests together, with one read and one write. Returns one result for each request. */
 export async function recordPings(
-  { database, clock }: ServerContext,
+  { pool, clock }: ServerContext,
   publisher: PositionPublisher,
   requests: readonly PingRequest[],
 ): Promise<(PingReceipt | ApiError)[]> {
   const receivedAt = clock.now();
   const deliveries = await readTrackedDeliveries(
-    database,
+    pool,
     requests.map((request) => request.deliveryId),
   );
   const deliveriesById = new Map(deliveries.map((delivery) => [delivery.id, delivery]));
@@ -59,15 +53,16 @@ export async function recordPings(
 
     for (const ping of pings) {
       const marker = changedMarkers.get(delivery) ?? delivery.marker;
-      const verdict = ping.isInFuture ? undefined : applyPing(marker, { ...ping, at: ping.correctedAt });
+      const { lat, lng, speedKph, heading, correctedAt: at } = ping;
+      const verdict = ping.isInFuture ? undefined : applyPing(marker, { lat, lng, speedKph, heading, at });
       if (verdict && verdict.marker !== marker) changedMarkers.set(delivery, verdict.marker);
-      rows.push({ ...ping, deliveryId, driverUid: member.uid, isPlausible: verdict?.isPlausible ?? false });
+      rows.push({ ping, deliveryId, driverUid: member.uid, isPlausible: verdict?.isPlausible ?? false });
     }
     return { acceptedCount: pings.length, discardedCount: batch.pings.length - pings.length };
   });
 
-  const markers = [...changedMarkers].map(([delivery, marker]) => ({ ...marker, deliveryId: delivery.id }));
-  if (rows.length > 0) await savePings(database, rows, markers, receivedAt);
+  const markers = [...changedMarkers].map(([delivery, marker]) => ({ deliveryId: delivery.id, ...marker }));
+  if (rows.length > 0) await savePings(pool, rows, markers, receivedAt);
 
   for (const [delivery, marker] of changedMarkers) publisher.publishPosition(delivery, marker);
   return results;
