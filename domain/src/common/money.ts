@@ -14,6 +14,7 @@ const CURRENCIES_WITHOUT_MINOR_UNIT: readonly Currency[] = ['ISK', 'JPY'];
 
 export const amountSchema = z
   .string('Enter an amount')
+  .min(1, 'Enter an amount')
   .regex(/^\d{1,12}(\.\d{1,2})?$/, 'Enter an amount with at most 2 decimals');
 
 export function getFractionDigitCount(currency: Currency): number {

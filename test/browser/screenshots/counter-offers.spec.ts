@@ -69,7 +69,7 @@ test('a shipper answers a counter-offer', async ({ page }) => {
 test('a counter-offer offline on a small screen', async ({ page }) => {
   const { shipper, delivery } = await createCounteredBooking(server);
   await openApp(page, { user: shipper, path: `/deliveries/${delivery.id}` });
-  await expect(page.getByText('Their note')).toBeVisible();
+  await expect(page.getByText('Tolls add')).toBeVisible();
   await setOffline(page);
   await capture(page, 'counter-answer', 'offline');
 

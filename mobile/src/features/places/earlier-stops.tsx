@@ -24,7 +24,7 @@ export function EarlierStops({
           title={formatAddress(stop)}
           subtitle={
             [stop.contactName, stop.notes?.split('\n')[0]?.slice(0, 60)].filter(Boolean).join(' · ') ||
-            stop.country
+            undefined
           }
           hasChevron={false}
           onPress={() => onSelect(stop)}

@@ -43,7 +43,7 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
           </Column>
           {!driver && !isCarrier && isActive && quote && (
             <Text variant="bodyStrong" tabular>
-              {formatter.formatMoney(quote.price, quote.currency)}
+              {formatter.formatMoney(quote.counterPrice ?? quote.price, quote.currency)}
             </Text>
           )}
         </SplitRow>

@@ -87,11 +87,10 @@ function describeSentRequest(
   { now, formatter }: Viewpoint,
 ): Headline {
   if (quote?.counterPrice) {
+    const note = quote.counterNote === null ? '' : `\n“${quote.counterNote}”`;
     return {
       title: formatter.formatMoney(quote.counterPrice, quote.currency),
-      detail: `${carrierName} offers this instead of ${formatter.formatMoney(quote.price, quote.currency)}.`,
-      warning:
-        quote.counterNote === null ? undefined : { title: 'Their note', text: `“${quote.counterNote}”` },
+      detail: `${carrierName} offers this instead of ${formatter.formatMoney(quote.price, quote.currency)}.${note}`,
     };
   }
 
