@@ -3,6 +3,7 @@ import type { ProblemDetails } from '@fleetbook/domain/problems/problems.schemas
 import type { ProofInput } from '@fleetbook/domain/tracking/tracking.schemas';
 
 import type { AppDependencies } from '../../ports/dependencies';
+import { registerBackgroundFlush } from '../../sync/outbox/background-flush';
 import { createOutbox, type Outbox } from '../../sync/outbox/outbox';
 import type { JobIdentity, OutboxEntry, StatusEntry } from '../../sync/outbox/outbox-entry';
 import { createTripTracker, type TripTracker } from './trip-tracker';
@@ -22,12 +23,13 @@ export interface TripRecorder {
   recordProblem: (ownerId: string, job: JobIdentity, details: ProblemDetails) => Promise<void>;
 }
 
-/** Call once while the entry module loads: it defines the location task, which runs with no screen mounted. */
+/** Call once while the entry module loads: it defines the background tasks, which run with no screen mounted. */
 export function createTripRecorder(dependencies: AppDependencies): TripRecorder {
-  const { clock, idGenerator, location } = dependencies;
+  const { backgroundTask, clock, idGenerator, location } = dependencies;
   const outbox = createOutbox(dependencies, (deliveryId) => tracker.endTrip(deliveryId));
   const tracker: TripTracker = createTripTracker(dependencies, outbox.append);
 
+  registerBackgroundFlush(dependencies, outbox);
   location.registerFixHandler(async (fixes) => {
     await tracker.recordFixes(fixes);
     await outbox.flushIfDue();
@@ -44,6 +46,7 @@ export function createTripRecorder(dependencies: AppDependencies): TripRecorder 
       outbox.store.setState({ heldStatus: status === 'delivered' ? null : entry });
       await outbox.append(ownerId, [entry, ...photos]);
       await (status === 'delivered' ? tracker.endTrip(job.deliveryId) : tracker.startTrip(ownerId, job));
+      await backgroundTask.schedule();
     },
     async undoHeldStatus(ownerId) {
       const { heldStatus } = outbox.store.getState();
