@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { androidDatePicker } from './src/adapters/date-picker/android-date-picker';
 import { createIosDatePicker } from './src/adapters/date-picker/ios-date-picker';
 import { expoBackgroundTask } from './src/adapters/expo-background-task';
+import { expoDocumentPicker } from './src/adapters/expo-document-picker';
 import { expoHaptics } from './src/adapters/expo-haptics';
 import { createExpoKeepAwake } from './src/adapters/expo-keep-awake';
 import { expoLinks } from './src/adapters/expo-links';
@@ -40,6 +41,7 @@ const dependencies: AppDependencies = {
   clock: { now: () => new Date() },
   datePicker: Platform.OS === 'ios' ? createIosDatePicker() : androidDatePicker,
   dialogs: createNativeDialogs(),
+  documentPicker: expoDocumentPicker,
   haptics: expoHaptics,
   idGenerator: { generateId: randomUUID },
   keepAwake: createExpoKeepAwake(),

@@ -16,6 +16,7 @@ import { createFakePush } from '../fakes/mobile/fake-push';
 import { createFakeSharing } from '../fakes/mobile/fake-sharing';
 import { createFakeStorage } from '../fakes/mobile/fake-storage';
 import { drawPhoto } from './draw-photo';
+import { fileInputPicker } from './file-input-picker';
 import { getElement } from './get-element';
 import { ignoreListWarnings } from './ignore-list-warnings';
 import { PreviewMapView } from './map/preview-map-view';
@@ -45,6 +46,7 @@ const dependencies = createFakeDependencies({
   authService: createHttpAuthService({ serverUrl, fetch }),
   clipboard: createFakeClipboard((text) => navigator.clipboard.writeText(text).catch(console.warn)),
   clock: { now: () => new Date() },
+  documentPicker: fileInputPicker,
   keyValueStorage: createFakeStorage(new SessionMap('storage:')),
   links: createFakeLinks(openLink),
   // The phone is where the demo data is, so its times need no zone labels.

@@ -7,6 +7,7 @@ import { createFakeClipboard, type FakeClipboard } from './fake-clipboard';
 import { createFakeClock } from './fake-clock';
 import { createFakeDatePicker, type FakeDatePicker } from './fake-date-picker';
 import { createFakeDialogs, type FakeDialogs } from './fake-dialogs';
+import { createFakeDocumentPicker } from './fake-document-picker';
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeepAwake, type FakeKeepAwake } from './fake-keep-awake';
 import { createFakeLinks, type FakeLinks } from './fake-links';
@@ -51,6 +52,7 @@ export function createFakeDependencies(overrides: Partial<FakeDependencies> = {}
     clock: createFakeClock(),
     datePicker: createFakeDatePicker(),
     dialogs: createFakeDialogs(),
+    documentPicker: createFakeDocumentPicker(),
     haptics: createFakeHaptics(),
     idGenerator: { generateId: () => crypto.randomUUID() },
     keepAwake: createFakeKeepAwake(),

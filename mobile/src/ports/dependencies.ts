@@ -7,6 +7,7 @@ import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DatePicker } from './date-picker';
 import type { Dialogs } from './dialogs';
+import type { DocumentPicker } from './document-picker';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './id-generator';
 import type { KeepAwake } from './keep-awake';
@@ -34,6 +35,7 @@ export interface AppDependencies {
   clock: Clock;
   datePicker: DatePicker;
   dialogs: Dialogs;
+  documentPicker: DocumentPicker;
   haptics: Haptics;
   idGenerator: IdGenerator;
   keepAwake: KeepAwake;

@@ -61,3 +61,19 @@ test('imports the dataset only once', async () => {
 
   expect(reportProgress).not.toHaveBeenCalled();
 });
+
+test.each([
+  [{ name: 'LODZ', areas: [], country: 'pl' }, ['Łódź, PL']],
+  [{ name: 'Warszawa', areas: [], country: 'Polska' }, ['Warsaw, PL']],
+  [{ name: 'Berlin', areas: [], country: 'DE' }, ['Berlin, DE']],
+  [{ name: 'Leeds', areas: [], country: 'UK' }, ['Leeds, GB']],
+  [{ name: 'Springfield', areas: ['IL'], country: 'US' }, ['Springfield, US']],
+  [{ name: 'Frankfurt', areas: [], country: 'DE' }, ['Frankfurt am Main, DE', 'Frankfurt (Oder), DE']],
+  [{ name: 'Brest', areas: [] }, expect.arrayContaining(['Brest, BY', 'Brest, FR'])],
+  [{ name: 'Wilmington', areas: [], country: 'DE' }, []],
+  [{ name: 'Warsa', areas: [], country: 'PL' }, []],
+])('finds the towns named exactly as in %j', async (query, expected) => {
+  const towns = await server.context.geocoder.findTowns(query);
+
+  expect(towns.map(({ name, country }) => `${name}, ${country}`)).toEqual(expected);
+});
