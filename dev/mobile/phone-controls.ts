@@ -1,4 +1,5 @@
 import type { FakeDependencies } from '../fakes/mobile/fake-dependencies';
+import { setFontScale } from './font-scale';
 import { getElement } from './get-element';
 
 const SWITCH_NAMES = ['airplaneMode', 'denyLocation', 'disableLocationServices', 'denyCamera'] as const;
@@ -15,6 +16,7 @@ declare global {
     fleetbookPreview: {
       dependencies: FakeDependencies;
       setSwitch: (name: SwitchName, isOn: boolean) => void;
+      setFontScale: (scale: number) => void;
     };
   }
 }
@@ -65,7 +67,7 @@ export function connectPhoneControls(dependencies: FakeDependencies): void {
 
   updateStatusBarTime(localization.timeZone);
   setInterval(() => updateStatusBarTime(localization.timeZone), CLOCK_INTERVAL_MS);
-  window.fleetbookPreview = { dependencies, setSwitch };
+  window.fleetbookPreview = { dependencies, setSwitch, setFontScale };
 }
 
 function isSwitchOn(name: SwitchName): boolean {

@@ -49,7 +49,10 @@ export function setNarrowViewport(page: Page) {
 
 /** Scales the text that is on the page now, as a phone at 200% does. A browser has no such setting. */
 export function doubleTextSize(page: Page) {
-  return page.evaluate(() => {
+  return page.evaluate(async () => {
+    window.fleetbookPreview.setFontScale(2);
+    await new Promise(requestAnimationFrame);
+
     // A browser ignores `maxFontSizeMultiplier`, which limits display sizes, tab labels, step labels and avatars.
     const maxScaleByFontSize = { '42px': 1.15, '30px': 1.2, '26px': 1.4, '21px': 1.7 };
     const elements = document.querySelectorAll<HTMLElement>(

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useDependencies } from '../../ports/dependencies';
 import { hasRefreshError, QueryFallback, RefreshErrorNotice } from '../../sync/components/query-fallback';
+import { useMember } from '../../sync/use-session';
 import { EmptyState } from '../../ui/empty-state';
 import { useNow } from '../../ui/format/use-now';
 import { Column } from '../../ui/layout';
@@ -10,6 +11,7 @@ import { TabScreen } from '../../ui/screen/tab-screen';
 import { SectionTitle } from '../../ui/section';
 import { CardListSkeleton } from '../../ui/skeleton';
 import { AccountButton } from '../navigation/account-button';
+import { getRouteAccess } from '../navigation/route-access';
 import { applyOutbox } from './job';
 import { type AgendaItem, buildAgenda } from './job-agenda';
 import { JobCard } from './job-card';
@@ -22,6 +24,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 
 export function TodayScreen(): ReactElement {
   const { localization } = useDependencies();
+  const { isCarrierOffice } = getRouteAccess(useMember());
   const now = useNow(REFRESH_INTERVAL_MS);
   const banner = useOutboxBanner();
   const outboxState = useOutboxState();
@@ -57,7 +60,11 @@ export function TodayScreen(): ReactElement {
             <EmptyState
               illustration="truck"
               title="No jobs right now"
-              text="When your office gives you a job, it appears here."
+              text={
+                isCarrierOffice
+                  ? 'When you accept a request with yourself as the driver, the job appears here.'
+                  : 'When your office gives you a job, it appears here.'
+              }
               action={{ label: 'Check again', variant: 'secondary', onPress: () => void refresh() }}
             />
           ) : (

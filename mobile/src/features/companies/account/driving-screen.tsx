@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDependencies } from '../../../ports/dependencies';
@@ -7,6 +6,7 @@ import { useOfflineReason } from '../../../sync/use-is-offline';
 import { useMember } from '../../../sync/use-session';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
+import { navigateBack } from '../../../ui/screen/back-button';
 import { FormScreen } from '../../../ui/screen/form-screen';
 import { ScrollContent } from '../../../ui/screen/scroll-content';
 import { StackScreen } from '../../../ui/screen/stack-screen';
@@ -85,7 +85,7 @@ function StopDrivingScreen(): ReactNode {
           illustration="truck"
           title="Driving is on"
           text="Choose yourself as the driver when you accept a request. The job appears in your Drive tab."
-          action={{ label: 'Open Drive', onPress: () => router.dismissTo('/today') }}
+          action={{ label: 'Done', onPress: navigateBack }}
         />
       </ScrollContent>
     </StackScreen>

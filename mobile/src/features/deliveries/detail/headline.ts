@@ -121,7 +121,7 @@ function describeUpcomingPickup(
   const { pickup } = delivery;
   const headline = {
     title: `Pickup ${formatter.formatShortDayTime(pickup.windowStart, pickup.timeZone)}`,
-    detail: `${formatAddress(pickup)} · ${formatStopWindow(pickup, formatter)}`,
+    detail: `${formatAddress(pickup)}\nPickup window: ${formatStopWindow(pickup, formatter)}`,
   };
 
   if (booking.driver === null) {
