@@ -9,6 +9,7 @@ import type { ServerContext } from './context';
 import { authRoutes } from './features/auth/auth.routes';
 import { bookingRoutes } from './features/bookings/bookings.routes';
 import { capacityRoutes } from './features/capacity/capacity.routes';
+import { carrierRoutes } from './features/carriers/carriers.routes';
 import { companyRoutes } from './features/companies/companies.routes';
 import { deliveryRoutes } from './features/deliveries/deliveries.routes';
 import { eventRoutes } from './features/events/events.routes';
@@ -34,6 +35,7 @@ const ROUTES = [
   placeRoutes,
   deliveryRoutes,
   capacityRoutes,
+  carrierRoutes,
   bookingRoutes,
   trackingRoutes,
   eventRoutes,

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
+import { carrierRecordSchema } from '../carriers/carriers.schemas';
 import { pageQuerySchema } from '../common/common.schemas';
 import { currencySchema } from '../common/money';
 import { truckTypeSchema } from '../fleet/trucks.schemas';
 
 export const SEARCH_RADIUS_KM = 150;
 
-const offerSortSchema = z.enum(['price', 'distance']);
+const offerSortSchema = z.enum(['price', 'distance', 'punctuality']);
 export type OfferSort = z.infer<typeof offerSortSchema>;
 
 export const capacityQuerySchema = pageQuerySchema.extend({ sort: offerSortSchema.default('price') });
@@ -16,10 +17,15 @@ export const offerSchema = z.object({
   slotId: z.string(),
   carrierId: z.string(),
   carrierName: z.string(),
+  carrierRecord: carrierRecordSchema,
+  isPreferred: z.boolean(),
   truckId: z.string(),
   truckType: truckTypeSchema,
   payloadKg: z.number(),
+  palletCapacity: z.number().nullable(),
   baseName: z.string(),
+  /** The truck ends another job near the pickup. The distance is then from the centre of that town. */
+  isReturnLoad: z.boolean(),
   distanceToPickupKm: z.number(),
   ratePerKm: z.string(),
   minCharge: z.string(),

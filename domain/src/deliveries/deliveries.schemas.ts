@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { alertTypeSchema } from '../alerts/alerts.schemas';
 import { bookingStateSchema } from '../bookings/bookings.schemas';
+import { requestInsightsSchema } from '../bookings/request-insights';
 import {
   createRequiredTextSchema,
   idSchema,
@@ -13,6 +14,7 @@ import { truckTypeSchema, weightKgSchema } from '../fleet/trucks.schemas';
 import { locationSharingSchema, positionSchema, proofSchema } from '../tracking/tracking.schemas';
 import { deliveryGroupSchema, deliveryStatusSchema } from './delivery-status';
 import { isInOrder, stopFieldsSchema, stopInputSchema, stopSchema } from './stops.schemas';
+import { checkTemperatureRange, temperatureSchema } from './temperature-range';
 import { timelineEventSchema } from './timeline.schemas';
 
 const cargoFieldsSchema = z.object({
@@ -24,6 +26,9 @@ const cargoFieldsSchema = z.object({
     .min(0, 'Enter 0 or more pallets')
     .max(999, 'Enter at most 999 pallets'),
   truckType: truckTypeSchema,
+  /** The range is kept for a reefer only. */
+  minTemperatureC: temperatureSchema.nullish(),
+  maxTemperatureC: temperatureSchema.nullish(),
 });
 
 export const deliveryInputSchema = cargoFieldsSchema
@@ -31,7 +36,8 @@ export const deliveryInputSchema = cargoFieldsSchema
   .refine(({ pickup, dropoff }) => isInOrder(pickup.windowStart, dropoff.windowStart), {
     path: ['dropoff', 'windowStart'],
     error: 'Choose a time after the pickup window starts',
-  });
+  })
+  .superRefine(checkTemperatureRange);
 export type DeliveryInput = z.infer<typeof deliveryInputSchema>;
 
 /** Absent fields, also within a stop, keep their values. */
@@ -82,10 +88,16 @@ export const deliverySchema = z.object({
   weightKg: z.number(),
   pallets: z.number(),
   truckType: truckTypeSchema,
+  minTemperatureC: z.number().nullable(),
+  maxTemperatureC: z.number().nullable(),
   distanceKm: z.number(),
   status: deliveryStatusSchema,
   bookingId: z.string().nullable(),
   booking: currentBookingSchema.nullable(),
+  /** Set for a carrier's office while the request is open. */
+  requestInsights: requestInsightsSchema.nullable(),
+  /** The shipper is notified when a matching slot is published. */
+  hasCapacityAlert: z.boolean(),
   proof: proofSchema.nullable(),
   lastPos: positionSchema.nullable(),
   locationSharing: locationSharingSchema,

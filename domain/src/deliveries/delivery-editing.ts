@@ -37,10 +37,11 @@ function mergeStop(stop: Stop, update: DeliveryUpdate['pickup']): StopInput {
   return hasMoved ? { ...merged, city: update?.city, country: update?.country } : merged;
 }
 
-function serializeTerms({ pickup, dropoff, cargo, weightKg, pallets, truckType }: DeliveryInput): string {
+function serializeTerms(input: DeliveryInput): string {
+  const { pickup, dropoff, cargo, weightKg, pallets, truckType, minTemperatureC, maxTemperatureC } = input;
   const stops = [pickup, dropoff].map((stop) => [
     [stop.address, stop.city, stop.country, stop.lat, stop.lng],
     [Date.parse(stop.windowStart), Date.parse(stop.windowEnd)],
   ]);
-  return JSON.stringify([stops, cargo, weightKg, pallets, truckType]);
+  return JSON.stringify([stops, cargo, weightKg, pallets, truckType, minTemperatureC, maxTemperatureC]);
 }

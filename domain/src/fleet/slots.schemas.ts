@@ -28,6 +28,8 @@ const slotFieldsSchema = z.object({
     .regex(/^\d+(\.\d+)?$/, { error: 'Enter an amount, or 0', abort: true })
     .regex(/^\d{1,9}(\.|$)/, 'Enter an amount below 1,000,000,000')
     .regex(/^\d+(\.\d{1,2})?$/, 'Use at most 2 decimals'),
+  /** The truck also matches a pickup near the end of one of its jobs. */
+  acceptsReturnLoads: z.boolean().optional(),
   published: z.boolean(),
 });
 
@@ -55,6 +57,7 @@ export const slotSchema = z.object({
   ratePerKm: z.string(),
   minCharge: z.string(),
   currency: currencySchema,
+  acceptsReturnLoads: z.boolean(),
   published: z.boolean(),
 });
 export type Slot = z.infer<typeof slotSchema>;

@@ -18,6 +18,12 @@ const truckFieldsSchema = z.object({
     .toUpperCase(),
   type: truckTypeSchema,
   payloadKg: weightKgSchema,
+  /** A truck without it is offered for any number of pallets. */
+  palletCapacity: z
+    .int('Enter a whole number of pallets')
+    .min(1, 'Enter 1 or more pallets, or leave this empty')
+    .max(999, 'Enter at most 999 pallets')
+    .nullish(),
 });
 
 export const truckInputSchema = truckFieldsSchema.extend({ id: idSchema.optional() });
@@ -32,6 +38,7 @@ export const truckSchema = z.object({
   plate: z.string(),
   type: truckTypeSchema,
   payloadKg: z.number(),
+  palletCapacity: z.number().nullable(),
   archived: z.boolean(),
 });
 export type Truck = z.infer<typeof truckSchema>;

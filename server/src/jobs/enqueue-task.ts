@@ -10,6 +10,7 @@ export interface TaskPayloads {
   notify: Notification;
   sendPush: { memberUid: string; channelId: string; message: Message };
   sendEmail: { memberUid: string; message: Message };
+  checkCapacityAlerts: { slotId: string };
   checkPushReceipts: { tokensByReceiptId: Record<string, string> };
 }
 

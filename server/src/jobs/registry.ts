@@ -2,6 +2,7 @@ import type { ServerContext } from '../context';
 import { sweepAlerts } from '../features/alerts/alerts.jobs';
 import { sweepExpiredCredentials } from '../features/auth/auth.jobs';
 import { sweepUnansweredRequests } from '../features/bookings/bookings.jobs';
+import { checkCapacityAlerts } from '../features/capacity/capacity.jobs';
 import { sweepOverdueInvoices } from '../features/invoices/invoices.jobs';
 import { sendEmail } from '../features/notifications/email.jobs';
 import { notify } from '../features/notifications/notifications.jobs';
@@ -16,7 +17,7 @@ type Tasks = {
 };
 
 /** Work that `enqueueTask` queues. A failed task is retried with backoff. */
-export const TASKS: Tasks = { notify, sendPush, sendEmail, checkPushReceipts };
+export const TASKS: Tasks = { notify, sendPush, sendEmail, checkPushReceipts, checkCapacityAlerts };
 
 /** Periodic work. A sweep finds what is due in the tables, so a killed worker strands nothing. */
 export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> = {

@@ -8,7 +8,7 @@ const KM_PER_DEGREE = 111.195;
 const ROAD_DETOUR_FACTOR = 1.2;
 
 /** Returns the point `distanceKm` north of `point`, along the great circle. */
-function moveNorth({ lat, lng }, distanceKm) {
+export function moveNorth({ lat, lng }, distanceKm) {
   return { lat: lat + distanceKm / KM_PER_DEGREE, lng };
 }
 

@@ -12,7 +12,6 @@ import type {
   Decline,
   HandBack,
 } from '@fleetbook/domain/bookings/bookings.schemas';
-import type { Offer } from '@fleetbook/domain/capacity/capacity.schemas';
 import type { Page } from '@fleetbook/domain/common/common.schemas';
 import { ApiError, requireFound } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
@@ -22,7 +21,7 @@ import Big from 'big.js';
 import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import { findSlotTruck } from '../capacity/capacity.queries';
-import { findOffers } from '../capacity/capacity.service';
+import { findOffers, type MatchedOffer } from '../capacity/find-offers';
 import { type DeliveryRow, lockDelivery } from '../deliveries/deliveries.queries';
 import { applyDeliveryEvent } from '../deliveries/delivery-events';
 import { lockTruck } from '../fleet/trucks.queries';
@@ -80,6 +79,10 @@ export function createBooking(context: RequestContext, input: BookingInput): Pro
       ratePerKm: offer.ratePerKm,
       isMinimumCharge: offer.isMinimumCharge,
       distanceToPickupKm: offer.distanceToPickupKm,
+      emptyKmSaved: offer.emptyKmSaved,
+      endLat: delivery.dropoffTownLat,
+      endLng: delivery.dropoffTownLng,
+      endsAt: holdPeriod.end.toISOString(),
       holdStart: holdPeriod.start.toISOString(),
       holdEnd: holdPeriod.end.toISOString(),
       createdAt: now.toISOString(),
@@ -88,7 +91,7 @@ export function createBooking(context: RequestContext, input: BookingInput): Pro
     requireFound(booking, 'booking', id);
     await applyDeliveryEvent(context, transaction, delivery, {
       type: 'requested',
-      update: { status: 'requested', bookingId: id, carrierId: offer.carrierId },
+      update: { status: 'requested', bookingId: id, carrierId: offer.carrierId, capacityAlertBy: null },
     });
     return readBooking(transaction, member, id);
   });
@@ -98,8 +101,8 @@ async function getUnchangedOffer(
   transaction: Transaction,
   delivery: DeliveryRow,
   { slotId, expectedPrice }: BookingInput,
-): Promise<Offer> {
-  const [offer] = await findOffers(transaction, delivery, slotId);
+): Promise<MatchedOffer> {
+  const [offer] = await findOffers(transaction, delivery, { slotId, maxCount: 1 });
   if (!offer)
     throw new ApiError('slot-unavailable', `Slot ${slotId} is not available for delivery ${delivery.id}`);
 

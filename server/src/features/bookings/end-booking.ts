@@ -1,6 +1,7 @@
 import { assertBookingTransition } from '@fleetbook/domain/bookings/booking-rules';
 
 import type { Transaction } from '../../database/database';
+import { incrementCarrierRecord } from '../carriers/records.queries';
 import { type ActorContext, applyDeliveryEvent } from '../deliveries/delivery-events';
 import { type LockedBooking, saveBooking } from './bookings.queries';
 
@@ -27,11 +28,9 @@ export async function endBooking(
   if (booking.state === state) return;
   assertBookingTransition(booking, state);
 
-  await saveBooking(transaction, booking.id, {
-    state,
-    reason: reason || null,
-    isHandedBack: eventType === 'handedBack',
-  });
+  const isHandedBack = eventType === 'handedBack';
+  await saveBooking(transaction, booking.id, { state, reason: reason || null, isHandedBack });
+  if (isHandedBack) await incrementCarrierRecord(transaction, booking.carrierId, { handedBackCount: 1 });
   await applyDeliveryEvent(context, transaction, delivery, {
     type: eventType ?? EVENT_TYPE_BY_STATE[state],
     note: reason,

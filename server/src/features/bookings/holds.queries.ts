@@ -20,6 +20,14 @@ export function overlapsPeriod({ start, end }: HoldPeriod): Expression<SqlBool> 
   return sql`tstzrange(hold_start, hold_end) && tstzrange(${start}, ${end})`;
 }
 
+/** The SQL form of `canCarry`, on the table `trucks`. */
+export function fitsLoad({ truckType, weightKg, pallets }: DeliveryRow): Expression<SqlBool> {
+  return sql`
+    trucks.type = ${truckType} and trucks.payload_kg >= ${weightKg}
+    and (trucks.pallet_capacity is null or trucks.pallet_capacity >= ${pallets})
+  `;
+}
+
 export function readUnfinishedJobs(
   database: Database,
   holder: { truckId: string } | { driverId: string },
@@ -78,8 +86,7 @@ export async function readAssignmentOptions(
     )
     .where('companyId', '=', booking.carrierId)
     .where('archived', '=', false)
-    .where('type', '=', delivery.truckType)
-    .where('payloadKg', '>=', delivery.weightKg)
+    .where(fitsLoad(delivery))
     .orderBy('plate')
     .execute();
 

@@ -6,6 +6,7 @@ import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
+import { readRequestInsights } from '../bookings/request-insights.queries';
 import { type DeliveryRow, readDeliveryRow } from './deliveries.queries';
 import { readTimelineEvents } from './timeline.queries';
 
@@ -29,7 +30,7 @@ export async function addDetails(
 
   const deliveryIds = rows.map((row) => row.id);
   const bookingIds = rows.flatMap((row) => row.bookingId ?? []);
-  const [shippers, positions, bookings, events] = await Promise.all([
+  const [shippers, positions, bookings, events, insights] = await Promise.all([
     database
       .selectFrom('companies')
       .select(['id', 'name'])
@@ -42,6 +43,7 @@ export async function addDetails(
     database.selectFrom('lastPositions').selectAll().where('deliveryId', 'in', deliveryIds).execute(),
     readCurrentBookings(database, member, bookingIds),
     readTimelineEvents(database, deliveryIds),
+    readRequestInsights(database, member, rows),
   ]);
 
   return rows.map((row) => ({
@@ -52,6 +54,8 @@ export async function addDetails(
       row.shipperId,
     ).name,
     booking: bookings.find(({ id }) => id === row.bookingId) ?? null,
+    requestInsights: insights.get(row.id) ?? null,
+    hasCapacityAlert: row.capacityAlertBy !== null,
     lastPos: positions.find(({ deliveryId }) => deliveryId === row.id) ?? null,
     timeline: events.filter((event) =>
       member.companyType === 'shipper'

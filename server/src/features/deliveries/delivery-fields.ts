@@ -1,13 +1,17 @@
 import type { DeliveryInput } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import type { Stop, StopInput } from '@fleetbook/domain/deliveries/stops.schemas';
 import { calculateGreatCircleKm, calculateRoadDistanceKm } from '@fleetbook/domain/places/distance';
+import type { Place } from '@fleetbook/domain/places/places.schemas';
 
 import type { Geocoder } from '../../ports/geocoder';
 import type { DeliveryRow } from './deliveries.queries';
 
 const TOWN_CENTRE_RADIUS_KM = 0.01;
 
-type DeliveryFields = Pick<DeliveryRow, Exclude<keyof DeliveryInput, 'id'> | 'pickupStart' | 'distanceKm'>;
+type DeliveryFields = Pick<
+  DeliveryRow,
+  Exclude<keyof DeliveryInput, 'id'> | 'pickupStart' | 'distanceKm' | 'dropoffTownLat' | 'dropoffTownLng'
+>;
 
 /** Derives the stored columns from the input. It queries the geocoder, so call it outside a transaction. */
 export async function resolveDeliveryFields(
@@ -15,10 +19,12 @@ export async function resolveDeliveryFields(
   input: DeliveryInput,
 ): Promise<DeliveryFields> {
   const { cargo, weightKg, pallets, truckType } = input;
-  const [pickup, dropoff] = await Promise.all([
-    resolveStop(geocoder, input.pickup),
-    resolveStop(geocoder, input.dropoff),
+  const [pickupTown, dropoffTown] = await Promise.all([
+    geocoder.findNearestTown(input.pickup),
+    geocoder.findNearestTown(input.dropoff),
   ]);
+  const [pickup, dropoff] = [createStop(input.pickup, pickupTown), createStop(input.dropoff, dropoffTown)];
+  const isReefer = truckType === 'reefer';
   return {
     orderNumber: input.orderNumber || null,
     pickup,
@@ -27,13 +33,16 @@ export async function resolveDeliveryFields(
     weightKg,
     pallets,
     truckType,
+    minTemperatureC: isReefer ? (input.minTemperatureC ?? null) : null,
+    maxTemperatureC: isReefer ? (input.maxTemperatureC ?? null) : null,
+    dropoffTownLat: dropoffTown.lat,
+    dropoffTownLng: dropoffTown.lng,
     pickupStart: pickup.windowStart,
     distanceKm: calculateRoadDistanceKm(pickup, dropoff),
   };
 }
 
-async function resolveStop(geocoder: Geocoder, stop: StopInput): Promise<Stop> {
-  const town = await geocoder.findNearestTown(stop);
+function createStop(stop: StopInput, town: Place): Stop {
   return {
     address: stop.address,
     lat: stop.lat,

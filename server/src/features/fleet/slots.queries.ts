@@ -14,7 +14,15 @@ const ORDERING = { column: 'toDate', idColumn: 'id', direction: 'asc', valueSche
 function selectSlots(database: Database, member: Member): SelectQueryBuilder<DB, 'slots', Slot> {
   return database
     .selectFrom('slots')
-    .select(['id', 'carrierId', 'truckId', 'fromDate as from', 'toDate as to', 'published'])
+    .select([
+      'id',
+      'carrierId',
+      'truckId',
+      'fromDate as from',
+      'toDate as to',
+      'published',
+      'acceptsReturnLoads',
+    ])
     .select(['baseLat', 'baseLng', 'baseName', 'ratePerKm', 'minCharge', 'currency'])
     .where('carrierId', '=', member.companyId);
 }

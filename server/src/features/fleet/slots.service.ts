@@ -14,6 +14,7 @@ import {
 import { isKnownPosition } from '@fleetbook/domain/places/distance';
 
 import type { RequestContext } from '../../context';
+import { enqueueTask } from '../../jobs/enqueue-task';
 import { getCompany } from '../companies/companies.queries';
 import { publishChange } from '../events/publish';
 import { deleteSlotRow, insertSlotIfAbsent, readSlot, readSlotPage, saveSlot } from './slots.queries';
@@ -35,6 +36,7 @@ export async function createSlot(context: RequestContext, input: SlotInput): Pro
   const { database, member } = context;
   requirePermission(member, 'fleet.manage');
   const id = input.id ?? randomUUID();
+  const acceptsReturnLoads = input.acceptsReturnLoads ?? false;
   const baseName = await resolveBaseName(context, input);
 
   return database.transaction().execute(async (transaction) => {
@@ -44,9 +46,10 @@ export async function createSlot(context: RequestContext, input: SlotInput): Pro
     const { currency } = await getCompany(transaction, member.companyId);
     await insertSlotIfAbsent(
       transaction,
-      { ...input, id, baseName, currency, carrierId: member.companyId },
+      { ...input, id, baseName, acceptsReturnLoads, currency, carrierId: member.companyId },
       truck.type,
     );
+    if (input.published) await enqueueTask(transaction, 'checkCapacityAlerts', { slotId: id });
     await publishChange(transaction, 'slots', id, { companyIds: [member.companyId] });
     return readSlot(transaction, member, id);
   });
@@ -68,6 +71,7 @@ export async function updateSlot(context: RequestContext, slotId: string, update
     if (slot.published) assertNotArchived(truck, 'truck');
 
     await saveSlot(transaction, slot);
+    if (slot.published) await enqueueTask(transaction, 'checkCapacityAlerts', { slotId });
     await publishChange(transaction, 'slots', slotId, { companyIds: [member.companyId] });
     return slot;
   });

@@ -52,9 +52,16 @@ async function addSchedules(
 export function createTruck({ database, member }: RequestContext, input: TruckInput): Promise<Truck> {
   requirePermission(member, 'fleet.manage');
   const id = input.id ?? randomUUID();
+  const palletCapacity = input.palletCapacity ?? null;
 
   return database.transaction().execute(async (transaction) => {
-    await insertTruckIfAbsent(transaction, { ...input, id, companyId: member.companyId, archived: false });
+    await insertTruckIfAbsent(transaction, {
+      ...input,
+      id,
+      palletCapacity,
+      companyId: member.companyId,
+      archived: false,
+    });
     await publishChange(transaction, 'trucks', id, { companyIds: [member.companyId] });
     return readTruck(transaction, member, id);
   });

@@ -1,4 +1,5 @@
 import type { AlertType } from '@fleetbook/domain/alerts/alerts.schemas';
+import type { Offer } from '@fleetbook/domain/capacity/capacity.schemas';
 import type { TimelineEventType } from '@fleetbook/domain/deliveries/timeline.schemas';
 import type { NotificationCategory } from '@fleetbook/domain/notifications/notifications.schemas';
 import type { ProblemType } from '@fleetbook/domain/problems/problems.schemas';
@@ -24,13 +25,23 @@ export interface InvoiceNotification {
   invoiceId: string;
 }
 
+export interface CapacityNotification {
+  type: 'truckAvailable';
+  draftId: string;
+  /** The member who turned the alert on. */
+  requesterUid: string;
+  offer: Pick<Offer, 'carrierName' | 'price' | 'currency'>;
+}
+
 interface CompanyNotification {
   type: 'ibanChanged';
   companyId: string;
 }
 
 /** An event, as the transaction that causes it enqueues it. */
-export type Notification = (BookingNotification | InvoiceNotification | CompanyNotification) & {
+export type Notification = (
+  BookingNotification | InvoiceNotification | CapacityNotification | CompanyNotification
+) & {
   /** The member who caused the event. Null for a sweep or webhook. */
   actorUid: string | null;
 };

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
 import { enqueueTask } from '../../jobs/enqueue-task';
 import { createBookingMessages } from './booking-messages';
+import { createCapacityMessages } from './capacity-messages';
 import { createIbanMessages } from './company-messages';
 import { createInvoiceMessages } from './invoice-messages';
 import type { AddressedMessage, Notification } from './notification';
@@ -34,6 +35,7 @@ export function notify({ database }: ServerContext, notification: Notification):
 function createMessages(database: Database, notification: Notification): Promise<AddressedMessage[]> {
   if ('bookingId' in notification) return createBookingMessages(database, notification);
   if ('invoiceId' in notification) return createInvoiceMessages(database, notification);
+  if ('draftId' in notification) return createCapacityMessages(database, notification);
   return createIbanMessages(database, notification.companyId, notification.actorUid);
 }
 

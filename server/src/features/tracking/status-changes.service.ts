@@ -1,3 +1,4 @@
+import { isOnTime } from '@fleetbook/domain/carriers/carrier-record';
 import { ApiError } from '@fleetbook/domain/common/errors';
 import { hasPermission, requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
@@ -11,6 +12,7 @@ import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import { saveBooking } from '../bookings/bookings.queries';
 import { assertNoTripInProgress } from '../bookings/holds.queries';
+import { incrementCarrierRecord } from '../carriers/records.queries';
 import {
   type DeliveryRow,
   lockDeliveryById,
@@ -109,7 +111,12 @@ async function advanceStatus(
     await assertNoTripInProgress(transaction, delivery.driverId);
   }
   if (status === 'delivered' && delivery.bookingId !== null) {
-    await saveBooking(transaction, delivery.bookingId, { isDelivered: true });
+    await saveBooking(transaction, delivery.bookingId, { isDelivered: true, endsAt: at.toISOString() });
+    // The entry before Delivered is the arrival at the drop-off.
+    await incrementCarrierRecord(transaction, context.member.companyId, {
+      deliveredCount: 1,
+      onTimeCount: Number(isOnTime(delivery.dropoff, new Date(previousEntry?.at ?? at))),
+    });
     // The job joins the carrier's jobs to invoice.
     await publishChange(transaction, 'invoices', delivery.bookingId, {
       companyIds: [context.member.companyId],
