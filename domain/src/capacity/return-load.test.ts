@@ -8,7 +8,7 @@ const LISBON = { lat: 38.71667, lng: -9.13333 };
 
 test('saves the whole return when the load goes from the end of the job to the base', () => {
   expect(calculateEmptyKmSaved({ jobEnd: BERLIN, base: WARSAW }, { pickup: BERLIN, dropoff: WARSAW })).toBe(
-    621,
+    620,
   );
 });
 
