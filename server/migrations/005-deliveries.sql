@@ -76,6 +76,8 @@ CREATE INDEX ON bookings (delivery_id);
 CREATE INDEX ON bookings (slot_id);
 CREATE INDEX ON bookings (shipper_id, created_at, id);
 CREATE INDEX ON bookings (carrier_id, created_at, id);
+CREATE INDEX ON bookings (shipper_id, state, created_at, id);
+CREATE INDEX ON bookings (carrier_id, state, created_at, id);
 CREATE INDEX ON bookings (truck_id) WHERE state = 'pending';
 CREATE INDEX ON bookings (respond_by) WHERE state = 'pending';
 CREATE INDEX ON bookings (driver_id) WHERE state = 'accepted' AND NOT is_delivered;

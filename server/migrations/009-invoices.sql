@@ -37,6 +37,9 @@ CREATE INDEX ON invoices (shipper_id, listed_at, id);
 CREATE INDEX ON invoices (carrier_id, state, listed_at, id);
 CREATE INDEX ON invoices (shipper_id, state, listed_at, id);
 CREATE INDEX ON invoices (carrier_id, listed_at, number) WHERE number IS NOT NULL AND NOT is_reverse_charge;
+-- The summary reads only these.
+CREATE INDEX ON invoices (carrier_id, state, currency) INCLUDE (total) WHERE state IN ('draft', 'issued', 'overdue');
+CREATE INDEX ON invoices (shipper_id, state, currency) INCLUDE (total) WHERE state IN ('draft', 'issued', 'overdue');
 CREATE INDEX ON invoices (due_date) WHERE state = 'issued';
 
 -- A row, not a sequence: a rolled-back Send must leave no gap.

@@ -12,6 +12,7 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
 import { createPage, isAfterCursor } from '../../database/pagination';
 import { type DeliveryRow, isVisibleTo } from './deliveries.queries';
+import { buildSearchCondition } from './delivery-search.queries';
 
 const ATTENTION_FIRST_GROUPS: (DeliveryGroup | undefined)[] = [
   'active',
@@ -30,12 +31,18 @@ export async function readDeliveryRowPage(
   condition: Expression<SqlBool> = sql`true`,
 ): Promise<Page<DeliveryRow>> {
   const { group, cursor, limit } = query;
+  const filter = sql<SqlBool>`(${condition}) and ${await buildSearchCondition(database, member, query.query)}`;
   if (member.role === 'driver' || query.assignedToMe || !ATTENTION_FIRST_GROUPS.includes(group)) {
-    return createPage(await readDeliveryRows(database, member, query, sql`true`), limit, getSortKey);
+    return createPage(await readDeliveryRows(database, member, query, filter), limit, getSortKey);
   }
 
-  const readSection = (condition: Expression<SqlBool>, sectionCursor?: string): Promise<DeliveryRow[]> =>
-    readDeliveryRows(database, member, { ...query, cursor: sectionCursor }, condition);
+  const readSection = (isInSection: Expression<SqlBool>, sectionCursor?: string): Promise<DeliveryRow[]> =>
+    readDeliveryRows(
+      database,
+      member,
+      { ...query, cursor: sectionCursor },
+      sql`${filter} and ${isInSection}`,
+    );
   if (cursor !== undefined && !cursor.startsWith(ATTENTION_CURSOR_PREFIX)) {
     return createPage(await readSection(sql`not needs_attention`, cursor), limit, getSortKey);
   }
@@ -62,7 +69,6 @@ function readDeliveryRows(
 ): Promise<DeliveryRow[]> {
   const { group, cursor, limit } = query;
   const statuses = group === undefined ? deliveryStatusSchema.options : STATUSES_BY_GROUP[group];
-  const searchWords = query.query?.match(/\S+/g) ?? [];
   const direction = group === undefined || group === 'delivered' || group === 'cancelled' ? 'desc' : 'asc';
   const ordering = {
     column: 'pickupStart',
@@ -78,8 +84,6 @@ function readDeliveryRows(
     .where(isVisibleTo(member))
     .where('status', '=', sql<DeliveryStatus>`listed_status`)
     .where(query.assignedToMe ? sql<SqlBool>`driver_id = ${member.driverId}` : sql<SqlBool>`true`)
-    .where(({ and }) => and(searchWords.map((word) => matchesWord(member, word))))
-    .where(condition)
     .where(condition)
     .where(isAfterCursor(cursor, ordering))
     .orderBy('pickupStart', direction)
@@ -94,16 +98,6 @@ function readDeliveryRows(
     .orderBy('page.id', direction)
     .limit(limit + 1)
     .execute();
-}
-
-function matchesWord(member: Member, word: string): Expression<SqlBool> {
-  // Escaped after normalization, which can turn a full-width character into a wildcard.
-  const pattern = sql`'%' || regexp_replace(normalize_text(${word}), '([\\\\%_])', '\\\\\\1', 'g') || '%'`;
-  const otherCompanyId = sql.ref(member.companyType === 'shipper' ? 'carrierId' : 'shipperId');
-  return sql`(
-    search_text like ${pattern}
-    or ${otherCompanyId} = any(array(select id from companies where normalize_text(name) like ${pattern}))
-  )`;
 }
 
 export async function countDeliveriesByStatus(

@@ -8,18 +8,35 @@ export function readTimelineEvents(
   database: Database,
   deliveryIds: string[],
 ): Promise<(TimelineEvent & { deliveryId: string })[]> {
-  return database
-    .selectFrom('timelineEvents as events')
-    .leftJoin('bookings', 'bookings.id', 'events.bookingId')
-    .leftJoin('companies', 'companies.id', 'bookings.carrierId')
-    .leftJoin('members', (join) =>
-      join.onRef('members.id', '=', 'events.actorId').on('events.isRecordedByOffice', '=', true),
-    )
-    .select(['events.id', 'events.deliveryId', 'events.bookingId', 'events.type', 'events.at', 'events.note'])
-    .select(['events.problem', 'companies.name as carrierName', 'members.displayName as recordedBy'])
-    .where('events.deliveryId', 'in', deliveryIds)
-    .orderBy('events.sequenceNumber')
-    .execute();
+  return (
+    database
+      .selectFrom('timelineEvents as events')
+      .select([
+        'events.id',
+        'events.deliveryId',
+        'events.bookingId',
+        'events.type',
+        'events.at',
+        'events.note',
+      ])
+      .select('events.problem')
+      // Subqueries are always index lookups. For a join, the planner can choose to read every member.
+      .select(({ selectFrom }) => [
+        selectFrom('bookings')
+          .innerJoin('companies', 'companies.id', 'bookings.carrierId')
+          .select('companies.name')
+          .whereRef('bookings.id', '=', 'events.bookingId')
+          .as('carrierName'),
+        selectFrom('members')
+          .select('displayName')
+          .whereRef('members.id', '=', 'events.actorId')
+          .where('events.isRecordedByOffice', '=', true)
+          .as('recordedBy'),
+      ])
+      .where('events.deliveryId', 'in', deliveryIds)
+      .orderBy('events.sequenceNumber')
+      .execute()
+  );
 }
 
 export async function insertTimelineEvent(
