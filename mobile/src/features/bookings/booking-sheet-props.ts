@@ -4,6 +4,6 @@ export interface BookingSheetProps {
   delivery: Delivery;
   booking: CurrentBooking;
   onClose: () => void;
-  /** Called after the carrier has declined, and can therefore no longer read the delivery. */
+  /** Called after the carrier has declined or handed back, and can therefore no longer read the delivery. */
   onDeclined: () => void;
 }

@@ -4,8 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { AssignmentSheet } from './assignment/assignment-sheet';
 import { CloseTripSheet } from './close-trip-sheet';
 import { DeclineSheet } from './decline-sheet';
+import { HandBackSheet } from './hand-back-sheet';
 
-const SHEET_BY_KIND = { assignment: AssignmentSheet, decline: DeclineSheet, closeTrip: CloseTripSheet };
+const SHEET_BY_KIND = {
+  assignment: AssignmentSheet,
+  decline: DeclineSheet,
+  handBack: HandBackSheet,
+  closeTrip: CloseTripSheet,
+};
 
 type SheetKind = keyof typeof SHEET_BY_KIND;
 export type OpenSheet = (kind: SheetKind, delivery: Delivery) => void;

@@ -8,9 +8,10 @@ import { useCompany } from '../../sync/use-session';
 import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/format/use-formatter';
 import { useNow } from '../../ui/format/use-now';
-import { Column, SplitRow } from '../../ui/layout';
+import { Column, Row, SplitRow } from '../../ui/layout';
 import { ProgressSteps } from '../../ui/progress-steps';
 import { Text } from '../../ui/text';
+import { AlertPills } from '../alerts/alert-pills';
 import { SignalText } from '../tracking/signal-text';
 import { useArrivalEstimate } from '../tracking/use-arrival-estimate';
 import { DeliveryRoute } from './delivery-route';
@@ -38,7 +39,10 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   return (
     <Card onPress={() => router.push(`/deliveries/${delivery.id}`)}>
       <SplitRow>
-        <StatusPill status={status} booking={booking} />
+        <Row wrap>
+          <StatusPill status={status} booking={booking} />
+          <AlertPills delivery={delivery} now={now} />
+        </Row>
         <Text variant="caption" tone="secondary">
           {delivery.reference}
         </Text>

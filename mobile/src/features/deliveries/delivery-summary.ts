@@ -16,6 +16,7 @@ export interface Remark {
 const RETURN_TO_DRAFT_TEXTS: Partial<Record<TimelineEventType, string>> = {
   declined: 'declined',
   expired: 'did not reply',
+  handedBack: 'handed it back',
 };
 
 const STOP_EVENTS: Record<DriverStatus, { kind: StopKind; label: string }> = {

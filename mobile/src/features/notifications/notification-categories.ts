@@ -13,7 +13,7 @@ const OFFICE_CATEGORIES: CategoryLabel[] = [
     name: 'Bookings',
     description: 'Requests, replies, cancellations, and changes of driver or truck.',
   },
-  { id: 'trips', name: 'Trips', description: 'Each step from pickup to delivery.' },
+  { id: 'trips', name: 'Trips', description: 'Each step from pickup to delivery, delays and problems.' },
   { id: 'invoices', name: 'Invoices', description: 'Invoices that are sent, paid, overdue or voided.' },
 ];
 

@@ -25,7 +25,7 @@ export function ArrivalHeadline({ delivery }: { delivery: Delivery }): ReactElem
             <Text variant="captionStrong" tone={punctuality.tone}>
               {punctuality.text}
             </Text>
-            {` · ${remainingDistance} to go`}
+            {` · ${remainingDistance} to go · estimate includes breaks`}
           </Text>
         )}
         <Text variant="caption" tone="secondary">

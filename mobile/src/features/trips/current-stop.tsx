@@ -1,5 +1,6 @@
 import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
-import { calculateRoadDistanceKm, type Coordinates } from '@fleetbook/domain/places/distance';
+import { calculateRoadDistanceKm } from '@fleetbook/domain/places/distance';
+import type { Position } from '@fleetbook/domain/tracking/tracking.schemas';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -20,6 +21,7 @@ import {
   STOP_LABELS,
 } from '../deliveries/delivery-labels';
 import { getCurrentStopKind, type Job } from './job';
+import { TripEstimate } from './trip-estimate';
 
 /** The title size holds about two lines of this many characters. */
 const MAX_LARGE_ADDRESS_LENGTH = 36;
@@ -31,7 +33,7 @@ function getRouteDestination(stop: Stop): RouteDestination {
     : { lat: stop.lat, lng: stop.lng };
 }
 
-export function CurrentStop({ job, position }: { job: Job; position: Coordinates | null }): ReactElement {
+export function CurrentStop({ job, position }: { job: Job; position: Position | null }): ReactElement {
   const { links } = useDependencies();
   const formatter = useFormatter();
   const toast = useToast();
@@ -66,6 +68,7 @@ export function CurrentStop({ job, position }: { job: Job; position: Coordinates
         <Text variant="bodyMedium" tone="secondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
+        <TripEstimate job={job} position={position} />
       </Column>
       <ButtonRow hasEqualWidths>
         <Button variant="secondary" icon={Navigation} label="Navigate" onPress={() => void openRoute()} />

@@ -5,6 +5,7 @@ import { useFormatter } from '../../ui/format/use-formatter';
 import { IconText } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { MapScreen, MapSheetContent } from '../../ui/screen/map-screen';
+import { DriverProblems } from '../problems/driver-problems';
 import { DeliveryMap } from '../tracking/delivery-map';
 import { BackgroundPermissionRow } from './background-permission-row';
 import { CurrentStop } from './current-stop';
@@ -56,7 +57,10 @@ function UnfinishedTrip({ job }: { job: Job }): ReactElement {
             />
           )}
         </Column>
-        <CurrentStop job={job} position={position} />
+        <Column gap="sm">
+          <CurrentStop job={job} position={position} />
+          <DriverProblems job={job} />
+        </Column>
         <Column>
           <CargoCard job={job} />
           <RouteCard job={job} />

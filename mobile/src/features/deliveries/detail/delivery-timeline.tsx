@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { Timeline } from '../../../ui/timeline';
+import { ProblemPhoto } from '../../problems/problem-photo';
 import { DetailSection } from './detail-section';
 import { createTimelineItems } from './timeline-items';
 
@@ -16,6 +17,13 @@ export function DeliveryTimeline({ delivery, hasTitle = false }: DeliveryTimelin
   const items = createTimelineItems(delivery, useFormatter());
   if (items.length === 0) return null;
 
-  const timeline = <Timeline items={items} />;
+  const timeline = (
+    <Timeline
+      items={items.map((item) => ({
+        ...item,
+        content: <ProblemPhoto delivery={delivery} eventId={item.key} />,
+      }))}
+    />
+  );
   return hasTitle ? <DetailSection title="Timeline">{timeline}</DetailSection> : timeline;
 }

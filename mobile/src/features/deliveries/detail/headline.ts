@@ -54,6 +54,12 @@ function describeDraft(delivery: Delivery, { now, formatter }: Viewpoint): Headl
     const text = lastEvent.note === null ? 'They gave no reason.' : `“${lastEvent.note}”`;
     return { ...headline, warning: { title: `${lastEvent.carrierName} declined`, text } };
   }
+  if (lastEvent?.type === 'handedBack') {
+    return {
+      ...headline,
+      warning: { title: `${lastEvent.carrierName} handed it back`, text: `“${lastEvent.note}”` },
+    };
+  }
   if (lastEvent?.type === 'expired') {
     return {
       ...headline,
@@ -136,7 +142,7 @@ function describeUpcomingPickup(
   if (hasWindowEnded(pickup, now)) {
     return {
       ...headline,
-      warning: { title: 'The pickup is late', text: 'The window has ended and no arrival is recorded.' },
+      warning: { title: 'Pickup missed', text: 'The window has ended and no arrival is recorded.' },
     };
   }
   return headline;

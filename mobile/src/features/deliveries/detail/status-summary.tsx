@@ -7,6 +7,7 @@ import { Column, SplitRow } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Heading, Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { AlertNotices } from '../../alerts/alert-notices';
 import { DeadlinePill } from '../../bookings/deadline-pill';
 import { ArrivalHeadline } from '../../tracking/arrival-headline';
 import { SignalText } from '../../tracking/signal-text';
@@ -46,6 +47,7 @@ export function StatusSummary({ delivery, now }: { delivery: Delivery; now: Date
         )}
       </Column>
       {headline?.warning && <Notice tone="warning" {...headline.warning} />}
+      <AlertNotices delivery={delivery} now={now} />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { DRIVER_STATUSES, type DriverStatus, isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
 import type { TimelineEvent, TimelineEventType } from '@fleetbook/domain/deliveries/timeline.schemas';
+import { PROBLEM_LABELS } from '@fleetbook/domain/problems/problems.schemas';
 import { getStatusTime, getTripEvents } from '@fleetbook/domain/tracking/trip-history';
 
 import type { Formatter } from '../../../ui/format/use-formatter';
@@ -53,7 +54,10 @@ export function createTimelineItems(delivery: Delivery, formatter: Formatter): T
       isDriverStatus(event.type) && tripEvents.findIndex(({ type }) => type === event.type) < index,
   );
   const events = delivery.timeline.filter((event) => !lateEntries.includes(event));
-  const currentEvent = isInGroup(delivery.status, 'active') ? events.at(-1) : undefined;
+  const progressEvents = events.filter(
+    ({ type }) => type !== 'problemReported' && type !== 'problemResolved',
+  );
+  const currentEvent = isInGroup(delivery.status, 'active') ? progressEvents.at(-1) : undefined;
 
   const pastItems = events.map((event): TimelineItem => {
     const timeZone = isDriverStatus(event.type)
@@ -70,7 +74,7 @@ export function createTimelineItems(delivery: Delivery, formatter: Formatter): T
     const progressState = event === currentEvent ? 'current' : 'done';
     return {
       key: event.id,
-      title: EVENT_TITLES[event.type],
+      title: event.problem ? `Problem: ${PROBLEM_LABELS[event.problem.type]}` : EVENT_TITLES[event.type],
       subtitle: lines.filter(Boolean).join('\n') || undefined,
       time: formatter.formatShortDayTime(event.at, timeZone),
       state: FAILED_TYPES.includes(event.type) ? 'failed' : progressState,

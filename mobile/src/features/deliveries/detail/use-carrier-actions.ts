@@ -26,8 +26,16 @@ export function useCarrierActions(delivery: Delivery, openSheet: OpenSheet): Car
   const { status, booking } = delivery;
   const nextStatus = getNextDriverStatus(status);
   const assignment = { icon: UserRound, run: () => openSheet('assignment', delivery) };
+  const handBack = {
+    label: 'Hand back job',
+    icon: Undo2,
+    isDestructive: true,
+    run: () => openSheet('handBack', delivery),
+  };
 
-  if (status === 'booked') return { primaryAction: { ...assignment, label: 'Choose a driver' }, actions: [] };
+  if (status === 'booked') {
+    return { primaryAction: { ...assignment, label: 'Choose a driver' }, actions: [handBack] };
+  }
   if (nextStatus === undefined) return { primaryAction: undefined, actions: [] };
 
   const recordAction = {
@@ -47,7 +55,7 @@ export function useCarrierActions(delivery: Delivery, openSheet: OpenSheet): Car
           run: () => openSheet('closeTrip', delivery),
         },
       ]
-    : [{ ...assignment, label: 'Change driver or truck' }];
+    : [{ ...assignment, label: 'Change driver or truck' }, handBack];
 
   return booking?.driver?.hasApp
     ? { primaryAction: undefined, actions: [recordAction, ...actions] }

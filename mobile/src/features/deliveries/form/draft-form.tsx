@@ -9,6 +9,7 @@ import { FormScreen } from '../../../ui/screen/form-screen';
 import { CargoCard } from './cargo-card';
 import { type DeliveryValues, FIELD_NAME_BY_PATH, toDeliveryInput } from './delivery-values';
 import { createWindowFollower } from './follow-windows';
+import { ScheduleWarning } from './schedule-warning';
 import { StopCard } from './stop-card';
 
 interface DraftFormProps {
@@ -57,6 +58,7 @@ export function DraftForm({
       >
         <StopCard form={form} kind="pickup" follower={follower} />
         <StopCard form={form} kind="dropoff" follower={follower} />
+        <ScheduleWarning form={form} />
         <CargoCard form={form} />
       </FormScreen>
     </form.AppForm>

@@ -1,4 +1,3 @@
-import { MAX_PROOF_PHOTO_COUNT } from '@fleetbook/domain/tracking/tracking.schemas';
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
@@ -20,10 +19,13 @@ import { Touchable } from '../../../ui/touchable';
 
 interface PhotoPickerProps {
   photoIds: string[];
+  maxCount: number;
+  /** What to photograph. Without it the camera button is compact. */
+  hint?: string;
   onChange: (update: (photoIds: string[]) => string[]) => void;
 }
 
-export function PhotoPicker({ photoIds, onChange }: PhotoPickerProps): ReactElement {
+export function PhotoPicker({ photoIds, maxCount, hint, onChange }: PhotoPickerProps): ReactElement {
   const styles = useStyles();
   const { links, photos } = useDependencies();
   const addition = useMutation({
@@ -32,8 +34,9 @@ export function PhotoPicker({ photoIds, onChange }: PhotoPickerProps): ReactElem
       if (result.status === 'stored') onChange((current) => [...current, result.photoId]);
     },
   });
-  const hasRoom = photoIds.length < MAX_PROOF_PHOTO_COUNT;
+  const hasRoom = photoIds.length < maxCount;
   const isEmpty = photoIds.length === 0;
+  const hasHint = isEmpty && hint !== undefined;
 
   function removePhoto(photoId: string): void {
     onChange((current) => current.filter((id) => id !== photoId));
@@ -78,21 +81,25 @@ export function PhotoPicker({ photoIds, onChange }: PhotoPickerProps): ReactElem
             aria-label="Take a photo"
             disabled={addition.isPending}
             onPress={() => addition.mutate('camera')}
-            style={[styles.cameraButton, isEmpty ? styles.firstPhoto : styles.tile]}
+            style={[
+              styles.cameraButton,
+              isEmpty ? styles.firstPhoto : styles.tile,
+              hasHint && styles.firstPhotoWithHint,
+            ]}
           >
-            {addition.isPending ? <Spinner /> : <Icon icon={Camera} size={isEmpty ? 30 : 24} />}
+            {addition.isPending ? <Spinner /> : <Icon icon={Camera} size={hasHint ? 30 : 24} />}
             <Text variant={isEmpty ? 'bodyStrong' : 'label'} align="center">
               {isEmpty ? 'Take a photo' : 'Add'}
             </Text>
-            {isEmpty && (
+            {hasHint && (
               <Text variant="caption" tone="secondary" align="center">
-                The signed note or the unloaded goods
+                {hint}
               </Text>
             )}
           </Touchable>
         )}
       </View>
-      {hasRoom ? (
+      {hasRoom && (
         <Button
           variant="text"
           size="small"
@@ -101,11 +108,9 @@ export function PhotoPicker({ photoIds, onChange }: PhotoPickerProps): ReactElem
           isDisabled={addition.isPending}
           onPress={() => addition.mutate('library')}
         />
-      ) : (
-        <Text
-          variant="caption"
-          tone="secondary"
-        >{`A proof holds up to ${MAX_PROOF_PHOTO_COUNT} photos.`}</Text>
+      )}
+      {!hasRoom && maxCount > 1 && (
+        <Text variant="caption" tone="secondary">{`You can add up to ${maxCount} photos.`}</Text>
       )}
     </Column>
   );
@@ -132,9 +137,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   firstPhoto: {
     width: '100%',
-    minHeight: 148,
-    padding: spacing.lg,
+    padding: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
+  firstPhotoWithHint: { minHeight: 148 },
 }));

@@ -1,4 +1,4 @@
-import { proofInputSchema } from '@fleetbook/domain/tracking/tracking.schemas';
+import { MAX_PROOF_PHOTO_COUNT, proofInputSchema } from '@fleetbook/domain/tracking/tracking.schemas';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
@@ -79,7 +79,12 @@ function ProofForm({ job, draft }: { job: Job; draft: ProofDraft }): ReactElemen
         <form.AppField name="photoIds">
           {(field) => (
             <field.CustomField label="Photo or note">
-              <PhotoPicker photoIds={field.state.value} onChange={field.handleChange} />
+              <PhotoPicker
+                photoIds={field.state.value}
+                maxCount={MAX_PROOF_PHOTO_COUNT}
+                hint="The signed note or the unloaded goods"
+                onChange={field.handleChange}
+              />
             </field.CustomField>
           )}
         </form.AppField>
