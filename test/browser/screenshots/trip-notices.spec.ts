@@ -25,6 +25,7 @@ test('trip with an approximate location', async ({ page }) => {
 
 test('trip that offers the background permission', async ({ page }) => {
   await openTrip(page, { background: 'undetermined' });
+  await pressButton(page, 'Resize details');
   await pressButton(page, /^Keep sharing on long drives/);
   await captureWith(page, 'On a long drive your phone', 'trip', 'background-permission');
 });
