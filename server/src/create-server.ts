@@ -19,6 +19,8 @@ import { notificationRoutes } from './features/notifications/notifications.route
 import { paymentRoutes } from './features/payments/payments.routes';
 import { placeRoutes } from './features/places/places.routes';
 import { trackingRoutes } from './features/tracking/tracking.routes';
+import { trackingLinkRoutes } from './features/tracking-links/tracking-links.routes';
+import { waitingRoutes } from './features/waiting/waiting.routes';
 import { checkAccess } from './http/access';
 import { handleError } from './http/error-handler';
 import { healthRoutes } from './http/health.routes';
@@ -38,9 +40,11 @@ const ROUTES = [
   carrierRoutes,
   bookingRoutes,
   trackingRoutes,
+  trackingLinkRoutes,
   eventRoutes,
   notificationRoutes,
   invoiceRoutes,
+  waitingRoutes,
   paymentRoutes,
 ];
 

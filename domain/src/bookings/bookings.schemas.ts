@@ -12,6 +12,8 @@ export const bookingInputSchema = z.object({
   deliveryId: idSchema,
   slotId: idSchema,
   expectedPrice: amountSchema,
+  /** The waiting rate that the search showed. When it is absent, any rate is accepted. */
+  expectedWaitingRate: amountSchema.nullish(),
 });
 export type BookingInput = z.infer<typeof bookingInputSchema>;
 

@@ -29,6 +29,7 @@ export const offerSchema = z.object({
   distanceToPickupKm: z.number(),
   ratePerKm: z.string(),
   minCharge: z.string(),
+  waitingRatePerHour: z.string().nullable(),
   price: z.string(),
   isMinimumCharge: z.boolean(),
   currency: currencySchema,

@@ -61,6 +61,7 @@ const currentBookingSchema = z.object({
       price: z.string(),
       currency: currencySchema,
       ratePerKm: z.string(),
+      waitingRatePerHour: z.string().nullable(),
       isMinimumCharge: z.boolean(),
       distanceToPickupKm: z.number(),
       /** The carrier's other price, while it waits for the shipper's answer. */

@@ -30,6 +30,12 @@ const slotFieldsSchema = z.object({
     .regex(/^\d+(\.\d{1,2})?$/, 'Use at most 2 decimals'),
   /** The truck also matches a pickup near the end of one of its jobs. */
   acceptsReturnLoads: z.boolean().optional(),
+  /** Null when waiting is not charged. */
+  waitingRatePerHour: z
+    .string('Enter a rate, or leave it empty')
+    .regex(/^\d{1,6}(\.\d{1,2})?$/, 'Enter a rate below 1,000,000, with at most 2 decimals')
+    .regex(/[1-9]/, 'Enter a rate above 0, or leave it empty')
+    .nullish(),
   published: z.boolean(),
 });
 
@@ -56,6 +62,7 @@ export const slotSchema = z.object({
   baseName: z.string(),
   ratePerKm: z.string(),
   minCharge: z.string(),
+  waitingRatePerHour: z.string().nullable(),
   currency: currencySchema,
   acceptsReturnLoads: z.boolean(),
   published: z.boolean(),

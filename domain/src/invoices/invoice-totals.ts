@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { type Currency, roundMoney } from '../common/money';
-import type { Invoice, InvoiceLine } from './invoices.schemas';
+import type { InvoiceLine } from './invoices.schemas';
 
 type PricedLine = Pick<InvoiceLine, 'qty' | 'unitPrice'>;
 
@@ -25,9 +25,4 @@ export function calculateTotals(lines: PricedLine[], taxRate: string, currency: 
 /** Converts the fraction "0.055" to "5.5". */
 export function convertToPercent(taxRate: string): string {
   return new Big(taxRate).times(100).toFixed();
-}
-
-/** Returns how far the first line, which is the freight, is above the booked price. */
-export function calculateFreightDifference({ lines: [freightLine], bookedPrice, currency }: Invoice): Big {
-  return new Big(freightLine ? calculateLineAmount(freightLine, currency) : 0).minus(bookedPrice);
 }

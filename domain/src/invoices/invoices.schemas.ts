@@ -11,6 +11,7 @@ import {
 import { amountSchema, currencySchema } from '../common/money';
 import { stopSchema } from '../deliveries/stops.schemas';
 import { proofSchema } from '../tracking/tracking.schemas';
+import { stopKindSchema } from '../waiting/waiting.schemas';
 
 export const MAX_INVOICE_LINE_COUNT = 100;
 
@@ -27,6 +28,8 @@ export const invoiceLineSchema = z.object({
   /** Absent for a plain count. */
   unit: z.enum(['hour', 'km']).optional(),
   unitPrice: amountSchema,
+  /** Marks waiting time, which the invoice check compares with the record of this stop. */
+  waitingStop: stopKindSchema.optional(),
 });
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 

@@ -50,6 +50,8 @@ const WORDING_BY_CODE: Record<ErrorCode, Wording> = {
   'delivery-not-editable': ['This delivery is no longer a draft', 'Only its contacts and notes can change.'],
   'slot-unavailable': ['This truck is no longer offered', 'Choose another truck.'],
   'price-changed': ['The price has changed', 'Check the new price and book again.'],
+  'waiting-rate-changed': ['The waiting rate has changed', 'Check the new rate and book again.'],
+  'tracking-ended': ['Tracking has ended', 'The delivery was cancelled, or delivered over two days ago.'],
   'pickup-window-ended': ['The pickup time has passed', 'The delivery needs a new pickup time.'],
   'truck-conflict': [
     'Truck already booked',
@@ -66,7 +68,10 @@ const WORDING_BY_CODE: Record<ErrorCode, Wording> = {
     'Too late to cancel',
     'The driver has already arrived at the pickup. Call the carrier to agree what to do.',
   ],
-  'hand-back-too-late': ['Too late to hand back', 'The driver has already arrived at the pickup. You can close the job as not delivered.'],
+  'hand-back-too-late': [
+    'Too late to hand back',
+    'The driver has already arrived at the pickup. You can close the job as not delivered.',
+  ],
   'too-many-problems': ['Too many reports on this job', 'Call your office instead.'],
   'job-cancelled': ['This job was cancelled', 'Call your office before you drive on.'],
   'job-reassigned': ['This job went to another driver', 'Call your office before you drive on.'],

@@ -77,6 +77,7 @@ export function createBooking(context: RequestContext, input: BookingInput): Pro
       price: offer.price,
       currency: offer.currency,
       ratePerKm: offer.ratePerKm,
+      waitingRatePerHour: offer.waitingRatePerHour,
       isMinimumCharge: offer.isMinimumCharge,
       distanceToPickupKm: offer.distanceToPickupKm,
       emptyKmSaved: offer.emptyKmSaved,
@@ -100,13 +101,19 @@ export function createBooking(context: RequestContext, input: BookingInput): Pro
 async function getUnchangedOffer(
   transaction: Transaction,
   delivery: DeliveryRow,
-  { slotId, expectedPrice }: BookingInput,
+  { slotId, expectedPrice, expectedWaitingRate }: BookingInput,
 ): Promise<MatchedOffer> {
   const [offer] = await findOffers(transaction, delivery, { slotId, maxCount: 1 });
   if (!offer)
     throw new ApiError('slot-unavailable', `Slot ${slotId} is not available for delivery ${delivery.id}`);
 
-  const { price, currency } = offer;
+  const { price, currency, waitingRatePerHour } = offer;
+  if (expectedWaitingRate !== undefined && !new Big(waitingRatePerHour ?? 0).eq(expectedWaitingRate ?? 0)) {
+    throw new ApiError(
+      'waiting-rate-changed',
+      `The waiting rate is ${waitingRatePerHour}, not ${expectedWaitingRate}`,
+    );
+  }
   if (!new Big(price).eq(expectedPrice)) {
     throw new ApiError('price-changed', `The price is ${price} ${currency}, not ${expectedPrice}`, {
       details: { price, currency },

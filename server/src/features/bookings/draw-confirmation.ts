@@ -1,6 +1,7 @@
 import type { Company } from '@fleetbook/domain/companies/companies.schemas';
 import type { CurrentBooking, Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
+import { FREE_WAITING_HOURS } from '@fleetbook/domain/waiting/waiting-time';
 
 import { createDocument } from '../../pdf/create-document';
 import { formatDateTime, formatMoney, formatNumber } from '../../pdf/formats';
@@ -47,6 +48,12 @@ function listTerms({ delivery, booking: { id, truck, driver }, quote, carrier }:
       driver ? [driver.name, driver.phone].filter(Boolean).join(', ') : 'To be named by the carrier',
     ],
     ['Price', `${formatMoney(quote.price, quote.currency)} before tax`],
+    [
+      'Waiting time',
+      quote.waitingRatePerHour === null
+        ? 'Not charged'
+        : `${formatMoney(quote.waitingRatePerHour, quote.currency)} an hour after ${FREE_WAITING_HOURS} free hours at each stop, counted from the later of the arrival and the window's start, in whole quarter hours. Not charged after a late arrival.`,
+    ],
     ["Carrier's note", quote.isNegotiated ? quote.counterNote : null],
     [
       'Changes',

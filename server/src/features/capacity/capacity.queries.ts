@@ -16,6 +16,7 @@ export type OfferDetails = Pick<
   | 'payloadKg'
   | 'palletCapacity'
   | 'baseName'
+  | 'waitingRatePerHour'
   | 'isAlreadyRequested'
 >;
 
@@ -40,6 +41,7 @@ export function readAvailableSlots(
       'trucks.palletCapacity',
       'baseName',
     ])
+    .select('slots.waitingRatePerHour')
     .select(({ exists, selectFrom }) => [
       sql<string>`(select name from companies where id = slots.carrier_id)`.as('carrierName'),
       selectCarrierRecord('slots.carrierId').as('carrierRecord'),

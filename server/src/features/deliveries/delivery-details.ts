@@ -82,6 +82,7 @@ async function readCurrentBookings(
         price: sql<string>`price::text`,
         currency: ref('bookings.currency'),
         ratePerKm: sql<string>`rate_per_km::text`,
+        waitingRatePerHour: sql<string | null>`waiting_rate_per_hour::text`,
         isMinimumCharge: ref('isMinimumCharge'),
         distanceToPickupKm: ref('distanceToPickupKm'),
         counterPrice: sql<string | null>`case when state = 'pending' then counter_price::text end`,

@@ -23,7 +23,7 @@ function selectSlots(database: Database, member: Member): SelectQueryBuilder<DB,
       'published',
       'acceptsReturnLoads',
     ])
-    .select(['baseLat', 'baseLng', 'baseName', 'ratePerKm', 'minCharge', 'currency'])
+    .select(['baseLat', 'baseLng', 'baseName', 'ratePerKm', 'minCharge', 'waitingRatePerHour', 'currency'])
     .where('carrierId', '=', member.companyId);
 }
 

@@ -46,7 +46,15 @@ export async function createSlot(context: RequestContext, input: SlotInput): Pro
     const { currency } = await getCompany(transaction, member.companyId);
     await insertSlotIfAbsent(
       transaction,
-      { ...input, id, baseName, acceptsReturnLoads, currency, carrierId: member.companyId },
+      {
+        ...input,
+        id,
+        baseName,
+        acceptsReturnLoads,
+        currency,
+        carrierId: member.companyId,
+        waitingRatePerHour: input.waitingRatePerHour ?? null,
+      },
       truck.type,
     );
     if (input.published) await enqueueTask(transaction, 'checkCapacityAlerts', { slotId: id });

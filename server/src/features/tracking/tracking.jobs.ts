@@ -2,6 +2,7 @@ import { PING_RETENTION_MS } from '@fleetbook/domain/tracking/ping-filter';
 import { subMilliseconds } from 'date-fns';
 
 import type { ServerContext } from '../../context';
+import { archivePresences } from '../waiting/waiting.service';
 import { deleteEndedTrips, deleteLocationData } from './trips.queries';
 
 const TRIPS_PER_TRANSACTION = 20;
@@ -14,6 +15,7 @@ export async function sweepExpiredPings({ database, clock }: ServerContext): Pro
   do {
     tripCount = await database.transaction().execute(async (transaction) => {
       const deliveryIds = await deleteEndedTrips(transaction, endedBy, TRIPS_PER_TRANSACTION);
+      for (const deliveryId of deliveryIds) await archivePresences(transaction, deliveryId);
       if (deliveryIds.length > 0) await deleteLocationData(transaction, deliveryIds);
       return deliveryIds.length;
     });

@@ -20,6 +20,7 @@ import { DeleteDraftButton, DraftFooter, VoidButton } from './carrier-actions';
 import { DownloadPdfButton } from './download-pdf-button';
 import { DraftWarnings } from './draft-warnings';
 import { InvoiceAmount, InvoiceSkeleton } from './invoice-amount';
+import { InvoiceCheck } from './invoice-check';
 import { InvoiceFacts } from './invoice-facts';
 import { InvoiceLines } from './invoice-lines';
 import { InvoiceProof } from './invoice-proof';
@@ -80,6 +81,7 @@ function InvoiceDetail({
           </>
         )}
         <InvoiceLines invoice={invoice} />
+        <InvoiceCheck invoice={invoice} />
         <InvoiceProof invoice={invoice} />
         {!isDraft && <PaymentHistory invoiceId={invoice.id} />}
         {isCarrier && invoice.state === 'paid' && <ReverseTransferButton invoice={invoice} />}
