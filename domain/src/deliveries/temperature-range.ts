@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const MIN_TEMPERATURE_C = -30;
-export const MAX_TEMPERATURE_C = 30;
+const MIN_TEMPERATURE_C = -30;
+const MAX_TEMPERATURE_C = 30;
 
 const LIMITS_MESSAGE = `Choose a whole number from ${MIN_TEMPERATURE_C} to ${MAX_TEMPERATURE_C} °C`;
 
@@ -25,4 +25,19 @@ export function checkTemperatureRange(range: TemperatureRange, context: z.Refine
   if (min === null) addIssue('minTemperatureC', 'Choose the lowest temperature');
   else if (max === null) addIssue('maxTemperatureC', 'Choose the highest temperature');
   else if (max < min) addIssue('maxTemperatureC', `Choose ${min} °C or higher`);
+}
+
+/** −25 to −18 °C, or +2 to +8 °C. Returns undefined without a range. */
+export function formatTemperatureRange({
+  minTemperatureC,
+  maxTemperatureC,
+}: TemperatureRange): string | undefined {
+  if (typeof minTemperatureC !== 'number' || typeof maxTemperatureC !== 'number') return undefined;
+  const ends = new Set([minTemperatureC, maxTemperatureC].map(formatSignedNumber));
+  return `${[...ends].join(' to ')}\u00a0°C`;
+}
+
+function formatSignedNumber(value: number): string {
+  if (value === 0) return '0';
+  return value < 0 ? `−${-value}` : `+${value}`;
 }

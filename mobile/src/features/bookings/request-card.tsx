@@ -12,9 +12,11 @@ import { RouteStops } from '../../ui/route-stops';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { formatLoad, formatStopWindow, formatTown } from '../deliveries/delivery-labels';
+import { TemperatureLine } from '../deliveries/temperature-line';
 import { formatPriceBasis } from './booking-labels';
 import { DeadlinePill } from './deadline-pill';
 import { RequestButtons } from './request-buttons';
+import { RequestInsights } from './request-insights';
 import type { OpenSheet } from './use-booking-sheet';
 
 const REFRESH_INTERVAL_MS = 30_000;
@@ -32,10 +34,12 @@ export function RequestCard({
   if (!booking?.quote) return null;
 
   const { quote } = booking;
+  const isReturnLoad = typeof delivery.requestInsights?.emptyKmSaved === 'number';
+  const origin = isReturnLoad ? 'the last drop-off' : 'your base';
   const approach =
     quote.distanceToPickupKm < 1
-      ? 'At your base'
-      : `${formatter.formatDistance(quote.distanceToPickupKm, 0)} from your base`;
+      ? `At ${origin}`
+      : `${formatter.formatDistance(quote.distanceToPickupKm, 0)} from ${origin}`;
 
   return (
     <Card>
@@ -68,9 +72,11 @@ export function RequestCard({
               <Text variant="caption" tone="secondary" numberOfLines={2}>
                 {formatLoad(delivery, formatter)}
               </Text>
+              <TemperatureLine delivery={delivery} />
             </Column>
             <Plate plate={booking.truck.plate} />
           </SplitRow>
+          <RequestInsights delivery={delivery} />
         </Column>
       </Touchable>
       <RequestButtons delivery={delivery} now={now} size="medium" openSheet={openSheet} />

@@ -104,7 +104,6 @@ function CapacitySearch({ delivery }: { delivery: Delivery }): ReactElement {
           header={<SearchSummary delivery={delivery} />}
           booking={booking}
           canBook={isDraft && offlineReason === undefined}
-          editAction={editAction}
         />
       )}
     </StackScreen>

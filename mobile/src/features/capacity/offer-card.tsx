@@ -1,4 +1,6 @@
 import type { Offer } from '@fleetbook/domain/capacity/capacity.schemas';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
@@ -8,11 +10,13 @@ import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/format/use-formatter';
-import { IconText } from '../../ui/icon';
+import { Icon, IconText } from '../../ui/icon';
 import { Column, Row, SplitRow } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
 import { Text } from '../../ui/text';
-import { TRUCK_TYPE_LABELS } from '../fleet/truck-type-labels';
+import { Touchable } from '../../ui/touchable';
+import { formatCarrierRecord } from '../carriers/carrier-labels';
+import { formatTruckCapacity } from '../fleet/fleet-labels';
 
 interface OfferCardProps {
   offer: Offer;
@@ -36,26 +40,22 @@ export function OfferCard({
   const price = formatter.formatMoney(offer.price, offer.currency);
   const rate = formatter.formatRate(offer.ratePerKm, offer.currency);
   const distance =
-    offer.distanceToPickupKm === 0 ? 'Under 1 km' : formatter.formatDistance(offer.distanceToPickupKm, 0);
+    offer.distanceToPickupKm === 0 ? 'under 1 km' : formatter.formatDistance(offer.distanceToPickupKm, 0);
+  const approach = offer.isReturnLoad
+    ? `Unloads ${distance} from pickup`
+    : `${offer.baseName}, ${distance} from pickup`;
 
   return (
     <Card>
-      {(highlight !== undefined || offer.isAlreadyRequested) && (
+      {(highlight !== undefined || offer.isReturnLoad || offer.isAlreadyRequested) && (
         <Row wrap>
           {highlight !== undefined && <Pill label={highlight} tone="success" />}
+          {offer.isReturnLoad && <Pill label="Return load" tone="accent" />}
           {offer.isAlreadyRequested && <Pill label="Already requested for this time" tone="warning" />}
         </Row>
       )}
       <SplitRow>
-        <Row gap="md" style={styles.start}>
-          <Avatar name={offer.carrierName} />
-          <Column fill gap="none">
-            <Text variant="bodyStrong">{offer.carrierName}</Text>
-            <Text variant="caption" tone="secondary">
-              From {offer.baseName}
-            </Text>
-          </Column>
-        </Row>
+        <CarrierLink offer={offer} />
         <Column gap="none" align="flex-end" style={styles.end}>
           <Text variant="heading" tabular>
             {price}
@@ -72,11 +72,8 @@ export function OfferCard({
       </SplitRow>
       <SplitRow>
         <Column gap="xs" style={styles.start}>
-          <IconText
-            icon={Truck}
-            text={`${TRUCK_TYPE_LABELS[offer.truckType]} · ${formatter.formatWeight(offer.payloadKg)}`}
-          />
-          <IconText icon={MapPin} text={`${distance} from pickup`} />
+          <IconText icon={Truck} text={formatTruckCapacity({ ...offer, type: offer.truckType }, formatter)} />
+          <IconText icon={MapPin} text={approach} />
         </Column>
         <Column style={styles.end}>
           <Button
@@ -94,7 +91,35 @@ export function OfferCard({
   );
 }
 
+function CarrierLink({ offer: { carrierId, carrierName, carrierRecord } }: { offer: Offer }): ReactElement {
+  const formatter = useFormatter();
+  return (
+    <Touchable onPress={() => router.push(`/carriers/${carrierId}`)} style={styles.start}>
+      <Row gap="md">
+        <Avatar name={carrierName} />
+        <Column fill gap="none">
+          <Row gap="none">
+            <Text variant="bodyStrong" style={styles.name}>
+              {carrierName}
+            </Text>
+            <Icon icon={ChevronRight} size={16} tone="secondary" />
+          </Row>
+          <Text variant="caption" tone="secondary">
+            {formatCarrierRecord(carrierRecord, formatter)}
+          </Text>
+          {carrierRecord.handedBackCount > 0 && (
+            <Text variant="caption" tone="warning">
+              {`${formatter.formatNumber(carrierRecord.handedBackCount)} handed back`}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   start: { flexGrow: 1, flexShrink: 1, minWidth: 150, maxWidth: '100%' },
+  name: { flexShrink: 1 },
   end: { marginLeft: 'auto' },
 });

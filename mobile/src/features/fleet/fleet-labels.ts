@@ -3,9 +3,13 @@ import type { Truck } from '@fleetbook/domain/fleet/trucks.schemas';
 import type { Formatter } from '../../ui/format/use-formatter';
 import { TRUCK_TYPE_LABELS } from './truck-type-labels';
 
-/** Rigid · 12,000 kg */
-export function formatTruckCapacity({ type, payloadKg }: Truck, formatter: Formatter): string {
-  return `${TRUCK_TYPE_LABELS[type]} · ${formatter.formatWeight(payloadKg)}`;
+/** Rigid · 12,000 kg · 18 pallets */
+export function formatTruckCapacity(
+  { type, payloadKg, palletCapacity }: Pick<Truck, 'type' | 'payloadKg' | 'palletCapacity'>,
+  formatter: Formatter,
+): string {
+  const pallets = palletCapacity === null ? [] : [formatter.formatCount(palletCapacity, 'pallet')];
+  return [TRUCK_TYPE_LABELS[type], formatter.formatWeight(payloadKg), ...pallets].join(' · ');
 }
 
 /** Mon 11 Jan – Sun 24 Jan, or one date for a single day */

@@ -19,6 +19,7 @@ import {
 } from '../deliveries/delivery-labels';
 import { DeliveryRoute } from '../deliveries/delivery-route';
 import { StatusPill } from '../deliveries/status-pill';
+import { TemperatureLine } from '../deliveries/temperature-line';
 import { getCurrentStopKind, getDeliveredAt, type Job } from './job';
 import { TripSteps } from './trip-steps';
 
@@ -61,6 +62,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
             </Text>
             {job.booking && <Plate plate={job.booking.truck.plate} />}
           </SplitRow>
+          <TemperatureLine delivery={job} />
         </>
       )}
     </Card>

@@ -10,6 +10,7 @@ import { Plate } from '../../ui/plate';
 import { Text } from '../../ui/text';
 import { formatLoad } from '../deliveries/delivery-labels';
 import { DeliveryRoute } from '../deliveries/delivery-route';
+import { TemperatureLine } from '../deliveries/temperature-line';
 import { getCurrentStopKind, type Job } from './job';
 
 /** The load, and what the driver needs at the current stop. */
@@ -22,6 +23,7 @@ export function CargoCard({ job }: { job: Job }): ReactElement {
     <Card variant="muted">
       <Column gap="xs">
         <Text variant="bodyMedium">{`${formatLoad(job, formatter)} · ${job.cargo}`}</Text>
+        <TemperatureLine delivery={job} />
         {notes ? <IconText icon={MessageSquareText} text={notes} /> : null}
         {contact !== '' && <IconText icon={User} text={contact} />}
       </Column>

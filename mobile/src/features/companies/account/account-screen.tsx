@@ -6,6 +6,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Star from 'lucide-react-native/icons/star';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -85,6 +86,14 @@ function CompanySection(): ReactNode {
         onPress={() => router.push('/account/company')}
       />
       {isAdmin && <ListRow icon={Users} title="Members" onPress={() => router.push('/account/members')} />}
+      {hasPermission(member, 'deliveries.manage') && (
+        <ListRow
+          icon={Star}
+          title="Your carriers"
+          subtitle="Preferred and blocked"
+          onPress={() => router.push('/carriers')}
+        />
+      )}
       {isCarrierOffice && (
         <ListRow
           icon={CreditCard}

@@ -1,4 +1,5 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { formatTemperatureRange } from '@fleetbook/domain/deliveries/temperature-range';
 import type { ReactElement } from 'react';
 
 import { useCompany } from '../../../sync/use-session';
@@ -14,12 +15,14 @@ export function DeliveryFacts({ delivery }: { delivery: Delivery }): ReactElemen
   const isCarrier = useCompany().type === 'carrier';
   const { booking, orderNumber } = delivery;
   const quote = delivery.status === 'cancelled' ? null : booking?.quote;
+  const temperatureRange = formatTemperatureRange(delivery);
 
   return (
     <DetailSection title="Details">
       {isCarrier && <KeyValueRow label="Shipper" value={delivery.shipperName} />}
       <KeyValueRow label="Cargo" value={delivery.cargo} />
       <KeyValueRow label="Load" value={formatLoad(delivery, formatter)} />
+      {temperatureRange !== undefined && <KeyValueRow label="Temperature" value={temperatureRange} />}
       <KeyValueRow
         label="Truck"
         value={booking ? formatTruck(booking.truck, formatter) : TRUCK_TYPE_LABELS[delivery.truckType]}

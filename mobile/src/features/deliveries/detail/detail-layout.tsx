@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Row } from '../../../ui/layout';
 import { FloatingPill } from '../../../ui/pill';
 import { MapScreen, MapSheetContent } from '../../../ui/screen/map-screen';
+import { RequestInsights } from '../../bookings/request-insights';
 import { JobInvoiceAction } from '../../invoices/job-invoice-action';
 import { DeliveryMap } from '../../tracking/delivery-map';
 import { ProofCard } from '../../tracking/proof/proof-card';
@@ -57,6 +58,7 @@ export function DetailLayout({
         {status === 'delivered' && <JobInvoiceAction delivery={delivery} />}
         <ProofCard delivery={delivery} variant="muted" />
         <BookingCard delivery={delivery} />
+        <RequestInsights delivery={delivery} />
         {isTimelineFirst && <DeliveryTimeline delivery={delivery} />}
         <StopList delivery={delivery} />
         <DeliveryFacts delivery={delivery} />

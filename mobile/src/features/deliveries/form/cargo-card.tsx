@@ -5,6 +5,7 @@ import { FieldRow } from '../../../ui/form/field-frame';
 import type { AppForm } from '../../../ui/form/use-app-form';
 import { TRUCK_TYPE_OPTIONS } from '../../fleet/truck-type-labels';
 import type { DeliveryValues } from './delivery-values';
+import { TemperatureFields } from './temperature-fields';
 
 export function CargoCard({ form }: { form: AppForm<DeliveryValues> }): ReactElement {
   return (
@@ -23,6 +24,7 @@ export function CargoCard({ form }: { form: AppForm<DeliveryValues> }): ReactEle
       <form.AppField name="truckType">
         {(field) => <field.ChipsField label="Truck type" options={TRUCK_TYPE_OPTIONS} />}
       </form.AppField>
+      <TemperatureFields form={form} />
       <form.AppField name="orderNumber">
         {(field) => (
           <field.TextField

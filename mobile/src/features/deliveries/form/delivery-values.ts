@@ -25,6 +25,8 @@ export interface DeliveryValues {
   weightKg: string;
   pallets: string;
   truckType: TruckType;
+  minTemperatureC: string;
+  maxTemperatureC: string;
   orderNumber: string;
 }
 
@@ -41,7 +43,17 @@ export function createNewValues(today: string): DeliveryValues {
   const dropoff = createStopValues(
     suggestDropoffStart(pickup.windowStart, { pickup: null, dropoff: null, truckType }),
   );
-  return { pickup, dropoff, cargo: '', weightKg: '', pallets: '', truckType, orderNumber: '' };
+  return {
+    pickup,
+    dropoff,
+    cargo: '',
+    weightKg: '',
+    pallets: '',
+    truckType,
+    minTemperatureC: '',
+    maxTemperatureC: '',
+    orderNumber: '',
+  };
 }
 
 function createStopValues(windowStart: string): StopValues {
@@ -57,6 +69,8 @@ export function toDeliveryValues(delivery: Delivery): DeliveryValues {
     weightKg: String(delivery.weightKg),
     pallets: String(delivery.pallets),
     truckType: delivery.truckType,
+    minTemperatureC: String(delivery.minTemperatureC ?? ''),
+    maxTemperatureC: String(delivery.maxTemperatureC ?? ''),
     orderNumber: delivery.orderNumber ?? '',
   };
 }
@@ -75,13 +89,21 @@ export function toStopValues(stop: Stop): StopValues {
 
 /** The result is unvalidated: the form parses it with `deliveryInputSchema`. */
 export function toDeliveryInput(values: DeliveryValues): object {
+  const isReefer = values.truckType === 'reefer';
   return {
     ...values,
     pickup: toStopInput(values.pickup),
     dropoff: toStopInput(values.dropoff),
     weightKg: toNumber(values.weightKg),
     pallets: toNumber(values.pallets || '0'),
+    minTemperatureC: isReefer ? parseTemperature(values.minTemperatureC) : null,
+    maxTemperatureC: isReefer ? parseTemperature(values.maxTemperatureC) : null,
   };
+}
+
+/** Accepts "+2", "- 18", and the dashes that a keyboard substitutes for a minus sign. */
+function parseTemperature(text: string): number | null {
+  return toNumber(text.replace(/[\s+]/g, '').replace(/^[−–—]/, '-')) ?? null;
 }
 
 function toStopInput(stop: StopValues): object {

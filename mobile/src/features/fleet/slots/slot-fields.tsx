@@ -40,6 +40,14 @@ export function SlotFields({ form, currency }: SlotFieldsProps): ReactNode {
             <PlaceField label="Base" hint={`Offered for pickups within ${SEARCH_RADIUS_KM} km`} isTownOnly />
           )}
         </form.AppField>
+        <form.AppField name="acceptsReturnLoads">
+          {(field) => (
+            <field.SwitchField
+              title="Offer for return loads"
+              subtitle={`Also within ${SEARCH_RADIUS_KM} km of where this truck’s jobs end`}
+            />
+          )}
+        </form.AppField>
       </Card>
       <Card>
         <FieldRow>

@@ -78,7 +78,7 @@ function SlotCard({ slot }: { slot: Slot }): ReactNode {
     <Section>
       <ListRow
         title={dates}
-        subtitle={`${slot.baseName} · ${rate} · min. ${formatter.formatMoney(slot.minCharge, slot.currency)}`}
+        subtitle={`${slot.baseName} · ${rate} · min. ${formatter.formatMoney(slot.minCharge, slot.currency)}${slot.acceptsReturnLoads ? ' · return loads' : ''}`}
         onPress={() => router.push(`/slots/${slot.id}`)}
       />
       <SwitchRow

@@ -5,15 +5,27 @@ import type { Place } from '@fleetbook/domain/places/places.schemas';
 
 import { addCalendarDays } from '../../../ui/format/wall-clock';
 
-export interface SlotValues extends Pick<Slot, 'from' | 'to' | 'ratePerKm' | 'minCharge'> {
+export interface SlotValues extends Pick<
+  Slot,
+  'from' | 'to' | 'ratePerKm' | 'minCharge' | 'acceptsReturnLoads'
+> {
   base: Place | null;
 }
 
 export function getSlotValues(slot: Slot, { timeZone }: Company): SlotValues {
-  const { from, to, ratePerKm, minCharge, baseName: name, baseLat: lat, baseLng: lng } = slot;
+  const {
+    from,
+    to,
+    ratePerKm,
+    minCharge,
+    acceptsReturnLoads,
+    baseName: name,
+    baseLat: lat,
+    baseLng: lng,
+  } = slot;
   // A slot stores only the name and position of its base, and the form submits nothing else.
   const base = { name, lat, lng, timeZone, country: '', region: null, street: null };
-  return { from, to, base, ratePerKm, minCharge };
+  return { from, to, base, ratePerKm, minCharge, acceptsReturnLoads };
 }
 
 /** Continues `lastSlot` from its end, or from `today`. Its prices are dropped if the company's currency has changed. */
@@ -26,5 +38,6 @@ export function getNewSlotValues(lastSlot: Slot | null, company: Company, today:
     base: lastSlot && getSlotValues(lastSlot, company).base,
     ratePerKm: prices.ratePerKm,
     minCharge: prices.minCharge,
+    acceptsReturnLoads: lastSlot?.acceptsReturnLoads ?? false,
   };
 }

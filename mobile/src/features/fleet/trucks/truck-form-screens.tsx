@@ -47,9 +47,14 @@ function TruckForm({
       plate: truck?.plate ?? '',
       type: truck?.type ?? 'rigid',
       payloadKg: truck?.payloadKg.toString() ?? '',
+      palletCapacity: truck?.palletCapacity?.toString() ?? '',
     },
     schema: truckInputSchema,
-    toInput: (values) => ({ ...values, payloadKg: toNumber(values.payloadKg) }),
+    toInput: (values) => ({
+      ...values,
+      payloadKg: toNumber(values.payloadKg),
+      palletCapacity: toNumber(values.palletCapacity) ?? null,
+    }),
     describeError: describeSaveError,
     onSubmit: async (input) => {
       const { plate } = await onSave(input);
@@ -84,6 +89,16 @@ function TruckForm({
               />
             )}
           </form.AppField>
+          <form.AppField name="palletCapacity">
+            {(field) => (
+              <field.NumberField
+                label="Pallet capacity"
+                kind="integer"
+                placeholder="Optional"
+                hint="The truck is not offered for more pallets"
+              />
+            )}
+          </form.AppField>
         </Card>
       </FormScreen>
     </form.AppForm>
@@ -95,6 +110,6 @@ function describeSaveError(error: unknown): ErrorDescription {
   return {
     title: `The truck would no longer fit ${error.details?.reference ?? 'its job'}`,
     message:
-      'Keep its type and enough payload until that job is delivered, or give the job to another truck.',
+      'Keep its type and enough payload and pallet capacity until that job is delivered, or give the job to another truck.',
   };
 }

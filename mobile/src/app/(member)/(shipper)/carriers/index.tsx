@@ -1,0 +1,1 @@
+export { MarkedCarriersScreen as default } from '../../../../features/carriers/marked-carriers-screen';
