@@ -12,6 +12,7 @@ import { seedDemoCompanies } from './demo-companies';
 import { seedCounterOffer } from './demo-counter-offer';
 import { seedRequestsAndDrafts, seedTrips, seedUpcomingJobs } from './demo-deliveries';
 import { seedHistory } from './demo-invoices';
+import { seedTrackingLinks, seedWaitingInvoice } from './demo-waiting';
 
 type SeedState = 'empty' | 'incomplete' | 'seeded';
 
@@ -41,7 +42,9 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
   try {
     const companies = await seedDemoCompanies({ url: await app.listen({ host: '127.0.0.1', port: 0 }) });
     await seedHistory(clock, companies);
+    await seedWaitingInvoice(clock, companies);
     await seedTrips(clock, companies);
+    await seedTrackingLinks(companies);
     await seedAlerts(clock, companies);
     await seedUpcomingJobs(clock, companies);
     await seedCounterOffer(clock, companies);

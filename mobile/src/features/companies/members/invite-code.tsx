@@ -1,21 +1,16 @@
 import type { Invite } from '@fleetbook/domain/companies/companies.schemas';
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { useDependencies } from '../../../ports/dependencies';
 import { useCompany } from '../../../sync/use-session';
-import { Button, ButtonRow } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { CopyAndShareButtons } from '../../../ui/copy-and-share-buttons';
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { IconText } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
-import { useAnnouncement } from '../../../ui/use-announcement';
 import { ROLE_LABELS } from '../company-labels';
 import { createInviteMessage, formatInviteCode } from './invite-message';
 
@@ -60,31 +55,19 @@ export function InviteCode({ invite, variant }: { invite: Invite; variant: 'surf
 }
 
 export function InviteActions({ invite }: { invite: Invite }): ReactNode {
-  const { clipboard, haptics, sharing } = useDependencies();
   const formatter = useFormatter();
   const message = createInviteMessage(
     useCompany().name,
     invite.code,
     formatter.formatDayTime(invite.expiresAt),
   );
-  const [isCopied, setIsCopied] = useState(false);
-  useAnnouncement(isCopied ? 'Code copied' : undefined);
-
-  async function copyCode(): Promise<void> {
-    await clipboard.copyText(invite.code);
-    haptics.play('success');
-    setIsCopied(true);
-  }
 
   return (
-    <ButtonRow>
-      <Button
-        label={isCopied ? 'Copied' : 'Copy'}
-        icon={isCopied ? Check : Copy}
-        variant="secondary"
-        onPress={() => void copyCode()}
-      />
-      <Button label="Share invite" icon={Share} onPress={() => void sharing.shareText(message)} />
-    </ButtonRow>
+    <CopyAndShareButtons
+      copyText={invite.code}
+      copyAnnouncement="Code copied"
+      shareText={message}
+      shareLabel="Share invite"
+    />
   );
 }

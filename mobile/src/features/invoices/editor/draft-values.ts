@@ -14,6 +14,7 @@ export interface LineValues {
   qty: string;
   unit: string;
   unitPrice: string;
+  waitingStop: string;
 }
 
 export interface DraftValues {
@@ -25,12 +26,18 @@ export interface DraftValues {
 }
 
 export const COUNT_UNIT = 'count';
+export const NOT_WAITING = 'none';
 
 const pricedLineSchema = invoiceLineSchema.pick({ qty: true, unitPrice: true });
 
 export function convertToValues({ lines, taxRate, isReverseCharge, taxNote, dueDate }: Invoice): DraftValues {
   return {
-    lines: lines.map((line) => ({ ...line, qty: String(line.qty), unit: line.unit ?? COUNT_UNIT })),
+    lines: lines.map((line) => ({
+      ...line,
+      qty: String(line.qty),
+      unit: line.unit ?? COUNT_UNIT,
+      waitingStop: line.waitingStop ?? NOT_WAITING,
+    })),
     // The field is empty under reverse charge, so turning that off asks for a rate.
     taxPercent: isReverseCharge ? '' : convertToPercent(taxRate),
     isReverseCharge,
@@ -45,6 +52,7 @@ function convertLine(line: LineValues): unknown {
     qty: toNumber(line.qty),
     unitPrice: line.unitPrice || undefined,
     unit: line.unit === COUNT_UNIT ? undefined : line.unit,
+    waitingStop: line.unit === 'hour' && line.waitingStop !== NOT_WAITING ? line.waitingStop : undefined,
   };
 }
 

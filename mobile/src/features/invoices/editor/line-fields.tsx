@@ -14,14 +14,32 @@ import { useFormatter } from '../../../ui/format/use-formatter';
 import { IconButton } from '../../../ui/icon-button';
 import { Row, SplitRow } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/text';
-import { COUNT_UNIT, type DraftValues, type LineValues, previewLineAmount } from './draft-values';
+import {
+  COUNT_UNIT,
+  type DraftValues,
+  type LineValues,
+  NOT_WAITING,
+  previewLineAmount,
+} from './draft-values';
 
-const EMPTY_LINE: LineValues = { label: '', qty: '1', unit: COUNT_UNIT, unitPrice: '' };
+const EMPTY_LINE: LineValues = {
+  label: '',
+  qty: '1',
+  unit: COUNT_UNIT,
+  unitPrice: '',
+  waitingStop: NOT_WAITING,
+};
 
 const UNIT_OPTIONS = [
   { value: COUNT_UNIT, label: 'Each' },
   { value: 'hour', label: 'Hours' },
   { value: 'km', label: 'km' },
+];
+
+const WAITING_STOP_OPTIONS = [
+  { value: 'pickup', label: 'Pickup' },
+  { value: 'dropoff', label: 'Drop-off' },
+  { value: NOT_WAITING, label: 'Not waiting' },
 ];
 
 interface LineFieldsProps {
@@ -80,6 +98,7 @@ function LineCard({
   const amount = useStore(form.store, ({ values }) =>
     previewLineAmount(values.lines[index] ?? EMPTY_LINE, currency),
   );
+  const isHourly = useStore(form.store, ({ values }) => values.lines[index]?.unit === 'hour');
   const name = `Line ${index + 1}`;
 
   return (
@@ -126,6 +145,17 @@ function LineCard({
           )}
         </form.AppField>
       </FieldRow>
+      {isHourly && (
+        <form.AppField name={`lines[${index}].waitingStop`}>
+          {(field) => (
+            <field.ChipsField
+              label="Waiting time at"
+              accessibilityLabel={`${name} waiting time at`}
+              options={WAITING_STOP_OPTIONS}
+            />
+          )}
+        </form.AppField>
+      )}
     </Card>
   );
 }
