@@ -38,7 +38,10 @@ CREATE TABLE deliveries (
 CREATE INDEX ON deliveries (shipper_id, status, pickup_start, id);
 CREATE INDEX ON deliveries (carrier_id, status, pickup_start, id);
 CREATE INDEX ON deliveries (driver_id, status, pickup_start, id);
-CREATE INDEX ON deliveries USING gin (search_text gin_trgm_ops);
+-- A search reads these for a common word, and the text index for a rare one.
+CREATE INDEX ON deliveries (shipper_id, pickup_start, id);
+CREATE INDEX ON deliveries (carrier_id, pickup_start, id);
+CREATE INDEX ON deliveries USING gin (shipper_id, carrier_id, search_text gin_trgm_ops);
 -- A delivery is also found by the other company's name.
 CREATE INDEX ON companies USING gin (normalize_text(name) gin_trgm_ops);
 CREATE INDEX ON deliveries (booking_id);

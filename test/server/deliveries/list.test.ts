@@ -92,6 +92,8 @@ test.each([
   ['_', { orderNumber: 'A_1' }],
   ['\\', { orderNumber: 'A\\1' }],
   ['berlin lodz', { pickup: IN_LODZ }],
+  ['ło', { pickup: IN_LODZ }],
+  ['01', {}],
 ])('finds only the matching delivery for %j', async (query, overrides) => {
   const shipper = await createShipper(server);
   const matchingDraft = await addDraft(shipper, overrides);

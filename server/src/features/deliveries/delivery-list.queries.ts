@@ -77,12 +77,10 @@ function readDeliveryRows(
     valueSchema: timestampSchema,
   } as const;
 
-  // One ordered index scan per status: with `status = any(...)`, PostgreSQL would sort every matching row.
-  const pageOfOneStatus = database
+  const matchingRows = database
     .selectFrom('deliveries')
     .selectAll()
     .where(isVisibleTo(member))
-    .where('status', '=', sql<DeliveryStatus>`listed_status`)
     .where(query.assignedToMe ? sql<SqlBool>`driver_id = ${member.driverId}` : sql<SqlBool>`true`)
     .where(condition)
     .where(isAfterCursor(cursor, ordering))
@@ -90,6 +88,11 @@ function readDeliveryRows(
     .orderBy('id', direction)
     .limit(limit + 1);
 
+  // A search in each of the statuses would repeat the scan of the text index.
+  if (query.query && group === undefined) return matchingRows.execute();
+
+  // One ordered index scan per status: with `status = any(...)`, PostgreSQL would sort every matching row.
+  const pageOfOneStatus = matchingRows.where('status', '=', sql<DeliveryStatus>`listed_status`);
   return database
     .selectFrom(sql`unnest(${statuses}::delivery_status[])`.as('listedStatus'))
     .crossJoinLateral(pageOfOneStatus.as('page'))
