@@ -91,6 +91,8 @@ test('alerts on the list and the detail', async ({ page }) => {
 test('reporting a problem', async ({ page }) => {
   const { driver, delivery } = await createLateTrip(server);
   await openApp(page, { user: driver, path: `/trips/${delivery.id}` });
+  await pressButton(page, 'Share location');
+  await expect(page.getByText('Sharing location')).toBeVisible();
   await captureWith(page, /^ETA/, 'problems', 'trip');
 
   await pressButton(page, 'Report a problem');
@@ -125,7 +127,8 @@ test('feasibility warning', async ({ page }) => {
   const draft = await addDraft(shipper, INFEASIBLE_INPUT);
 
   await openApp(page, { user: shipper, path: `/deliveries/${draft.id}/edit` });
-  await captureWith(page, /Earliest arrival/, 'feasibility', 'form');
+  await page.getByText(/Earliest arrival/).scrollIntoViewIfNeeded();
+  await capture(page, 'feasibility', 'form');
   await openApp(page, { user: carrier, path: '/requests' });
   await captureWith(page, /Earliest arrival/, 'feasibility', 'request');
   await openDelivery(page, carrier, { delivery });

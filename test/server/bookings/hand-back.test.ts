@@ -100,7 +100,7 @@ test('requires a reason', async () => {
 test('refuses once the driver has arrived at the pickup', async () => {
   const job = await createJobInStatus(server, 'atPickup');
 
-  await expect(handBack(job)).rejects.toMatchObject({ code: 'cancellation-too-late' });
+  await expect(handBack(job)).rejects.toMatchObject({ code: 'hand-back-too-late' });
 });
 
 test('refuses a request that was never accepted', async () => {

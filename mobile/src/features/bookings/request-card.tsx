@@ -11,6 +11,7 @@ import { Plate } from '../../ui/plate';
 import { RouteStops } from '../../ui/route-stops';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { FeasibilityNotice } from '../alerts/feasibility-notice';
 import { formatLoad, formatStopWindow, formatTown } from '../deliveries/delivery-labels';
 import { TemperatureLine } from '../deliveries/temperature-line';
 import { formatPriceBasis } from './booking-labels';
@@ -79,6 +80,7 @@ export function RequestCard({
           <RequestInsights delivery={delivery} />
         </Column>
       </Touchable>
+      <FeasibilityNotice haul={delivery} timeZone={dropoff.timeZone} now={now} />
       <RequestButtons delivery={delivery} now={now} size="medium" openSheet={openSheet} />
     </Card>
   );

@@ -39,7 +39,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   return (
     <Card onPress={() => router.push(`/deliveries/${delivery.id}`)}>
       <SplitRow>
-        <Row wrap>
+        <Row wrap style={styles.leading}>
           <StatusPill status={status} booking={booking} />
           <AlertPills delivery={delivery} now={now} />
         </Row>
@@ -52,7 +52,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
         <ProgressSteps steps={STEP_STATUSES} completedCount={STEP_STATUSES.indexOf(status) + 1} />
       )}
       <SplitRow>
-        <Column gap="none" style={styles.facts}>
+        <Column gap="none" style={styles.leading}>
           <Text variant="caption" tone="secondary" numberOfLines={2}>
             {describeParties(delivery, isCarrier, formatter)}
           </Text>
@@ -82,4 +82,4 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ facts: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ leading: { flexGrow: 1, flexBasis: 160 } });

@@ -1,6 +1,10 @@
-import { PROBLEM_LABELS, type ProblemType, problemTypeSchema } from '@fleetbook/domain/problems/problems.schemas';
+import {
+  PROBLEM_LABELS,
+  type ProblemType,
+  problemTypeSchema,
+} from '@fleetbook/domain/problems/problems.schemas';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
@@ -11,6 +15,8 @@ import { PROBLEM_ICONS } from './problem-icons';
 
 /** High enough for a gloved thumb, and low enough for five on a small phone. */
 const BUTTON_HEIGHT = 60;
+/** The buttons appear under the finger that opened the sheet, and a double tap must not send a report. */
+const ACTIVATION_DELAY_MS = 400;
 
 interface ProblemButtonsProps {
   isDisabled: boolean;
@@ -19,13 +25,20 @@ interface ProblemButtonsProps {
 
 export function ProblemButtons({ isDisabled, onPress }: ProblemButtonsProps): ReactElement {
   const styles = useStyles();
+  const [isActive, setIsActive] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(true), ACTIVATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Column gap="sm">
       {problemTypeSchema.options.map((type) => (
         <Touchable
           key={type}
           aria-label={`Report: ${PROBLEM_LABELS[type]}`}
-          disabled={isDisabled}
+          disabled={isDisabled || !isActive}
           onPress={() => onPress(type)}
           style={styles.button}
         >

@@ -75,7 +75,7 @@ export function ReportProblemSheet({ job, onClose }: { job: Job; onClose: () => 
       <Sheet
         isOpen
         title="Report a problem"
-        subtitle={`Your office and ${job.shipperName} are told ${isOffline ? 'once you are back online' : 'at once'}.`}
+        subtitle={isOffline ? 'Sent once you are back online' : `To your office and ${job.shipperName}`}
         onClose={() => void confirmClose()}
       >
         {hasDetailFields ? (

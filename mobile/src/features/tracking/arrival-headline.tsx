@@ -25,7 +25,7 @@ export function ArrivalHeadline({ delivery }: { delivery: Delivery }): ReactElem
             <Text variant="captionStrong" tone={punctuality.tone}>
               {punctuality.text}
             </Text>
-            {` · ${remainingDistance} to go · estimate includes breaks`}
+            {` · ${remainingDistance} to go · estimate`}
           </Text>
         )}
         <Text variant="caption" tone="secondary">

@@ -15,7 +15,11 @@ import type {
 import type { Page } from '@fleetbook/domain/common/common.schemas';
 import { ApiError, requireFound } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
-import { assertCancellable, createTransitionError } from '@fleetbook/domain/deliveries/delivery-status';
+import {
+  assertCancellable,
+  createTransitionError,
+  hasReachedPickup,
+} from '@fleetbook/domain/deliveries/delivery-status';
 import Big from 'big.js';
 
 import type { RequestContext } from '../../context';
@@ -172,7 +176,12 @@ export function handBackBooking(
     if (locked.booking.state === 'pending') {
       throw new ApiError('invalid-transition', `Cannot hand back booking ${bookingId} in state "pending"`);
     }
-    if (locked.booking.state === 'accepted') assertCancellable(locked.delivery);
+    if (locked.booking.state === 'accepted' && hasReachedPickup(locked.delivery.status)) {
+      throw new ApiError(
+        'hand-back-too-late',
+        `Cannot hand back booking ${bookingId} after the arrival at pickup`,
+      );
+    }
 
     await endBooking(context, transaction, locked, { state: 'cancelled', reason, eventType: 'handedBack' });
     return readBooking(transaction, member, bookingId);
