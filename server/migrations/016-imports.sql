@@ -38,3 +38,9 @@ CREATE TABLE import_questions (
   answer text,
   PRIMARY KEY (import_id, id)
 );
+
+-- The content of a CSV file that is not Unicode, kept so that it can be read again in another encoding.
+CREATE TABLE import_files (
+  import_id uuid PRIMARY KEY REFERENCES imports ON DELETE CASCADE,
+  content bytea NOT NULL
+);

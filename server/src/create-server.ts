@@ -13,7 +13,9 @@ import { carrierRoutes } from './features/carriers/carriers.routes';
 import { companyRoutes } from './features/companies/companies.routes';
 import { deliveryRoutes } from './features/deliveries/deliveries.routes';
 import { eventRoutes } from './features/events/events.routes';
+import { exportRoutes } from './features/exports/exports.routes';
 import { fleetRoutes } from './features/fleet/fleet.routes';
+import { importRoutes } from './features/imports/imports.routes';
 import { invoiceRoutes } from './features/invoices/invoices.routes';
 import { notificationRoutes } from './features/notifications/notifications.routes';
 import { paymentRoutes } from './features/payments/payments.routes';
@@ -46,6 +48,8 @@ const ROUTES = [
   invoiceRoutes,
   waitingRoutes,
   paymentRoutes,
+  importRoutes,
+  exportRoutes,
 ];
 
 /** Plugins load on `listen` or `ready`, so the caller can still add hooks and routes. */

@@ -27,3 +27,8 @@ export function readWeight(text: string): NumberReadings {
     Object.entries(readNumber(digits)).map(([key, value]) => [key, Number((value * factor).toFixed(3))]),
   );
 }
+
+/** The unit, °C, is optional. */
+export function readTemperature(text: string): NumberReadings {
+  return readNumber(text.replace(/\s?°?\s?C$|°$/i, ''));
+}

@@ -24,6 +24,8 @@ const CARGO_COLUMN_NAMES = {
   weightKg: ['Weight (kg)', 'Weight', 'Weight in kg', 'Gross weight', 'Gross weight (kg)', 'kg'],
   pallets: ['Pallets', 'Pallet count', 'Number of pallets', 'No. of pallets'],
   truckType: ['Truck type', 'Truck', 'Vehicle', 'Vehicle type', 'Equipment'],
+  minTemperatureC: ['Min temperature (°C)', 'Min temperature', 'Minimum temperature', 'Min temp'],
+  maxTemperatureC: ['Max temperature (°C)', 'Max temperature', 'Maximum temperature', 'Max temp'],
 } as const;
 
 export type StopKind = keyof typeof STOP_NAMES;

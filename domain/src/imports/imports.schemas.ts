@@ -39,6 +39,13 @@ export const importSchema = z.object({
 });
 export type Import = z.infer<typeof importSchema>;
 
+export const ENCODING_QUESTION_ID = 'encoding';
+
+/** An open question holds back only the rows that raised it, except this one, which concerns every text. */
+export function isEncodingUnconfirmed({ questions }: Import): boolean {
+  return questions.some(({ id, answer }) => id === ENCODING_QUESTION_ID && answer === null);
+}
+
 const importProblemSchema = z.object({
   /** The column's header as the file spells it. Null for a problem of the whole row. */
   header: z.string().nullable(),
@@ -65,7 +72,8 @@ export const importRowSchema = z.object({
       weightKg: true,
       pallets: true,
       truckType: true,
-      distanceKm: true,
+      minTemperatureC: true,
+      maxTemperatureC: true,
     })
     .nullable(),
   problems: z.array(importProblemSchema),

@@ -3,6 +3,7 @@ import { sweepAlerts } from '../features/alerts/alerts.jobs';
 import { sweepExpiredCredentials } from '../features/auth/auth.jobs';
 import { sweepUnansweredRequests } from '../features/bookings/bookings.jobs';
 import { checkCapacityAlerts } from '../features/capacity/capacity.jobs';
+import { sweepExpiredImports } from '../features/imports/imports.jobs';
 import { sweepOverdueInvoices } from '../features/invoices/invoices.jobs';
 import { sendEmail } from '../features/notifications/email.jobs';
 import { notify } from '../features/notifications/notifications.jobs';
@@ -25,6 +26,7 @@ export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> =
   sweepUnansweredRequests,
   sweepAlerts,
   sweepExpiredPings,
+  sweepExpiredImports,
   sweepOverdueInvoices,
   sweepPendingPayments,
   unlockAbandonedTasks,

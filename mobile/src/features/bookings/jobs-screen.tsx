@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { type DeliveryFilter, DeliveryListScreen } from '../deliveries/delivery-list-screen';
 import { useDeliveryCounts } from '../deliveries/use-delivery-counts';
+import { ExportJobsRow } from '../exports/export-buttons';
 import { AccountButton } from '../navigation/account-button';
 
 const FILTERS = [
@@ -32,6 +33,7 @@ const FILTERS = [
     label: 'Delivered',
     emptyTitle: 'Nothing delivered yet',
     emptyText: 'Finished jobs are kept here with their proof, ready to invoice.',
+    header: <ExportJobsRow />,
   },
   {
     group: 'cancelled',

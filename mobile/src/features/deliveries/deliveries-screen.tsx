@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
+import { ImportExportButton } from '../exports/export-buttons';
 import { type DeliveryFilter, DeliveryListScreen } from './delivery-list-screen';
 
 const FILTERS = [
@@ -45,7 +46,12 @@ export function DeliveriesScreen(): ReactElement {
       title="Deliveries"
       filters={FILTERS}
       searchPlaceholder="Reference, order, town or carrier"
-      actions={<IconButton variant="primary" {...NEW_DELIVERY_ACTION} label="Add delivery" />}
+      actions={
+        <>
+          <ImportExportButton />
+          <IconButton variant="primary" {...NEW_DELIVERY_ACTION} label="Add delivery" />
+        </>
+      }
       emptyAccount={
         <EmptyState
           illustration="truck"

@@ -22,6 +22,8 @@ export interface DeliveryFilter {
   label: string;
   emptyTitle: string;
   emptyText: string;
+  /** Shown above the filter's deliveries. */
+  header?: ReactNode;
 }
 
 interface DeliveryListScreenProps {
@@ -108,6 +110,7 @@ export function DeliveryListScreen({
         key={isSearching ? query : filter.group}
         query={deliveries}
         subject={`your ${subject}`}
+        header={!isSearching && Boolean(deliveries.data?.length) && filter.header}
         renderItem={(delivery) => <DeliveryCard delivery={delivery} />}
         empty={isAccountEmpty ? emptyAccount : emptyResult}
       />

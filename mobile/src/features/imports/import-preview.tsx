@@ -1,4 +1,8 @@
-import type { Import, ImportRowState } from '@fleetbook/domain/imports/imports.schemas';
+import {
+  type Import,
+  type ImportRowState,
+  isEncodingUnconfirmed,
+} from '@fleetbook/domain/imports/imports.schemas';
 import { type ReactElement, useState } from 'react';
 
 import { useDependencies } from '../../ports/dependencies';
@@ -99,13 +103,16 @@ function ConfirmButton({ deliveryImport }: { deliveryImport: Import }): ReactEle
         label={label}
         onPress={() => void createDrafts()}
         isLoading={confirmImport.isPending}
-        disabledReason={ready === 0 ? explainNoReadyRows(deliveryImport) : offlineReason}
+        disabledReason={getBlockingReason(deliveryImport) ?? offlineReason}
       />
     </>
   );
 }
 
-function explainNoReadyRows({ questions, rowCountByState }: Import): string {
+function getBlockingReason(deliveryImport: Import): string | undefined {
+  const { questions, rowCountByState } = deliveryImport;
+  if (isEncodingUnconfirmed(deliveryImport)) return 'Choose the right spelling first.';
+  if (rowCountByState.ready > 0) return undefined;
   if (rowCountByState.problem === 0) return 'Every row has been imported already.';
   return questions.some(({ answer }) => answer === null)
     ? 'Answer the questions first.'

@@ -1,6 +1,6 @@
 import { ApiError } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
-import type { Import } from '@fleetbook/domain/imports/imports.schemas';
+import { type Import, isEncodingUnconfirmed } from '@fleetbook/domain/imports/imports.schemas';
 
 import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
@@ -11,20 +11,21 @@ import {
 } from '../deliveries/deliveries.queries';
 import { publishDeliveryChange } from '../deliveries/delivery-events';
 import { lockImport, readImport, readImportRecord, saveImport } from './imports.queries';
-import { countRowsByState, markNewDuplicates, readRows, ROW_BATCH_SIZE } from './rows.queries';
+import { markNewDuplicates, readRows, ROW_BATCH_SIZE } from './rows.queries';
 
 /** Creates a draft for each ready row, in one transaction. A repeated call returns the first result. */
 export async function confirmImport(context: RequestContext, importId: string): Promise<Import> {
   const { database, member } = context;
   requirePermission(member, 'deliveries.manage');
-  const { revision, createdCount } = await readImportRecord(database, member, importId);
-  if (createdCount !== null) return readImport(database, member, importId);
+  const { revision } = await readImportRecord(database, member, importId);
+  const preview = await readImport(database, member, importId);
+  if (preview.createdCount !== null) return preview;
 
-  const { unchecked, ready } = await countRowsByState(database, importId);
-  if (unchecked > 0) {
+  const { unchecked, ready } = preview.rowCountByState;
+  if (unchecked > 0 || isEncodingUnconfirmed(preview)) {
     throw new ApiError(
       'invalid-transition',
-      `Cannot confirm import ${importId} with ${unchecked} unchecked rows`,
+      `Import ${importId} has unchecked rows or an unconfirmed encoding`,
     );
   }
   // Inside the transaction, the counter's lock would hold up every other new delivery of the company.

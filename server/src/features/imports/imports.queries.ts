@@ -15,6 +15,23 @@ export async function insertImport(transaction: Transaction, record: Insertable<
   await transaction.insertInto('imports').values(record).execute();
 }
 
+export async function insertImportFile(
+  transaction: Transaction,
+  importId: string,
+  content: Buffer,
+): Promise<void> {
+  await transaction.insertInto('importFiles').values({ importId, content }).execute();
+}
+
+export async function readImportFile(database: Database, importId: string): Promise<Buffer> {
+  const { content } = await database
+    .selectFrom('importFiles')
+    .select('content')
+    .where('importId', '=', importId)
+    .executeTakeFirstOrThrow();
+  return content;
+}
+
 export async function readImportRecord(
   database: Database,
   member: Member,

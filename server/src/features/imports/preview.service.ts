@@ -4,17 +4,27 @@ import { setImmediate } from 'node:timers/promises';
 import type { Page } from '@fleetbook/domain/common/common.schemas';
 import { ApiError, createFieldError } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
-import type {
-  Import,
-  ImportAnswer,
-  ImportRow,
-  ImportRowListQuery,
+import {
+  ENCODING_QUESTION_ID,
+  type Import,
+  type ImportAnswer,
+  type ImportRow,
+  type ImportRowListQuery,
 } from '@fleetbook/domain/imports/imports.schemas';
 
 import type { RequestContext } from '../../context';
+import { changeEncoding } from './change-encoding';
+import { createEncodingQuestion } from './file/encoding-question';
 import { detectLayout } from './file/layout';
 import { readTable } from './file/read-table';
-import { insertImport, lockImport, readImport, readImportRecord, saveImport } from './imports.queries';
+import {
+  insertImport,
+  insertImportFile,
+  lockImport,
+  readImport,
+  readImportRecord,
+  saveImport,
+} from './imports.queries';
 import { insertQuestions, readAnswers, saveAnswer } from './questions.queries';
 import { cacheGeocoder } from './rows/cache-geocoder';
 import { type CheckedRow, checkRow } from './rows/check-row';
@@ -45,8 +55,10 @@ export async function uploadImport(
   return database.transaction().execute(async (transaction) => {
     const uploadedAt = clock.now().toISOString();
     await insertImport(transaction, { id, shipperId: member.companyId, fileName, layout, uploadedAt });
-    for (let index = 0; index < table.rows.length; index += ROW_BATCH_SIZE) {
-      await insertRows(transaction, id, table.rows.slice(index, index + ROW_BATCH_SIZE));
+    await insertRows(transaction, id, table.rows);
+    if (table.hasLegacyEncoding) {
+      await insertImportFile(transaction, id, bytes);
+      await insertQuestions(transaction, id, [createEncodingQuestion(bytes)]);
     }
     return readImport(transaction, member, id);
   });
@@ -87,7 +99,7 @@ export async function checkNextRows(context: RequestContext, importId: string): 
 
 /** The rows that raised the question become unchecked again. */
 export function answerQuestion(
-  { database, member }: RequestContext,
+  { database, logger, member }: RequestContext,
   importId: string,
   answer: ImportAnswer,
 ): Promise<Import> {
@@ -101,7 +113,11 @@ export function answerQuestion(
     if (!(await saveAnswer(transaction, importId, answer))) {
       throw createFieldError('answer', 'Choose one of the options');
     }
-    await resetRowsWithQuestion(transaction, importId, answer.questionId);
+    if (answer.questionId === ENCODING_QUESTION_ID) {
+      await changeEncoding(transaction, logger, importId, answer.answer);
+    } else {
+      await resetRowsWithQuestion(transaction, importId, answer.questionId);
+    }
     await saveImport(transaction, importId, { revision: revision + 1 });
     return readImport(transaction, member, importId);
   });

@@ -58,3 +58,15 @@ export async function saveAnswer(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
+
+export async function deleteOtherQuestions(
+  transaction: Transaction,
+  importId: string,
+  keptQuestionId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('importQuestions')
+    .where('importId', '=', importId)
+    .where('id', '!=', keptQuestionId)
+    .execute();
+}

@@ -20,10 +20,14 @@ export async function insertRows(
   importId: string,
   rows: TableRow[],
 ): Promise<void> {
-  await transaction
-    .insertInto('importRows')
-    .values(rows.map((row) => ({ importId, ...row })))
-    .execute();
+  for (let index = 0; index < rows.length; index += ROW_BATCH_SIZE) {
+    const batch = rows.slice(index, index + ROW_BATCH_SIZE).map((row) => ({ importId, ...row }));
+    await transaction.insertInto('importRows').values(batch).execute();
+  }
+}
+
+export async function deleteRows(transaction: Transaction, importId: string): Promise<void> {
+  await transaction.deleteFrom('importRows').where('importId', '=', importId).execute();
 }
 
 export function readRows(

@@ -25,6 +25,8 @@ export function createTemplate(now: Date): CsvRecord[] {
     ['weightKg', '8000'],
     ['pallets', '18'],
     ['truckType', 'Rigid'],
+    ['minTemperatureC', ''],
+    ['maxTemperatureC', ''],
     ['pickup.contactName', 'Ewa Lis'],
     ['pickup.contactPhone', '0048 601 234 567'],
     ['pickup.notes', 'Gate 2'],

@@ -6,6 +6,7 @@ import { useCompany } from '../../../sync/use-session';
 import { FilterChips } from '../../../ui/chips';
 import { EmptyState } from '../../../ui/empty-state';
 import { TabScreen } from '../../../ui/screen/tab-screen';
+import { ExportInvoicesButton } from '../../exports/export-buttons';
 import { AccountButton } from '../../navigation/account-button';
 import { useInvoices, useInvoiceSummary } from '../invoices.queries';
 import { InvoiceCard } from './invoice-card';
@@ -61,7 +62,16 @@ export function InvoicesScreen(): ReactElement {
   );
 
   return (
-    <TabScreen title="Invoices" actions={<AccountButton />} toolbar={!isAccountEmpty && toolbar}>
+    <TabScreen
+      title="Invoices"
+      actions={
+        <>
+          {!isAccountEmpty && <ExportInvoicesButton />}
+          <AccountButton />
+        </>
+      }
+      toolbar={!isAccountEmpty && toolbar}
+    >
       {filter.value === 'uninvoiced' ? (
         <UninvoicedJobList empty={empty} />
       ) : (

@@ -9,6 +9,7 @@ export interface Sheet {
   name: string;
   /** Includes empty rows, so that an index gives the row's number. */
   rows: Cell[][];
+  hasLegacyEncoding?: boolean;
 }
 
 /** Returns the index of the first row that names several known columns, or -1. Titles above it are skipped. */

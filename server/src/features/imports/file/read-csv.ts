@@ -10,10 +10,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** Leaves room for the empty rows that a spreadsheet saves below its data. */
 const MAX_LINE_COUNT = 100_000;
 
-export async function readCsv(bytes: Buffer): Promise<Sheet[]> {
-  const text = iconv
-    .decode(bytes, (await callInChildProcess<string | null>('chardet', 'detect', bytes)) ?? 'utf8')
-    .replace(/\r+\n?/g, '\n');
+export async function readCsv(bytes: Buffer, chosenEncoding?: string): Promise<Sheet[]> {
+  const encoding = chosenEncoding ?? (await callInChildProcess<string>('chardet', 'detect', bytes));
+  const text = iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
 
   // Papa's own guess compares the first rows, so a title misleads it. The right delimiter reveals the header.
   const delimiter = DELIMITERS.find(
@@ -28,7 +27,7 @@ export async function readCsv(bytes: Buffer): Promise<Sheet[]> {
       `Row ${errors[0].row + 1} has a quotation mark (") that is not closed. Remove it, or save the file again from your spreadsheet.`,
     );
   }
-  return [{ name: '', rows: data }];
+  return [{ name: '', rows: data, hasLegacyEncoding: !/^(UTF|ASCII)/.test(encoding) }];
 }
 
 function parseRows(text: string, delimiter: string, maxRowCount: number): Papa.ParseResult<string[]> {

@@ -36,11 +36,12 @@ export interface Table {
   rows: TableRow[];
   ignoredColumns: string[];
   ignoredSheets: string[];
+  hasLegacyEncoding: boolean;
 }
 
 /** Reads the first sheet that has a header. The content decides the format, whatever the file's name. */
-export async function readTable(bytes: Buffer, logger: Logger): Promise<Table> {
-  const sheets = await readSheets(bytes, logger);
+export async function readTable(bytes: Buffer, logger: Logger, encoding?: string): Promise<Table> {
+  const sheets = await readSheets(bytes, logger, encoding);
   const [sheet, ...otherSheets] = sheets.filter(({ rows }) => findHeaderIndex(rows) >= 0);
   if (sheet === undefined) {
     throw createFileError(
@@ -63,14 +64,17 @@ export async function readTable(bytes: Buffer, logger: Logger): Promise<Table> {
       rowNumber,
       cells: readCells(row, columns, headers.length),
     })),
+    hasLegacyEncoding: sheet.hasLegacyEncoding ?? false,
     ignoredColumns: headers.filter((header) => header && !findColumn(header)).slice(0, MAX_LISTED_NAME_COUNT),
     ignoredSheets: otherSheets.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => String(cleanCell(name))),
   };
 }
 
-async function readSheets(bytes: Buffer, logger: Logger): Promise<Sheet[]> {
+async function readSheets(bytes: Buffer, logger: Logger, encoding?: string): Promise<Sheet[]> {
   try {
-    return await (bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE ? readXlsx(bytes) : readCsv(bytes));
+    return await (bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE
+      ? readXlsx(bytes)
+      : readCsv(bytes, encoding));
   } catch (error) {
     if (error instanceof ApiError) throw error;
     logger.warn({ err: error }, 'Cannot read an uploaded spreadsheet');

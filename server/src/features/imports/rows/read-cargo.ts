@@ -1,5 +1,10 @@
 import { TRUCK_TYPES } from '@fleetbook/domain/fleet/trucks.schemas';
-import { type NumberReadings, readNumber, readWeight } from '@fleetbook/domain/imports/cell-numbers';
+import {
+  type NumberReadings,
+  readNumber,
+  readTemperature,
+  readWeight,
+} from '@fleetbook/domain/imports/cell-numbers';
 import type { Column } from '@fleetbook/domain/imports/columns';
 
 import { addProblem, chooseReading, getText, type RowReader } from './row-reader';
@@ -27,6 +32,8 @@ export function readCargo(reader: RowReader): object {
     cargo: getText(reader, 'cargo'),
     weightKg: readNumberCell(reader, 'weightKg', readWeight),
     pallets: readNumberCell(reader, 'pallets', readNumber),
+    minTemperatureC: readNumberCell(reader, 'minTemperatureC', readTemperature),
+    maxTemperatureC: readNumberCell(reader, 'maxTemperatureC', readTemperature),
     truckType:
       TRUCK_TYPE_BY_NAME.get(getText(reader, 'truckType')?.toLowerCase() ?? '') ??
       addProblem(reader, 'truckType', `Use one of: ${TRUCK_TYPES.join(', ')}`),
