@@ -81,7 +81,7 @@ test('names each missing field', async () => {
 
   expect(await screen.findAllByText('Enter the address')).toHaveLength(2);
   expect(screen.getByText('Describe the cargo')).toBeOnTheScreen();
-  expect(screen.getByText('Enter the weight in kg')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the weight')).toBeOnTheScreen();
 });
 
 test('saves the edits that follow a lost response, in one delivery', async () => {

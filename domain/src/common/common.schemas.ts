@@ -47,7 +47,10 @@ export const countryCodeSchema = z
 export const phoneSchema = z
   .string('Enter a phone number')
   .trim()
-  .regex(/^(?=(?:\D*\d){5})\+?[\d\s()./-]{5,30}$/, 'Enter a phone number, such as +48 601 234 567');
+  .regex(
+    /^(?=(?:\D*\d){5})\+?[\d\s()./-]{5,30}$/,
+    'Enter a phone number, such as +48\u00a0601\u00a0234\u00a0567',
+  );
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2000).optional(),

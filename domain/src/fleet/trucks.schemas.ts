@@ -7,7 +7,7 @@ export const truckTypeSchema = z.enum(TRUCK_TYPES, 'Choose a truck type');
 export type TruckType = z.infer<typeof truckTypeSchema>;
 
 export const weightKgSchema = z
-  .number('Enter the weight in kg')
+  .number('Enter the weight')
   .positive('Enter a weight above 0 kg')
   .max(200_000, 'Enter at most 200,000 kg');
 

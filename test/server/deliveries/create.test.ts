@@ -107,7 +107,7 @@ test('refuses a carrier', async () => {
 
 test.each([
   [{ weightKg: 0 }, 'weightKg', 'Enter a weight above 0 kg'],
-  [{ weightKg: '8000' }, 'weightKg', 'Enter the weight in kg'],
+  [{ weightKg: '8000' }, 'weightKg', 'Enter the weight'],
   [{ weightKg: 200_001 }, 'weightKg', 'Enter at most 200,000 kg'],
   [{ pallets: -1 }, 'pallets', 'Enter 0 or more pallets'],
   [{ pallets: 1.5 }, 'pallets', 'Enter the number of pallets'],
@@ -122,7 +122,7 @@ test.each([
   [
     { pickup: { contactPhone: 'call me' } },
     'pickup.contactPhone',
-    'Enter a phone number, such as +48 601 234 567',
+    'Enter a phone number, such as +48\u00a0601\u00a0234\u00a0567',
   ],
   [{ pickup: { windowStart: 'tomorrow' } }, 'pickup.windowStart', 'Choose a date and time'],
   [{ pickup: { windowStart: '2027-02-30T08:00:00Z' } }, 'pickup.windowStart', 'Choose a date and time'],

@@ -53,7 +53,7 @@ export function doubleTextSize(page: Page) {
     window.fleetbookPreview.setFontScale(2);
     await new Promise(requestAnimationFrame);
 
-    // A browser ignores `maxFontSizeMultiplier`, which limits display sizes, tab labels, step labels and avatars.
+    // A browser ignores `maxFontSizeMultiplier`, which limits display sizes, screen titles, tab labels, step labels and avatars.
     const maxScaleByFontSize = { '42px': 1.15, '30px': 1.2, '26px': 1.4, '21px': 1.7 };
     const elements = document.querySelectorAll<HTMLElement>(
       '[dir="auto"], [dir="auto"] span, input, textarea',

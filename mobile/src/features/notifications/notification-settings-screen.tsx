@@ -12,9 +12,11 @@ import { Notice } from '../../ui/notice';
 import { ScrollContent } from '../../ui/screen/scroll-content';
 import { StackScreen } from '../../ui/screen/stack-screen';
 import { Section } from '../../ui/section';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { radii } from '../../ui/tokens';
 import { listCategories } from './notification-categories';
 import { useNotificationPreferences, useUpdateNotificationPreferences } from './notifications.queries';
 import { usePushPermission } from './use-push-permission';
@@ -28,7 +30,12 @@ const CHANNELS = [
 
 export function NotificationSettingsScreen(): ReactNode {
   return (
-    <QueryScreen query={useNotificationPreferences()} title={TITLE} subject="your notification settings">
+    <QueryScreen
+      query={useNotificationPreferences()}
+      title={TITLE}
+      subject="your notification settings"
+      skeleton={<SettingsSkeleton />}
+    >
       {(preferences) => <NotificationSettings savedPreferences={preferences} />}
     </QueryScreen>
   );
@@ -103,5 +110,16 @@ function NotificationSettings({
         )}
       </ScrollContent>
     </StackScreen>
+  );
+}
+
+function SettingsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock width={90} />
+      <SkeletonBlock height={120} radius={radii.card} />
+      <SkeletonBlock width={90} />
+      <SkeletonBlock height={120} radius={radii.card} />
+    </Skeleton>
   );
 }

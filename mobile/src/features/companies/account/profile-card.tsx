@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useMember, useProfile } from '../../../sync/use-session';
 import { Avatar } from '../../../ui/avatar';
@@ -13,17 +14,17 @@ import { describeRole } from '../company-labels';
 export function ProfileCard(): ReactNode {
   const { email } = useProfile();
   const member = useMember();
+  // Large text needs the avatar's width for the name.
+  const isTextLarge = useWindowDimensions().fontScale > 1.3;
 
   return (
     <Card onPress={() => router.push('/account/profile')}>
       <Row gap="md">
-        <Avatar name={member.displayName} size="large" />
+        {!isTextLarge && <Avatar name={member.displayName} size="large" />}
         <Column fill gap="none">
-          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {member.displayName}
-          </Text>
+          <Text variant="bodyStrong">{member.displayName}</Text>
           <Text variant="caption">{describeRole(member)}</Text>
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text variant="caption" tone="secondary">
             {email}
           </Text>
         </Column>
