@@ -168,7 +168,21 @@ test(`catches up ${RECONNECTING_CLIENT_COUNT} clients that reconnect together`, 
     for (const client of clients) client.connect();
 
     await expect.poll(() => clients.filter(({ statusById }) => statusById[id] !== 'draft').length).toBe(0);
+    await expect.poll(() => clients.filter(({ readyCount }) => readyCount < 2).length).toBe(0);
   });
+});
+
+test('still sends each position to the clients of both instances', async () => {
+  const earlierJobCount = jobs.length;
+
+  await runTraffic(users, () => undefined);
+
+  const lastPingTimes = jobs
+    .slice(earlierJobCount)
+    .map(({ deliveryId, pingTimes }) => [deliveryId, pingTimes.at(-1)]);
+  for (const client of liveClients) {
+    await expect.poll(() => client.positionTimeById).toMatchObject(Object.fromEntries(lastPingTimes));
+  }
 });
 
 test.each(['smtp', 'push'])('has sent every notification by %s', async (channel) => {

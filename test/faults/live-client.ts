@@ -11,7 +11,7 @@ export async function listAllDeliveries(user, cursor?) {
 
 /** The app's own socket on one instance. `statusById` changes only when a message prompts a refetch. */
 export function startLiveClient(user, instance) {
-  const client = { statusById: {}, readyCount: 0 };
+  const client = { statusById: {}, positionTimeById: {}, readyCount: 0 };
   let lastRefetch = Promise.resolve();
 
   // One at a time, so that an older answer never replaces a newer one.
@@ -25,7 +25,8 @@ export function startLiveClient(user, instance) {
     serverUrl: instance.url,
     WebSocket,
     getToken: async () => user.token,
-    onMessage: ({ type, resource, id }) => {
+    onMessage: ({ type, resource, id, positions = [] }) => {
+      for (const { deliveryId, at } of positions) client.positionTimeById[deliveryId] = at;
       if (resource === 'deliveries') queueRefetch(async () => [await getDelivery(user, id)]);
       if (type !== 'ready') return;
       client.readyCount += 1;

@@ -93,6 +93,8 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
       return {
         carrier: ['Booking cancelled', `${shipperName} no longer needs ${plate}.`],
         driver: cancelledJob,
+        // Only a company's closure gives a reason. Any other cancellation is the shipper's own.
+        shipper: reason === '' ? undefined : ['Booking cancelled', `The delivery is a draft again.${reason}`],
       };
     case 'handedBack':
       return {
