@@ -36,6 +36,7 @@ export async function seedTrips(
     pickup: [plock, -5, -3],
     dropoff: [berlin, 4, 9],
     load: ['Chilled dairy', 8000, 18],
+    temperatureRangeC: [2, 8],
     orderNumber: 'CHECK-9',
   };
   await seedDrive(clock, await seedJob(clock, onTime, trucks.warsawReefer, drivers.olena));
@@ -122,7 +123,13 @@ export async function seedUpcomingJobs(
   );
   await seedJob(
     clock,
-    { shipper, pickup: [warsaw, 72, 75], dropoff: [gdansk, 79, 83], load: ['Frozen berries', 17_000, 30] },
+    {
+      shipper,
+      pickup: [warsaw, 72, 75],
+      dropoff: [gdansk, 79, 83],
+      load: ['Frozen berries', 17_000, 30],
+      temperatureRangeC: [-25, -18],
+    },
     trucks.warsawReefer,
     drivers.leszek,
   );

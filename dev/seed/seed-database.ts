@@ -12,6 +12,7 @@ import { seedDemoCompanies } from './demo-companies';
 import { seedCounterOffer } from './demo-counter-offer';
 import { seedRequestsAndDrafts, seedTrips, seedUpcomingJobs } from './demo-deliveries';
 import { seedHistory } from './demo-invoices';
+import { seedEmptySearch, seedRecords, seedReturnLoads } from './demo-matching';
 import { seedTrackingLinks, seedWaitingInvoice } from './demo-waiting';
 
 type SeedState = 'empty' | 'incomplete' | 'seeded';
@@ -41,6 +42,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
 
   try {
     const companies = await seedDemoCompanies({ url: await app.listen({ host: '127.0.0.1', port: 0 }) });
+    await seedRecords(clock, companies);
     await seedHistory(clock, companies);
     await seedWaitingInvoice(clock, companies);
     await seedTrips(clock, companies);
@@ -48,6 +50,8 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     await seedAlerts(clock, companies);
     await seedUpcomingJobs(clock, companies);
     await seedCounterOffer(clock, companies);
+    await seedReturnLoads(clock, companies);
+    await seedEmptySearch(clock, companies);
     await seedRequestsAndDrafts(clock, companies);
 
     for (const sweep of Object.values(SWEEPS)) await sweep(context);

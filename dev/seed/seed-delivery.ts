@@ -29,6 +29,7 @@ export interface DeliveryPlan {
   pickup: PlannedStop;
   dropoff: PlannedStop;
   load: [cargo: string, weightKg: number, pallets: number];
+  temperatureRangeC?: [min: number, max: number];
   orderNumber?: string;
 }
 
@@ -40,7 +41,7 @@ export interface DemoJob {
 }
 
 export function seedDraft(
-  { shipper, pickup, dropoff, load, orderNumber }: DeliveryPlan,
+  { shipper, pickup, dropoff, load, temperatureRangeC, orderNumber }: DeliveryPlan,
   truckType: DeliveryInput['truckType'],
 ): Promise<Delivery> {
   const [cargo, weightKg, pallets] = load;
@@ -56,6 +57,8 @@ export function seedDraft(
     weightKg,
     pallets,
     truckType,
+    minTemperatureC: temperatureRangeC?.[0],
+    maxTemperatureC: temperatureRangeC?.[1],
     orderNumber,
   });
 }

@@ -14,6 +14,7 @@ import { Touchable } from '../../ui/touchable';
 import { FeasibilityNotice } from '../alerts/feasibility-notice';
 import { formatLoad, formatStopWindow, formatTown } from '../deliveries/delivery-labels';
 import { TemperatureLine } from '../deliveries/temperature-line';
+import { WaitingRateText } from '../waiting/waiting-rate';
 import { formatPriceBasis } from './booking-labels';
 import { DeadlinePill } from './deadline-pill';
 import { RequestButtons } from './request-buttons';
@@ -56,6 +57,7 @@ export function RequestCard({
             <Text variant="caption" tone="secondary" tabular>
               {formatPriceBasis(delivery.distanceKm, quote, formatter)}
             </Text>
+            <WaitingRateText terms={quote} />
           </Column>
           <RouteStops
             pickup={{

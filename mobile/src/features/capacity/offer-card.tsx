@@ -17,6 +17,7 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { formatCarrierRecord } from '../carriers/carrier-labels';
 import { formatTruckCapacity } from '../fleet/fleet-labels';
+import { WaitingRateText } from '../waiting/waiting-rate';
 
 interface OfferCardProps {
   offer: Offer;
@@ -74,6 +75,7 @@ export function OfferCard({
         <Column gap="xs" style={styles.start}>
           <IconText icon={Truck} text={formatTruckCapacity({ ...offer, type: offer.truckType }, formatter)} />
           <IconText icon={MapPin} text={approach} />
+          <WaitingRateText terms={offer} />
         </Column>
         <Column style={styles.end}>
           <Button

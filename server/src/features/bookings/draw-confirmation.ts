@@ -1,6 +1,7 @@
 import type { Company } from '@fleetbook/domain/companies/companies.schemas';
 import type { CurrentBooking, Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
+import { formatTemperatureRange } from '@fleetbook/domain/deliveries/temperature-range';
 import { FREE_WAITING_HOURS } from '@fleetbook/domain/waiting/waiting-time';
 
 import { createDocument } from '../../pdf/create-document';
@@ -43,6 +44,7 @@ function listTerms({ delivery, booking: { id, truck, driver }, quote, carrier }:
     ...listStopTerms('Pickup', delivery.pickup),
     ...listStopTerms('Drop-off', delivery.dropoff),
     ['Truck', `${truck.plate}, ${truck.type}, payload ${formatNumber(truck.payloadKg)} kg`],
+    ['Temperature', formatTemperatureRange(delivery)],
     [
       'Driver',
       driver ? [driver.name, driver.phone].filter(Boolean).join(', ') : 'To be named by the carrier',
