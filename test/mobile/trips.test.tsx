@@ -365,6 +365,8 @@ describe('a job that was cancelled while the driver was offline', () => {
 
   test('keeps its entries in the unsent list until the driver deletes them', async () => {
     await reconnectAfterCancellation();
+    // The trip screen has a button of the same name until the refetch replaces that screen.
+    await screen.findByRole('button', { name: 'Back to today’s jobs' });
     await press('See what was not sent');
     await press('Delete');
 
