@@ -71,6 +71,7 @@ test('offers with records, and the carrier behind one', async ({ page }) => {
 
   await setNarrowViewport(page);
   await doubleTextSize(page);
+  await page.getByRole('button', { name: /^Book Vistula/ }).scrollIntoViewIfNeeded();
   await capture(page, 'capacity', 'records-large-text');
 
   await page.setViewportSize({ width: 390, height: 844 });
@@ -170,6 +171,10 @@ test('a return load from a prompt payer', async ({ page }) => {
   await openApp(page, { user: carrier, path: `/deliveries/${draft.id}` });
   await expect(page.getByText(/^Return load/)).toBeVisible();
   await capture(page, 'requests', 'insights-detail');
+
+  await openApp(page, { user: shipper, path: `/deliveries/${draft.id}` });
+  await page.getByText('About the carrier').scrollIntoViewIfNeeded();
+  await capture(page, 'carrier', 'link-in-delivery');
 });
 
 test('load fit in the forms and for the driver', async ({ page }) => {

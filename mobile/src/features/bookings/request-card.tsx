@@ -13,7 +13,6 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { FeasibilityNotice } from '../alerts/feasibility-notice';
 import { formatLoad, formatStopWindow, formatTown } from '../deliveries/delivery-labels';
-import { TemperatureLine } from '../deliveries/temperature-line';
 import { WaitingRateText } from '../waiting/waiting-rate';
 import { formatPriceBasis } from './booking-labels';
 import { DeadlinePill } from './deadline-pill';
@@ -75,7 +74,6 @@ export function RequestCard({
               <Text variant="caption" tone="secondary" numberOfLines={2}>
                 {formatLoad(delivery, formatter)}
               </Text>
-              <TemperatureLine delivery={delivery} />
             </Column>
             <Plate plate={booking.truck.plate} />
           </SplitRow>

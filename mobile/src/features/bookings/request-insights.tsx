@@ -8,8 +8,9 @@ import type { ReactNode } from 'react';
 import { type Formatter, useFormatter } from '../../ui/format/use-formatter';
 import { IconText } from '../../ui/icon';
 import { Column } from '../../ui/layout';
+import { TemperatureLine } from '../deliveries/temperature-line';
 
-/** What an open request saves the carrier, and how promptly its shipper pays. */
+/** The temperature that an open request needs, what it saves the carrier, and how promptly its shipper pays. */
 export function RequestInsights({ delivery }: { delivery: Delivery }): ReactNode {
   const formatter = useFormatter();
   if (!delivery.requestInsights) return null;
@@ -17,6 +18,7 @@ export function RequestInsights({ delivery }: { delivery: Delivery }): ReactNode
   const { emptyKmSaved, paymentRecord } = delivery.requestInsights;
   return (
     <Column gap="xs">
+      <TemperatureLine delivery={delivery} />
       {emptyKmSaved !== null && (
         <IconText
           icon={CornerDownLeft}
@@ -46,10 +48,7 @@ function describePromptness(
   { averageDayCount, onTimeCount, paidCount }: PaymentRecord,
   formatter: Formatter,
 ): string {
-  if (averageDayCount === null)
-    return paidCount === 0
-      ? 'No invoices paid yet'
-      : `Only ${formatter.formatCount(paidCount, 'invoice')} paid so far`;
+  if (averageDayCount === null) return 'No payment record yet';
 
   const delay =
     averageDayCount === 0 ? 'the same day' : `in ${formatter.formatCount(averageDayCount, 'day')}`;

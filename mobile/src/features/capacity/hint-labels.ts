@@ -41,6 +41,9 @@ export function describeHint(
         fix: 'Edit the pallets',
       };
     case 'blockedCarriers':
-      return { reason: `${count} ${trucks} ${are} hidden by a block`, fix: 'Review blocked carriers' };
+      return {
+        reason: `${count} ${trucks} ${are} from ${isSingular ? 'a carrier' : 'carriers'} you blocked`,
+        fix: 'Review blocked carriers',
+      };
   }
 }

@@ -8,12 +8,12 @@ import Truck from 'lucide-react-native/icons/truck';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '../../sync/components/query-fallback';
-import { getErrorMessage } from '../../sync/describe-error';
+import { describeError, getErrorMessage } from '../../sync/describe-error';
 import { useIsOffline } from '../../sync/use-is-offline';
 import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/format/use-formatter';
 import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { RowListSkeleton } from '../../ui/skeleton';
 import { useToast } from '../../ui/toast';
@@ -48,7 +48,7 @@ export function HintList({ draft }: { draft: Delivery }): ReactNode {
   function applyHint(hint: CapacityHint): void {
     if (hint.type === 'otherDay') {
       const day = formatter.formatDay(hint.pickup.windowStart, draft.pickup.timeZone);
-      updateDraft({ pickup: hint.pickup, dropoff: hint.dropoff }, `Pickup moved to ${day}`);
+      updateDraft({ pickup: hint.pickup, dropoff: hint.dropoff }, `Both stops moved. Pickup is on ${day}`);
     } else if (hint.type === 'otherTruckType') {
       updateDraft(
         { truckType: hint.truckType },
@@ -60,14 +60,16 @@ export function HintList({ draft }: { draft: Delivery }): ReactNode {
   }
 
   if (query.data === undefined) {
-    return (
+    return query.isError ? (
+      <Notice
+        tone="warning"
+        title="Could not load the suggestions"
+        text={describeError(query.error).message}
+        action={{ label: 'Retry', onPress: () => void query.refetch() }}
+      />
+    ) : (
       <Card>
-        <QueryFallback
-          query={query}
-          subject="the suggestions"
-          skeleton={<RowListSkeleton count={2} />}
-          isCompact
-        />
+        <RowListSkeleton count={2} />
       </Card>
     );
   }

@@ -10,6 +10,7 @@ import { KeyValueRow } from '../../ui/key-value-row';
 import { Column, Divider, Row } from '../../ui/layout';
 import { ScrollContent } from '../../ui/screen/scroll-content';
 import { StackScreen } from '../../ui/screen/stack-screen';
+import { CardListSkeleton } from '../../ui/skeleton';
 import { Heading, Text } from '../../ui/text';
 import { formatTown } from '../deliveries/delivery-labels';
 import { useCarrier } from './carriers.queries';
@@ -23,7 +24,7 @@ export function CarrierScreen(): ReactElement {
   const query = useCarrier(id);
 
   return (
-    <QueryScreen query={query} title={TITLE} subject="this carrier">
+    <QueryScreen query={query} title={TITLE} subject="this carrier" skeleton={<CardListSkeleton />}>
       {(carrier) => (
         <StackScreen title={TITLE}>
           <ScrollContent onRefresh={query.refetch}>
@@ -41,9 +42,9 @@ function IdentityCard({ carrier }: { carrier: Carrier }): ReactElement {
   const formatter = useFormatter();
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" wrap>
         <Avatar name={carrier.name} size="large" />
-        <Column fill gap="none">
+        <Column gap="none" style={{ flexShrink: 1 }}>
           <Heading maxFontSizeMultiplier={1.4}>{carrier.name}</Heading>
           <Text tone="secondary">{formatTown(carrier)}</Text>
         </Column>

@@ -1,10 +1,13 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { formatTemperatureRange } from '@fleetbook/domain/deliveries/temperature-range';
+import { router } from 'expo-router';
+import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
 
 import { useCompany } from '../../../sync/use-session';
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { KeyValueRow } from '../../../ui/key-value-row';
+import { ListRow } from '../../../ui/list-row';
 import { formatPriceBasis, formatTruck } from '../../bookings/booking-labels';
 import { TRUCK_TYPE_LABELS } from '../../fleet/truck-type-labels';
 import { formatLoad } from '../delivery-labels';
@@ -34,6 +37,14 @@ export function DeliveryFacts({ delivery }: { delivery: Delivery }): ReactElemen
           label="Price before tax"
           detail={formatPriceBasis(delivery.distanceKm, quote, formatter)}
           value={formatter.formatMoney(quote.price, quote.currency)}
+        />
+      )}
+      {!isCarrier && booking && (
+        <ListRow
+          icon={Building2}
+          title="About the carrier"
+          subtitle="Tax ID, record, prefer or block"
+          onPress={() => router.push(`/carriers/${booking.carrierId}`)}
         />
       )}
     </DetailSection>
