@@ -26,7 +26,13 @@ export function useBookOffer(deliveryId: string): OfferBooking {
 
   function bookOffer(offer: Offer): void {
     mutation.mutate(
-      { id, deliveryId, slotId: offer.slotId, expectedPrice: offer.price },
+      {
+        id,
+        deliveryId,
+        slotId: offer.slotId,
+        expectedPrice: offer.price,
+        expectedWaitingRate: offer.waitingRatePerHour,
+      },
       {
         onSuccess: ({ carrierName }) => {
           toast.showSuccess(`Request sent to ${carrierName}`);

@@ -10,6 +10,7 @@ import { KeyValueRow } from '../../../ui/key-value-row';
 import { ListRow } from '../../../ui/list-row';
 import { formatPriceBasis, formatTruck } from '../../bookings/booking-labels';
 import { TRUCK_TYPE_LABELS } from '../../fleet/truck-type-labels';
+import { WaitingRateRow } from '../../waiting/waiting-rate';
 import { formatLoad } from '../delivery-labels';
 import { DetailSection } from './detail-section';
 
@@ -47,6 +48,7 @@ export function DeliveryFacts({ delivery }: { delivery: Delivery }): ReactElemen
           onPress={() => router.push(`/carriers/${booking.carrierId}`)}
         />
       )}
+      {quote && <WaitingRateRow terms={quote} />}
     </DetailSection>
   );
 }

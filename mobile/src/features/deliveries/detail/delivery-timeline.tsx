@@ -9,12 +9,17 @@ import { createTimelineItems } from './timeline-items';
 
 interface DeliveryTimelineProps {
   delivery: Delivery;
+  now: Date;
   /** Directly under the headline it needs none. */
   hasTitle?: boolean;
 }
 
-export function DeliveryTimeline({ delivery, hasTitle = false }: DeliveryTimelineProps): ReactElement | null {
-  const items = createTimelineItems(delivery, useFormatter());
+export function DeliveryTimeline({
+  delivery,
+  now,
+  hasTitle = false,
+}: DeliveryTimelineProps): ReactElement | null {
+  const items = createTimelineItems(delivery, now, useFormatter());
   if (items.length === 0) return null;
 
   const timeline = (

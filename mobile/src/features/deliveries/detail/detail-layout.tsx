@@ -7,6 +7,7 @@ import { FloatingPill } from '../../../ui/pill';
 import { MapScreen, MapSheetContent } from '../../../ui/screen/map-screen';
 import { RequestInsights } from '../../bookings/request-insights';
 import { JobInvoiceAction } from '../../invoices/job-invoice-action';
+import { ShareButton } from '../../tracking-links/share-button';
 import { DeliveryMap } from '../../tracking/delivery-map';
 import { ProofCard } from '../../tracking/proof/proof-card';
 import { ActionMenuButton, ActionRows, type DeliveryAction } from './actions';
@@ -48,6 +49,7 @@ export function DetailLayout({
       headerEnd={
         <Row>
           <FloatingPill label={delivery.reference} />
+          <ShareButton delivery={delivery} now={now} />
           <ActionMenuButton title={delivery.reference} actions={actions} />
         </Row>
       }
@@ -59,10 +61,10 @@ export function DetailLayout({
         <ProofCard delivery={delivery} variant="muted" />
         <BookingCard delivery={delivery} />
         <RequestInsights delivery={delivery} />
-        {isTimelineFirst && <DeliveryTimeline delivery={delivery} />}
+        {isTimelineFirst && <DeliveryTimeline delivery={delivery} now={now} />}
         <StopList delivery={delivery} />
         <DeliveryFacts delivery={delivery} />
-        {!isTimelineFirst && <DeliveryTimeline delivery={delivery} hasTitle />}
+        {!isTimelineFirst && <DeliveryTimeline delivery={delivery} now={now} hasTitle />}
         <ActionRows actions={actions} />
         {status !== 'delivered' && <JobInvoiceAction delivery={delivery} />}
       </MapSheetContent>

@@ -7,6 +7,7 @@ import { getStatusTime, getTripEvents } from '@fleetbook/domain/tracking/trip-hi
 import type { Formatter } from '../../../ui/format/use-formatter';
 import type { TimelineItem } from '../../../ui/timeline';
 import { TRIP_STEPS } from '../../bookings/booking-labels';
+import { describeTimeOnSite } from '../../waiting/time-on-site';
 import { formatAddress, formatLoad, formatStopWindow, STOP_LABELS, type StopKind } from '../delivery-labels';
 
 export const EVENT_TITLES: Record<TimelineEventType, string> = {
@@ -46,7 +47,7 @@ const FAILED_TYPES: TimelineEventType[] = [
 ];
 
 /** What has happened, earlier bookings included, followed by the stops that are still ahead. */
-export function createTimelineItems(delivery: Delivery, formatter: Formatter): TimelineItem[] {
+export function createTimelineItems(delivery: Delivery, now: Date, formatter: Formatter): TimelineItem[] {
   const tripEvents = getTripEvents(delivery.timeline);
   // A driver's entry that follows the office's entry for the same status is shown within that one.
   const lateEntries = tripEvents.filter(
@@ -70,6 +71,7 @@ export function createTimelineItems(delivery: Delivery, formatter: Formatter): T
       describeEvent(event, delivery, formatter),
       event.recordedBy && `Recorded by ${event.recordedBy}`,
       lateEntry && `Driver’s own entry: ${formatter.formatShortDayTime(lateEntry.at, timeZone)}`,
+      ...(tripEvents.includes(event) ? describeTimeOnSite(delivery, event.type, now, formatter) : []),
     ];
     const progressState = event === currentEvent ? 'current' : 'done';
     return {

@@ -1,6 +1,7 @@
 import { SEARCH_RADIUS_KM } from '@fleetbook/domain/capacity/capacity.schemas';
 import { calculatePrice } from '@fleetbook/domain/capacity/price';
 import { type Slot, slotUpdateSchema } from '@fleetbook/domain/fleet/slots.schemas';
+import { FREE_WAITING_HOURS } from '@fleetbook/domain/waiting/waiting-time';
 import { useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 
@@ -66,6 +67,16 @@ export function SlotFields({ form, currency }: SlotFieldsProps): ReactNode {
           </form.AppField>
         </FieldRow>
         <ExamplePrices form={form} currency={currency} />
+        <form.AppField name="waitingRatePerHour">
+          {(field) => (
+            <field.NumberField
+              label="Waiting rate per hour"
+              hint={`Optional. Charged after ${FREE_WAITING_HOURS} free hours at each stop.`}
+              kind="decimal"
+              suffix={currency}
+            />
+          )}
+        </form.AppField>
       </Card>
     </>
   );

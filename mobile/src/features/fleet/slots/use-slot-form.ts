@@ -16,6 +16,7 @@ export function useSlotForm(
     toInput: ({ base, ...values }) => ({
       ...values,
       truckId,
+      waitingRatePerHour: values.waitingRatePerHour || null,
       baseLat: base?.lat,
       baseLng: base?.lng,
       baseName: base?.name,
