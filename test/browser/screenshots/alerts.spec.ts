@@ -91,7 +91,8 @@ test('alerts on the list and the detail', async ({ page }) => {
 test('reporting a problem', async ({ page }) => {
   const { driver, delivery } = await createLateTrip(server);
   await openApp(page, { user: driver, path: `/trips/${delivery.id}` });
-  await pressButton(page, 'Share location');
+  await page.waitForFunction(() => 'fleetbookPreview' in window);
+  await page.evaluate(() => window.fleetbookPreview.setSwitch('denyLocation', false));
   await expect(page.getByText('Sharing location')).toBeVisible();
   await captureWith(page, /^ETA/, 'problems', 'trip');
 

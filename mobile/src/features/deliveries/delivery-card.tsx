@@ -38,12 +38,12 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   };
   return (
     <Card onPress={() => router.push(`/deliveries/${delivery.id}`)}>
-      <SplitRow>
+      <SplitRow align="flex-start">
         <Row wrap style={styles.leading}>
           <StatusPill status={status} booking={booking} />
           <AlertPills delivery={delivery} now={now} />
         </Row>
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" style={styles.reference}>
           {delivery.reference}
         </Text>
       </SplitRow>
@@ -82,4 +82,8 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ leading: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({
+  leading: { flexGrow: 1, flexBasis: 160 },
+  // Centred on the first line of pills.
+  reference: { marginTop: 3 },
+});
