@@ -11,6 +11,8 @@ export default defineConfig({
           globalSetup: 'test/support/server/global-setup.ts',
           // Each file has a database and server of its own, so files can share loaded modules.
           isolate: false,
+          // No test here crashes PostgreSQL, so a commit need not wait for the disk.
+          env: { PGOPTIONS: '-c synchronous_commit=off' },
           expect: { poll: { timeout: 20_000 } },
           testTimeout: 60_000,
           hookTimeout: 120_000,

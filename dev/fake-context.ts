@@ -31,6 +31,8 @@ export function createFakeContext(databaseUrl: string, clock: ServerContext['clo
       trustedProxyCount: 0,
       signInRequestsPerIpPerHour: 100_000,
       signInCodesPerEmailPerHour: 1000,
+      // The fixed code is no secret, and every test signs in several users.
+      signInCodeHashCost: 16,
     },
   };
   return context;

@@ -30,6 +30,8 @@ export interface ServerContext {
     trustedProxyCount: number;
     signInRequestsPerIpPerHour: number;
     signInCodesPerEmailPerHour: number;
+    /** scrypt's cost parameter N, a power of 2. A change invalidates the codes that are not yet used. */
+    signInCodeHashCost: number;
   };
 }
 

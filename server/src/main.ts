@@ -18,6 +18,7 @@ import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 
 const SIGN_IN_CODES_PER_EMAIL_PER_HOUR = 5;
+const SIGN_IN_CODE_HASH_COST = 16_384;
 
 function createContext(environment: Environment): ServerContext {
   const logger = createLogger(environment.LOG_LEVEL);
@@ -49,6 +50,7 @@ function createContext(environment: Environment): ServerContext {
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       signInRequestsPerIpPerHour: environment.SIGN_IN_REQUESTS_PER_IP_PER_HOUR,
       signInCodesPerEmailPerHour: SIGN_IN_CODES_PER_EMAIL_PER_HOUR,
+      signInCodeHashCost: SIGN_IN_CODE_HASH_COST,
     },
   };
 }

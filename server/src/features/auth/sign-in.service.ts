@@ -1,4 +1,4 @@
-import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { randomBytes, scrypt, type ScryptOptions, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import type { Session, SessionInput, SignInCodeInput } from '@fleetbook/domain/auth/auth.schemas';
@@ -14,10 +14,10 @@ import { createSignInEmail } from './sign-in-email';
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-const deriveKey = promisify<string, Buffer, number, Buffer>(scrypt);
+const deriveKey = promisify<string, Buffer, number, ScryptOptions, Buffer>(scrypt);
 
-function hashCode(code: string, salt: Buffer): Promise<Buffer> {
-  return deriveKey(code, salt, 32);
+function hashCode({ settings }: ServerContext, code: string, salt: Buffer): Promise<Buffer> {
+  return deriveKey(code, salt, 32, { cost: settings.signInCodeHashCost });
 }
 
 export async function sendSignInCode(
@@ -37,7 +37,7 @@ export async function sendSignInCode(
   await replaceSignInCode(context.database, {
     email,
     salt,
-    codeHash: await hashCode(code, salt),
+    codeHash: await hashCode(context, code, salt),
     attemptCount: 0,
     expiresAt: addMinutes(context.clock.now(), CODE_LIFETIME_MINUTES).toISOString(),
   });
@@ -61,7 +61,7 @@ export async function signIn(
   const invalidCodeError = new ApiError('invalid-sign-in-code', 'The code is wrong, expired or already used');
 
   const storedCode = await claimSignInAttempt(context.database, email, MAX_ATTEMPT_COUNT, now);
-  if (!storedCode || !timingSafeEqual(await hashCode(code, storedCode.salt), storedCode.codeHash)) {
+  if (!storedCode || !timingSafeEqual(await hashCode(context, code, storedCode.salt), storedCode.codeHash)) {
     throw invalidCodeError;
   }
 
