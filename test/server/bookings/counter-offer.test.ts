@@ -1,4 +1,4 @@
-import { getBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
+import { acceptBooking, getBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import {
   acceptCounterOffer,
   createCounterOffer,
@@ -79,6 +79,20 @@ test('assigns the offered driver at the offered price when the shipper accepts',
   const accepted = await acceptCounterOffer(shipper, booking.id);
 
   expect(accepted).toMatchObject({ state: 'accepted', price: '910.00', driverId: input.driverId });
+});
+
+test('answers a repeated acceptance with the same booking', async () => {
+  const { shipper, booking } = await createCounteredBooking(server);
+  const accepted = await acceptCounterOffer(shipper, booking.id);
+
+  expect(await acceptCounterOffer(shipper, booking.id)).toEqual(accepted);
+});
+
+test('refuses acceptance once the carrier has accepted the requested price instead', async () => {
+  const { shipper, carrier, booking, input } = await createCounteredBooking(server);
+  await acceptBooking(carrier, booking.id, { driverId: input.driverId });
+
+  await expect(acceptCounterOffer(shipper, booking.id)).rejects.toMatchObject({ code: 'invalid-transition' });
 });
 
 test('tells the carrier that the shipper accepted', async () => {

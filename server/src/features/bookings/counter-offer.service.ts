@@ -66,7 +66,8 @@ export function acceptCounterOffer(context: RequestContext, bookingId: string): 
     const truck = await lockTruck(transaction, request.carrierId, request.truckId);
     const driver = await lockDriver(transaction, request.carrierId, driverId);
     const { delivery, booking } = await lockDeliveryAndBooking(transaction, request);
-    if (booking.state === 'accepted') return readBooking(transaction, member, bookingId);
+    const isReplay = booking.state === 'accepted' && booking.price === price;
+    if (isReplay) return readBooking(transaction, member, bookingId);
 
     assertBookingTransition(booking, 'accepted');
     assertPickupWindowOpen(delivery.pickup, clock.now());
