@@ -11,6 +11,7 @@ import { seedAlerts } from './demo-alerts';
 import { seedDemoCompanies } from './demo-companies';
 import { seedCounterOffer } from './demo-counter-offer';
 import { seedRequestsAndDrafts, seedTrips, seedUpcomingJobs } from './demo-deliveries';
+import { seedImportedDrafts } from './demo-import';
 import { seedHistory } from './demo-invoices';
 import { seedEmptySearch, seedRecords, seedReturnLoads } from './demo-matching';
 import { seedTrackingLinks, seedWaitingInvoice } from './demo-waiting';
@@ -53,6 +54,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     await seedReturnLoads(clock, companies);
     await seedEmptySearch(clock, companies);
     await seedRequestsAndDrafts(clock, companies);
+    await seedImportedDrafts(clock, companies);
 
     for (const sweep of Object.values(SWEEPS)) await sweep(context);
     await runQueuedTasks(context);

@@ -38,6 +38,9 @@ test.each([
   ['2027-04-03T08:00:00.000Z', { dateText: '2027-04-03', time: '08:00', offset: 'Z' }],
   ['2027-04-03 08:00+02:00', { dateText: '2027-04-03', time: '08:00', offset: '+02:00' }],
   ['03.04.27', { dateText: '03.04.27' }],
+  ['46450', { dateText: '2027-03-04' }],
+  ['46450.7083333333', { dateText: '2027-03-04', time: '17:00' }],
+  ['0.25', { dateText: '0.25' }],
   ['25:00', { dateText: '25:00' }],
 ])('splits %s into its date and time', (text, expected) => {
   expect(splitDateTime(text)).toEqual(expected);

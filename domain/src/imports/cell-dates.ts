@@ -20,6 +20,8 @@ interface DateTimeParts {
 /** Places a two-digit year between 2000 and 2099. */
 const REFERENCE_DATE = new Date(2050, 0, 1);
 
+const MINUTES_PER_DAY = 1440;
+
 const TIME_PATTERN =
   /(?:^|[\sT])(\d{1,2}(?:[:.h]\d\d(?::\d\d(?:\.\d+)?)?(?:\s?[ap]\.?m\.?)?|\s?[ap]\.?m\.?))\s?(Z|UTC|[+-]\d\d:\d\d)?$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
@@ -35,10 +37,20 @@ function parseFirstMatch(text: string, formats: string[], outputFormat: string):
   return undefined;
 }
 
+/** A date cell that has lost its format shows days since the end of 1899, with the time as their fraction. */
+function convertSerialDate(text: string): string {
+  if (!/^\d{5}([.,]\d+)?$/.test(text)) return text;
+  const minuteCount = Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY);
+  const timestamp = new Date(Date.UTC(1899, 11, 30, 0, minuteCount)).toISOString();
+  return timestamp.slice(0, minuteCount % MINUTES_PER_DAY === 0 ? 10 : 16);
+}
+
 /** Separates a trailing time, such as 08:00, 8.30 or 2 pm, from the date before it. */
-export function splitDateTime(text: string): DateTimeParts {
+export function splitDateTime(cellText: string): DateTimeParts {
+  const text = convertSerialDate(cellText.normalize('NFKC'));
   const match = TIME_PATTERN.exec(text);
-  if (match?.[1] === undefined) return { dateText: text };
+  // 0.25 is also how a spreadsheet stores 06:00.
+  if (match?.[1] === undefined || text.startsWith('0.')) return { dateText: text };
 
   const timeText = match[1]
     .replace(/^(\d+)[.h](?=\d)/i, '$1:')

@@ -9,7 +9,7 @@ const COMMA_PATTERN = /^[+-]?(\d+|[1-9]\d{0,2}([. '’]\d{3})+)(,\d+)?$/;
 
 /** "1.234,5" has one reading, "8 000" two equal ones and "1.234" two different ones. */
 export function readNumber(text: string): NumberReadings {
-  const digits = text.replace(/\s/g, ' ').replace('−', '-');
+  const digits = text.normalize('NFKC').replace('−', '-');
   return {
     ...(POINT_PATTERN.test(digits) && { point: Number(digits.replace(/[, '’]/g, '')) }),
     ...(COMMA_PATTERN.test(digits) && { comma: Number(digits.replace(/[. '’]/g, '').replace(',', '.')) }),

@@ -59,6 +59,10 @@ test.each([
     [HEADER_LINE, DATA_LINES[0], '', ',,,', HEADER_LINE, DATA_LINES[1]].join('\n'),
   ],
   [
+    'a row of units and a total',
+    [HEADER_LINE, `${','.repeat(13)}kg,-,`, ...DATA_LINES, `Total${','.repeat(13)}16001,36,`].join('\n'),
+  ],
+  [
     'other date spellings',
     CSV.replaceAll('2027-01-25', '25.01.2027').replaceAll('2027-12-28', '28 Dec 2027'),
   ],

@@ -1,4 +1,5 @@
 import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
+import { formatTemperatureRange } from '@fleetbook/domain/deliveries/temperature-range';
 import type { ImportProblem, ImportRow } from '@fleetbook/domain/imports/imports.schemas';
 import type { ComponentProps, ReactElement } from 'react';
 
@@ -39,9 +40,14 @@ export function RowCard({ row }: { row: ImportRow }): ReactElement {
             dropoff={describeStop(delivery.dropoff, formatter)}
           />
           <Text variant="caption" tone="secondary">
-            {[delivery.cargo, formatLoad(delivery, formatter), TRUCK_TYPE_LABELS[delivery.truckType]].join(
-              ' · ',
-            )}
+            {[
+              delivery.cargo,
+              formatLoad(delivery, formatter),
+              TRUCK_TYPE_LABELS[delivery.truckType],
+              formatTemperatureRange(delivery),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </>
       )}

@@ -17,6 +17,7 @@ import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const TOTAL_LABEL = /^(grand total|subtotal|totals?|sum):?$/i;
 const MAX_LISTED_NAME_COUNT = 30;
 
 export interface TableColumn {
@@ -107,9 +108,16 @@ function listColumns(headers: string[]): TableColumn[] {
   return columns;
 }
 
-/** False for an empty row and for a repeated header. */
+/** False for an empty row, a repeated header, a row of units and a total. */
 function isDataRow(row: Cell[], columns: TableColumn[]): boolean {
-  return columns.some(({ index, header }) => !['', header].includes(String(row[index] ?? '').trim()));
+  const filledColumns = columns.filter(
+    ({ index, header }) => !['', '-', 'kg', '°C', header].includes(String(row[index] ?? '').trim()),
+  );
+  if (filledColumns.length === 0) return false;
+
+  const isTotal = row.some((cell) => TOTAL_LABEL.test(String(cell).trim()));
+  // A delivery can also hold the word, as a name, but it has both towns.
+  return !isTotal || filledColumns.filter(({ column }) => column.endsWith('.town')).length === 2;
 }
 
 function readCells(row: Cell[], columns: TableColumn[], headerWidth: number): TableRow['cells'] {
