@@ -59,10 +59,12 @@ export function doubleTextSize(page: Page) {
       '[dir="auto"], [dir="auto"] span, input, textarea',
     );
     const sizes = [...elements].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      const scale =
-        maxScaleByFontSize[fontSize] ??
-        (element.closest('[role="tab"], [role="progressbar"], [aria-hidden="true"]') ? 1.2 : 2);
+      const { fontSize, lineHeight, textAlign } = getComputedStyle(element);
+      const isScreenTitle = element.role === 'heading' && textAlign === 'center' && fontSize === '17px';
+      const scale = isScreenTitle
+        ? 1.5
+        : (maxScaleByFontSize[fontSize] ??
+          (element.closest('[role="tab"], [role="progressbar"], [aria-hidden="true"]') ? 1.2 : 2));
       return { element, fontSize, lineHeight, scale };
     });
     for (const { element, fontSize, lineHeight, scale } of sizes) {
