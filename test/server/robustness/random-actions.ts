@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getNextDriverStatus } from '@fleetbook/domain/deliveries/delivery-status';
 import * as bookings from '@fleetbook/mobile/src/features/bookings/bookings.api';
+import * as counterOffers from '@fleetbook/mobile/src/features/bookings/counter-offer.api';
 import * as companies from '@fleetbook/mobile/src/features/companies/companies.api';
 import * as deliveries from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
 import { updateDriver } from '@fleetbook/mobile/src/features/fleet/drivers.api';
@@ -10,6 +11,7 @@ import { updateTruck } from '@fleetbook/mobile/src/features/fleet/trucks.api';
 import * as invoices from '@fleetbook/mobile/src/features/invoices/invoices.api';
 import * as payments from '@fleetbook/mobile/src/features/payments/payments.api';
 import { closeTrip, undoArrival } from '@fleetbook/mobile/src/features/tracking/tracking.api';
+import { sweepAlerts } from '@fleetbook/server/features/alerts/alerts.jobs';
 import { sweepUnansweredRequests } from '@fleetbook/server/features/bookings/bookings.jobs';
 import { sweepOverdueInvoices } from '@fleetbook/server/features/invoices/invoices.jobs';
 
@@ -46,6 +48,15 @@ export const JOB_ACTIONS = {
   accept: ({ manager, drivers }, job, pick) =>
     bookings.acceptBooking(manager, job.bookingId, { driverId: pick(drivers).driverId }),
   decline: ({ carrier }, job) => bookings.declineBooking(carrier, job.bookingId, {}),
+  counter: ({ manager, drivers }, job, pick) =>
+    counterOffers.createCounterOffer(manager, job.bookingId, {
+      price: '999.00',
+      driverId: pick(drivers).driverId,
+    }),
+  acceptCounter: ({ dispatcher }, job) => counterOffers.acceptCounterOffer(dispatcher, job.bookingId),
+  declineCounter: ({ shipper }, job) => counterOffers.declineCounterOffer(shipper, job.bookingId),
+  handBack: ({ carrier }, job) => bookings.handBackBooking(carrier, job.bookingId, { reason: 'No truck.' }),
+  raiseAlerts: (world) => runSweep(world, sweepAlerts, 20),
   expire: (world) => runSweep(world, sweepUnansweredRequests, 30),
   reassign: ({ carrier, drivers, trucks }, job, pick) =>
     bookings.reassignBooking(carrier, job.bookingId, {
@@ -78,11 +89,21 @@ const UNPAID = ['pay', 'pay', 'recordTransfer', 'cancelPayment', 'voidInvoice', 
 /** The actions that compete at each stage of a job. The first is always among them, so that jobs make progress. */
 export const ACTION_NAMES_BY_STAGE = {
   draft: ['book', 'book', 'book', 'edit', 'edit', 'deleteDraft'],
-  requested: ['accept', 'accept', 'accept', 'edit', 'decline', 'withdraw', 'expire'],
+  requested: ['accept', 'accept', 'counter', 'counter', 'edit', 'decline', 'withdraw', 'expire'],
+  countered: ['acceptCounter', 'accept', 'counter', 'declineCounter', 'withdraw', 'expire'],
   booked: ['reassign', 'withdraw', ...ADVANCE],
-  assigned: ['advanceAsManager', ...ADVANCE, 'reassign', 'reassign', 'withdraw', 'cancelDelivery'],
+  assigned: [
+    'advanceAsManager',
+    ...ADVANCE,
+    'reassign',
+    'reassign',
+    'withdraw',
+    'cancelDelivery',
+    'handBack',
+    'raiseAlerts',
+  ],
   atPickup: ['advanceAsManager', ...ADVANCE, 'ping', 'reassign', 'undoArrival', 'cancelDelivery'],
-  inTransit: ['advanceAsManager', ...ADVANCE, 'ping', 'reassign', 'edit'],
+  inTransit: ['advanceAsManager', ...ADVANCE, 'ping', 'reassign', 'edit', 'raiseAlerts'],
   atDropoff: ['advanceAsManager', ...ADVANCE, 'ping', 'reassign', 'closeTrip'],
   delivered: ['createInvoice', ...ADVANCE],
   invoiceDraft: ['issue', 'issue', 'createInvoice', 'deleteInvoice'],

@@ -5,11 +5,17 @@ import { text } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+/** Resolves with undefined when the client is killed in the middle of its request. */
+export function readBody(incoming) {
+  return text(incoming).catch(() => undefined);
+}
+
 /** `respond` gets { url, headers, body } and returns { status?, json }, or undefined to never answer. */
 export async function startHttpServer(respond) {
   const requests = [];
   const server = createServer(async (incoming, response) => {
-    const bodyText = await text(incoming);
+    const bodyText = await readBody(incoming);
+    if (bodyText === undefined) return;
     const request = {
       url: new URL(incoming.url, 'http://localhost'),
       headers: incoming.headers,
@@ -39,9 +45,11 @@ export async function startSmtpServer(options = {}) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onData: async (stream, _session, done) => {
-      emails.push(await simpleParser(stream));
-      done();
+    onData: (stream, _session, done) => {
+      simpleParser(stream).then((email) => {
+        emails.push(email);
+        done();
+      }, done);
     },
     ...options,
   });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
 
 import { TEST_CARDS } from '../../../dev/fakes/server/test-cards';
+import { readBody } from './loopback-servers';
 
 export const STRIPE_SECRETS = { secretKey: 'sk_test_loopback', webhookSecret: 'whsec_loopback' };
 
@@ -95,7 +95,8 @@ export async function startLoopbackStripe() {
   }
 
   const server = createServer(async (incoming, response) => {
-    const body = await text(incoming);
+    const body = await readBody(incoming);
+    if (body === undefined) return;
     const path = new URL(incoming.url, 'http://localhost').pathname;
     const params = path.startsWith('/v2')
       ? JSON.parse(body || '{}')

@@ -41,6 +41,10 @@ const VIOLATION_QUERIES = {
       select count(*) from invoices where booking_id = b.id and state <> 'void'
     ) invoiced
     where invoiced.count <> has_invoice::int or (has_invoice and not is_delivered)`,
+  "a carrier's record counts each delivered job once": `
+    select id from companies left join carrier_records on carrier_id = id
+    where coalesce(delivered_count, 0) <> (
+      select count(*) from bookings where bookings.carrier_id = companies.id and is_delivered)`,
   'invoice numbers are consecutive': `
     select carrier_id as id from invoices where number is not null
     group by carrier_id, split_part(number, '-', 1) having max(split_part(number, '-', 2)::int) <> count(*)`,
