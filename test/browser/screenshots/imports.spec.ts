@@ -48,8 +48,11 @@ test('import: choosing a file', async ({ page }) => {
   await captureWith(page, 'larger than 5', 'import', 'too-large');
   await holdRequests(page, 'POST /v1/imports');
   await chooseFile(page, SAMPLE);
-  await captureWith(page, 'Choose file', 'import', 'submitting');
+  await captureWith(page, 'Reading the file', 'import', 'submitting');
 
+  await setNarrowViewport(page);
+  await openApp(page, { user: shipper, path: '/deliveries?group=draft' });
+  await captureWith(page, 'Berlin, DE', 'import', 'entry-narrow');
   await openApp(page, { user: shipper, path: '/imports/new' });
   await expect(page.getByText('Share the template')).toBeVisible();
   await setOffline(page);
@@ -112,6 +115,10 @@ test('import: other states of the preview', async ({ page }) => {
   await captureWith(page, 'No longer available', 'import-preview', 'gone');
 
   const preview = await previewRows(shipper, buildRows(3).reverse());
+  const restoreRequests = await failRequests(page, 'POST /v1/imports/*/check');
+  await openPreview(preview);
+  await captureWith(page, /^(Retry|Try again)$/, 'import-preview', 'error');
+  await restoreRequests();
   await openPreview(preview);
   await expect(page.getByText('PO-3')).toBeVisible();
   await setOffline(page);

@@ -24,7 +24,7 @@ export function listPeriods(today: string): [Period, ...Period[]] {
   return [
     { label: 'This month', ...getMonth(today) },
     { label: 'Last month', ...getMonth(addCalendarDays(getMonthStart(today), -1)) },
-    { label: 'This year', from: `${year}-01-01`, to: `${year}-12-31` },
-    { label: 'Last year', from: `${year - 1}-01-01`, to: `${year - 1}-12-31` },
+    { label: String(year), from: `${year}-01-01`, to: `${year}-12-31` },
+    { label: String(year - 1), from: `${year - 1}-01-01`, to: `${year - 1}-12-31` },
   ];
 }

@@ -32,6 +32,13 @@ import { useUploadImport } from './imports.queries';
 
 const MAX_SIZE_TEXT = `${MAX_IMPORT_BYTES / 1_000_000}\u00a0MB`;
 
+const LABEL_BY_STATUS = {
+  idle: 'Choose file',
+  pending: 'Reading the file',
+  error: 'Choose another file',
+  success: 'Choose file',
+};
+
 export function ChooseFileScreen(): ReactElement {
   const { documentPicker } = useDependencies();
   const formatter = useFormatter();
@@ -51,7 +58,7 @@ export function ChooseFileScreen(): ReactElement {
     <>
       {upload.isError && <UploadError error={upload.error} fileName={upload.variables.name} />}
       <Button
-        label={upload.isError ? 'Choose another file' : 'Choose file'}
+        label={LABEL_BY_STATUS[upload.status]}
         icon={FileUp}
         onPress={chooseFile}
         isLoading={upload.isPending}
@@ -75,7 +82,7 @@ export function ChooseFileScreen(): ReactElement {
         </Card>
         <Section
           title="Each row needs"
-          footnote={`Columns can be in any order. Up to ${formatter.formatCount(MAX_IMPORT_ROW_COUNT, 'row')} and ${MAX_SIZE_TEXT}.`}
+          footnote={`Any column order. Up to ${formatter.formatCount(MAX_IMPORT_ROW_COUNT, 'row')} and ${MAX_SIZE_TEXT}.`}
         >
           <ListRow
             icon={MapPin}

@@ -21,7 +21,7 @@ import { Questions } from './questions';
 import { RowCard } from './row-card';
 import { APPEARANCE_BY_STATE } from './row-states';
 
-export const PREVIEW_TITLE = 'Check the rows';
+export const PREVIEW_TITLE = 'Preview';
 
 const FILTER_STATES = ['problem', 'ready', 'duplicate'] as const;
 

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from '../layout';
 import { Heading } from '../text';
 import { sizes, spacing } from '../tokens';
 import { ScreenFrame, type ScreenSlots } from './screen-frame';
+
+/** Below this width, a title and three buttons fit only with a smaller gap. */
+const NARROW_WIDTH = 360;
 
 interface TabScreenProps extends ScreenSlots {
   title: string;
@@ -14,10 +17,11 @@ interface TabScreenProps extends ScreenSlots {
 
 /** A top-level screen with a large title. Its child is a PagedList or ScrollContent. */
 export function TabScreen({ title, actions, ...slots }: TabScreenProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <ScreenFrame
       header={
-        <Row style={styles.header}>
+        <Row gap={isNarrow ? 'xs' : 'sm'} style={styles.header}>
           <Heading variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
             {title}
           </Heading>

@@ -23,13 +23,9 @@ export function createEncodingQuestion(bytes: Buffer): Question {
     if (words.add(word).size === SAMPLE_WORD_COUNT) break;
   }
   const sample = Buffer.from([...words].join(', '), 'latin1');
-
-  return {
-    id: ENCODING_QUESTION_ID,
-    title: 'Which spelling is right?',
-    options: Object.entries(NAME_BY_ENCODING).map(([encoding, name]) => ({
-      value: encoding,
-      label: `${iconv.decode(sample, encoding)} (${name})`,
-    })),
-  };
+  const options = Object.entries(NAME_BY_ENCODING)
+    .map(([encoding, name]) => ({ value: encoding, label: `${iconv.decode(sample, encoding)} (${name})` }))
+    // The replacement character marks a byte that the encoding does not define.
+    .filter(({ label }) => !label.includes('\ufffd'));
+  return { id: ENCODING_QUESTION_ID, title: 'Which spelling is right?', options };
 }
