@@ -22,9 +22,11 @@ export function ProfileCard(): ReactNode {
       <Row gap="md">
         {!isTextLarge && <Avatar name={member.displayName} size="large" />}
         <Column fill gap="none">
-          <Text variant="bodyStrong">{member.displayName}</Text>
+          <Text variant="bodyStrong" numberOfLines={isTextLarge ? 4 : 2}>
+            {member.displayName}
+          </Text>
           <Text variant="caption">{describeRole(member)}</Text>
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" numberOfLines={isTextLarge ? 2 : 1}>
             {email}
           </Text>
         </Column>
