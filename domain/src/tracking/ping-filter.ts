@@ -47,7 +47,7 @@ export function selectTripPings(
     );
     if (!isInTrip || atMs >= MAX_TIME_MS) return [];
 
-    const at = new Date(atMs).toISOString();
+    const at = isNormalized(ping.at) ? ping.at : new Date(atMs).toISOString();
     return {
       lat: ping.lat,
       lng: ping.lng,
@@ -61,6 +61,11 @@ export function selectTripPings(
   });
   // UTC timestamps sort as text.
   return tripPings.sort((first, second) => Number(first.at > second.at) - Number(first.at < second.at));
+}
+
+/** True for the form of `toISOString`, which the app sends. Formatting it again is the costliest step of a ping. */
+function isNormalized(timestamp: string): boolean {
+  return /\.\d{3}Z$/.test(timestamp);
 }
 
 function isPosition(ping: PingInput): boolean {

@@ -50,7 +50,13 @@ function applyStyle(document: PDFKit.PDFDocument, { text, style, color }: Paragr
 }
 
 function getTextOptions({ width, align }: Column): PDFKit.Mixins.TextOptions {
-  return { width, align, lineGap: 2.5, features: align === 'right' ? ['tnum'] : undefined };
+  return { width, align, lineGap: 2.5, features: align === 'right' ? createNumberFeatures() : undefined };
+}
+
+/** Text with features bypasses PDFKit's layout cache, and Inter's contextual alternates are slow to match. */
+function createNumberFeatures(): PDFKit.Mixins.OpenTypeFeatures[] {
+  // PDFKit passes an object on to fontkit, which modifies it. The type declarations allow only an array.
+  return { tnum: true, calt: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
 }
 
 export function measureRow(document: PDFKit.PDFDocument, columns: Column[]): number {

@@ -51,9 +51,9 @@ function createSessionLoader({ database, pool }: DatabaseConnection): SessionLoa
 /** Reads the sessions of concurrent requests with one query. */
 export function loadSession(
   connection: DatabaseConnection,
-  tokenHash: Buffer,
+  tokenHash: string,
 ): Promise<StoredSession | undefined> {
   const loader = loaderByDatabase.get(connection.database) ?? createSessionLoader(connection);
   loaderByDatabase.set(connection.database, loader);
-  return loader.load(tokenHash.toString('hex'));
+  return loader.load(tokenHash);
 }

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 import type { Session } from '@fleetbook/domain/auth/auth.schemas';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
@@ -11,13 +11,13 @@ import { loadSession } from './session-loader';
 
 export const MAX_IDLE_TIME_MS = 90 * millisecondsInDay;
 
-function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+function hashToken(token: string): string {
+  return hash('sha256', token, 'hex');
 }
 
 export async function createSession(transaction: Transaction, userId: string, now: Date): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
-  await insertSession(transaction, userId, hashToken(token), now);
+  await insertSession(transaction, userId, Buffer.from(hashToken(token), 'hex'), now);
   return { token };
 }
 
