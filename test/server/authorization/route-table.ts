@@ -14,6 +14,8 @@ interface RouteExpectation {
   refusalCodes?: string[];
   /** The fields in which an id of another company is valid. */
   sharedIdFields?: string[];
+  /** The route returns a record that other companies are meant to see, such as a carrier's profile. */
+  returnsSharedRecord?: boolean;
   /** The route changes its caller's session or membership, so it needs actors of its own. */
   changesCaller?: boolean;
 }

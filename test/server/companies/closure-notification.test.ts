@@ -1,4 +1,4 @@
-import { leaveCompany } from '@fleetbook/mobile/src/features/companies/companies.api';
+import { leaveCompany } from '@fleetbook/mobile/src/features/companies/account.api';
 import { expect, test } from 'vitest';
 
 import { createJobWithoutApp } from '../../support/server/booking-factories';

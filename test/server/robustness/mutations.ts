@@ -83,7 +83,8 @@ export function createMutationArbitraries({ method, schema = {} }, request) {
     ...fields.map((field) =>
       createValueArbitrary(field, request).map((value) => ({ path: field.path, value })),
     ),
-    ...(method === 'GET' ? [] : [BODY_MUTATIONS, CONTENT_TYPE_MUTATIONS]),
+    ...(method === 'GET' ? [] : [BODY_MUTATIONS]),
+    ...(request.body === undefined ? [] : [CONTENT_TYPE_MUTATIONS]),
   ];
 }
 

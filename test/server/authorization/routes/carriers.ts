@@ -7,10 +7,12 @@ export const ROUTES: RouteTable = {
   'GET /v1/carriers': { allowed: ANY_SHIPPER_OFFICE },
   'GET /v1/carriers/:id': {
     allowed: ANY_SHIPPER_OFFICE,
+    returnsSharedRecord: true,
     createRequest: ({ carrier }) => ({ params: { id: carrier.company.id } }),
   },
   'PUT /v1/carriers/:id/preference': {
     allowed: ANY_SHIPPER_OFFICE,
+    returnsSharedRecord: true,
     createRequest: ({ carrier }) => ({
       params: { id: carrier.company.id },
       body: { preference: 'preferred' },
