@@ -7,10 +7,20 @@ import {
 import { getLocalDate } from '@fleetbook/domain/common/time-zones';
 import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 import { hasPermission } from '@fleetbook/domain/companies/permissions';
-import { type NotNull, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { DeliveryRow } from '../deliveries/deliveries.queries';
+
+const SAMPLED_STATES = ['paid', 'overdue'] as const;
+
+interface SampledInvoice {
+  shipperId: string;
+  issueDate: string;
+  dueDate: string;
+  paidAt: string | null;
+  timeZone: string;
+}
 
 /** Returns insights by delivery id, for the open requests among `deliveries`. Only a carrier's office gets any. */
 export async function readRequestInsights(
@@ -44,27 +54,21 @@ async function readPaymentRecords(
   database: Database,
   shipperIds: string[],
 ): Promise<Map<string, PaymentRecord>> {
-  const invoices = await database
-    .selectFrom('companies')
-    .crossJoin(
-      sql<{ state: 'paid' | 'overdue' }>`(select unnest('{paid,overdue}'::invoice_state[]) as state)`.as(
-        'states',
-      ),
-    )
-    .crossJoinLateral(({ selectFrom }) =>
-      selectFrom('invoices')
+  // One subquery per shipper and state. In a join, the planner assumes an average shipper and sorts all its invoices.
+  const subqueries = shipperIds.flatMap((shipperId) =>
+    SAMPLED_STATES.map((state) =>
+      database
+        .selectFrom('invoices')
         .select(['shipperId', 'issueDate', 'dueDate', 'paidAt'])
         .select(sql<string>`frozen_carrier ->> 'timeZone'`.as('timeZone'))
-        .whereRef('invoices.shipperId', '=', 'companies.id')
-        .whereRef('invoices.state', '=', 'states.state')
+        .where((builder) => builder.and({ shipperId, state }))
         .orderBy('listedAt', 'desc')
-        .limit(PAYMENT_SAMPLE_SIZE)
-        .as('latest'),
-    )
-    .selectAll('latest')
-    .where('companies.id', 'in', shipperIds)
-    .$narrowType<{ issueDate: NotNull }>()
-    .execute();
+        .limit(PAYMENT_SAMPLE_SIZE),
+    ),
+  );
+  const { rows: invoices } = await sql<SampledInvoice>`${sql.join(subqueries, sql` union all `)}`.execute(
+    database,
+  );
 
   return new Map(
     shipperIds.map((shipperId) => {

@@ -21,21 +21,23 @@ export interface Candidate extends SlotTerms, Coordinates {
   emptyKmSaved?: number;
 }
 
-/** Selects the published slots of the delivery's truck type and pickup date. */
+/** Selects the published slots of the delivery's truck type. */
 function selectOpenSlots(
   database: Database,
-  { pickup, truckType }: DeliveryRow,
+  { truckType }: DeliveryRow,
   slotId: string | undefined,
 ): SelectQueryBuilder<DB, 'slots', SlotTerms> {
-  const pickupDate = getLocalDate(pickup.windowStart, pickup.timeZone);
   return database
     .selectFrom('slots')
     .select(['slots.id as slotId', 'slots.carrierId', 'slots.truckId'])
     .select(['slots.ratePerKm', 'slots.minCharge', 'slots.currency'])
     .where('published', '=', sql.lit(true))
-    .where(sql<SqlBool>`daterange(from_date, to_date, '[]') @> ${pickupDate}::date`)
     .where('truckType', '=', truckType)
     .where((builder) => builder.and({ 'slots.id': slotId }));
+}
+
+function getPickupDate({ pickup }: DeliveryRow): string {
+  return getLocalDate(pickup.windowStart, pickup.timeZone);
 }
 
 function isInSearchBox(point: Expression<unknown>, pickup: Coordinates): Expression<SqlBool> {
@@ -54,6 +56,7 @@ export function readBaseCandidates(
 ): Promise<Candidate[]> {
   return selectOpenSlots(database, delivery, slotId)
     .select(['baseLat as lat', 'baseLng as lng'])
+    .where(sql<SqlBool>`daterange(from_date, to_date, '[]') @> ${getPickupDate(delivery)}::date`)
     .where(isInSearchBox(sql`point(base_lng, base_lat)`, delivery.pickup))
     .execute();
 }
@@ -65,10 +68,14 @@ export async function readReturnCandidates(
   slotId?: string,
 ): Promise<Candidate[]> {
   const { windowStart, windowEnd } = delivery.pickup;
+  const pickupDate = getPickupDate(delivery);
   const rows = await selectOpenSlots(database, delivery, slotId)
     .innerJoin('bookings as job', 'job.truckId', 'slots.truckId')
     .select(['job.endLat as lat', 'job.endLng as lng', 'baseLat', 'baseLng'])
     .where('acceptsReturnLoads', '=', sql.lit(true))
+    // Not a daterange: the planner would then scan slots_search, without a location, once per job.
+    .where('fromDate', '<=', pickupDate)
+    .where('toDate', '>=', pickupDate)
     .where('job.state', '=', sql.lit('accepted'))
     .where('job.endsAt', '>=', subHours(windowStart, 24 * RETURN_LOAD_MAX_GAP_DAYS).toISOString())
     .where('job.endsAt', '<', windowEnd)
