@@ -20,8 +20,9 @@ import { invoiceRoutes } from './features/invoices/invoices.routes';
 import { notificationRoutes } from './features/notifications/notifications.routes';
 import { paymentRoutes } from './features/payments/payments.routes';
 import { placeRoutes } from './features/places/places.routes';
-import { trackingRoutes } from './features/tracking/tracking.routes';
+import { problemRoutes } from './features/problems/problems.routes';
 import { trackingLinkRoutes } from './features/tracking-links/tracking-links.routes';
+import { trackingRoutes } from './features/tracking/tracking.routes';
 import { waitingRoutes } from './features/waiting/waiting.routes';
 import { checkAccess } from './http/access';
 import { handleError } from './http/error-handler';
@@ -43,6 +44,7 @@ const ROUTES = [
   bookingRoutes,
   trackingRoutes,
   trackingLinkRoutes,
+  problemRoutes,
   eventRoutes,
   notificationRoutes,
   invoiceRoutes,

@@ -52,14 +52,21 @@ export const phoneSchema = z
     'Enter a phone number, such as +48\u00a0601\u00a0234\u00a0567',
   );
 
-export const pageQuerySchema = z.object({
-  cursor: z.string().max(2000).optional(),
-  limit: z.coerce
+export function createPageLimitSchema(
+  maxSize: number,
+  defaultSize = maxSize,
+): z.ZodDefault<z.ZodCoercedNumber<number>> {
+  return z.coerce
     .number<number>()
     .int()
     .min(1)
-    .max(MAX_PAGE_SIZE, `A page holds at most ${MAX_PAGE_SIZE} items`)
-    .default(DEFAULT_PAGE_SIZE),
+    .max(maxSize, `A page holds at most ${maxSize} items`)
+    .default(defaultSize);
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: createPageLimitSchema(MAX_PAGE_SIZE, DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

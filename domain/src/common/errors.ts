@@ -85,21 +85,24 @@ export function requireFound<Value>(record: Value | undefined, resourceName: str
   return record;
 }
 
-export function createFieldError(fieldPath: string, userMessage: string): ApiError {
-  return new ApiError('invalid-input', `Invalid value for ${fieldPath}`, {
-    fieldErrors: { [fieldPath]: userMessage },
+/** Keeps each field's first message. An issue without a field path concerns the whole `body`. */
+export function createValidationError(issues: { fieldPath: string; userMessage: string }[]): ApiError {
+  const fieldErrors: Record<string, string> = {};
+  for (const { fieldPath, userMessage } of issues) fieldErrors[fieldPath || 'body'] ??= userMessage;
+  return new ApiError('invalid-input', `Invalid value for ${Object.keys(fieldErrors).join(', ')}`, {
+    fieldErrors,
   });
+}
+
+export function createFieldError(fieldPath: string, userMessage: string): ApiError {
+  return createValidationError([{ fieldPath, userMessage }]);
 }
 
 /** Validates a value that a service has assembled, such as a stored record merged with an update. */
 export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-
-  const fieldErrors = Object.fromEntries(
-    result.error.issues.map((issue) => [issue.path.join('.'), issue.message]),
+  throw createValidationError(
+    result.error.issues.map(({ path, message }) => ({ fieldPath: path.join('.'), userMessage: message })),
   );
-  throw new ApiError('invalid-input', `Invalid value for ${Object.keys(fieldErrors).join(', ')}`, {
-    fieldErrors,
-  });
 }

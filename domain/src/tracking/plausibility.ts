@@ -27,7 +27,7 @@ function isReachable(from: Fix, to: Fix): boolean {
   return calculateGreatCircleKm(from, to) <= POSITION_ERROR_KM + MAX_SPEED_KPH * hours;
 }
 
-/** Judges one ping against the marker, and returns the marker that results. `marker` itself if nothing changes. */
+/** Evaluates one ping against the marker, and returns the marker that results. `marker` itself if nothing changes. */
 export function applyPing(marker: Marker | null, ping: Position): { marker: Marker; isPlausible: boolean } {
   // The fields are listed, because spreading `ping` takes longer than the rest of this function.
   const { lat, lng, speedKph, heading, at } = ping;

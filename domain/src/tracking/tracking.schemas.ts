@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
-import { createRequiredTextSchema, idSchema, noteSchema, timestampSchema } from '../common/common.schemas';
+import {
+  createPageLimitSchema,
+  createRequiredTextSchema,
+  idSchema,
+  noteSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from '../common/common.schemas';
 import { DRIVER_STATUSES } from '../deliveries/delivery-status';
-import { createLargePageQuerySchema } from './large-page';
 
 export const MAX_PINGS_PER_BATCH = 500;
 export const MAX_PROOF_PHOTO_COUNT = 5;
@@ -109,7 +115,9 @@ export const pingSchema = positionSchema.extend({
 });
 export type Ping = z.infer<typeof pingSchema>;
 
-export const pingListQuerySchema = createLargePageQuerySchema(MAX_PINGS_PER_BATCH);
+export const pingListQuerySchema = pageQuerySchema.extend({
+  limit: createPageLimitSchema(MAX_PINGS_PER_BATCH),
+});
 
 export const trailSchema = z.object({ points: z.array(z.object({ lat: z.number(), lng: z.number() })) });
 export type Trail = z.infer<typeof trailSchema>;

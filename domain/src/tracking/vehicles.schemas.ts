@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { createPageLimitSchema, pageQuerySchema } from '../common/common.schemas';
 import { deliverySchema } from '../deliveries/deliveries.schemas';
 import { stopSchema } from '../deliveries/stops.schemas';
 import { timelineEventSchema } from '../deliveries/timeline.schemas';
-import { createLargePageQuerySchema } from './large-page';
 
 const VEHICLE_PAGE_SIZE = 250;
 
@@ -35,4 +35,6 @@ export const vehicleSchema = deliverySchema
   });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
-export const vehicleListQuerySchema = createLargePageQuerySchema(VEHICLE_PAGE_SIZE);
+export const vehicleListQuerySchema = pageQuerySchema.extend({
+  limit: createPageLimitSchema(VEHICLE_PAGE_SIZE),
+});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Notifier, PushOutcome } from '../ports/notifier';
+import { splitIntoChunks } from '../split-into-chunks';
 
 const MAX_MESSAGES_PER_REQUEST = 100;
 const MAX_RECEIPTS_PER_REQUEST = 1000;
@@ -71,10 +72,4 @@ async function postJson<Data>(
   });
   if (!response.ok) throw new Error(`Expo push ${operation} answered with HTTP ${response.status}`);
   return z.object({ data: dataSchema }).parse(await response.json()).data;
-}
-
-function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
 }

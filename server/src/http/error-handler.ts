@@ -1,4 +1,4 @@
-import { ApiError, type ErrorBody } from '@fleetbook/domain/common/errors';
+import { ApiError, createValidationError, type ErrorBody } from '@fleetbook/domain/common/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
@@ -14,12 +14,12 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   if (error instanceof ApiError) return error;
 
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const fieldErrors: Record<string, string> = {};
-    for (const { instancePath, message } of error.validation) {
-      const fieldPath = instancePath.slice(1).replaceAll('/', '.') || 'body';
-      fieldErrors[fieldPath] ??= message ?? 'Check this value';
-    }
-    return new ApiError('invalid-input', `Invalid ${error.validationContext ?? 'request'}`, { fieldErrors });
+    return createValidationError(
+      error.validation.map(({ instancePath, message = 'Check this value' }) => ({
+        fieldPath: instancePath.slice(1).replaceAll('/', '.'),
+        userMessage: message,
+      })),
+    );
   }
 
   if (error.statusCode === 413) {

@@ -7,7 +7,7 @@ import type { Message, Notification } from '../features/notifications/notificati
 const MAX_ATTEMPT_COUNT = 12;
 
 export interface TaskPayloads {
-  notify: Notification;
+  dispatchNotification: Notification;
   sendPush: { memberUid: string; channelId: string; message: Message };
   sendEmail: { memberUid: string; message: Message };
   checkCapacityAlerts: { slotId: string };

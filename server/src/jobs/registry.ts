@@ -6,7 +6,7 @@ import { checkCapacityAlerts } from '../features/capacity/capacity.jobs';
 import { sweepExpiredImports } from '../features/imports/imports.jobs';
 import { sweepOverdueInvoices } from '../features/invoices/invoices.jobs';
 import { sendEmail } from '../features/notifications/email.jobs';
-import { notify } from '../features/notifications/notifications.jobs';
+import { dispatchNotification } from '../features/notifications/notifications.jobs';
 import { checkPushReceipts, sendPush } from '../features/notifications/push.jobs';
 import { sweepPendingPayments } from '../features/payments/payments.jobs';
 import { sweepExpiredPings } from '../features/tracking/tracking.jobs';
@@ -18,9 +18,15 @@ type Tasks = {
 };
 
 /** Work that `enqueueTask` queues. A failed task is retried with backoff. */
-export const TASKS: Tasks = { notify, sendPush, sendEmail, checkPushReceipts, checkCapacityAlerts };
+export const TASKS: Tasks = {
+  dispatchNotification,
+  sendPush,
+  sendEmail,
+  checkPushReceipts,
+  checkCapacityAlerts,
+};
 
-/** Periodic work. A sweep finds what is due in the tables, so a killed worker strands nothing. */
+/** Periodic work. A sweep finds what is due in the tables, so a killed worker loses no work. */
 export const SWEEPS: Record<string, (context: ServerContext) => Promise<void>> = {
   sweepExpiredCredentials,
   sweepUnansweredRequests,

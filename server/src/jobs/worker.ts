@@ -45,8 +45,12 @@ function startRunner(context: ServerContext, handlers: Handlers): Promise<Runner
   });
 }
 
-/** A runner stops for good when it cannot record a task's result, as during a database restart. */
-async function keepRunning(context: ServerContext, handlers: Handlers, signal: AbortSignal): Promise<void> {
+/** A runner stops permanently when it cannot record a task's result, as during a database restart. */
+async function runUntilAborted(
+  context: ServerContext,
+  handlers: Handlers,
+  signal: AbortSignal,
+): Promise<void> {
   const stopRequest = once(signal, 'abort');
   while (!signal.aborted) {
     try {
@@ -71,7 +75,7 @@ export function startWorker(context: ServerContext): Worker {
   ];
 
   const abortController = new AbortController();
-  const runs = handlerGroups.map((handlers) => keepRunning(context, handlers, abortController.signal));
+  const runs = handlerGroups.map((handlers) => runUntilAborted(context, handlers, abortController.signal));
   return {
     async stop() {
       abortController.abort();

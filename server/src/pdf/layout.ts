@@ -1,5 +1,5 @@
 import { type FontWeight, selectFont } from './fonts';
-import { normalizeText } from './formats';
+import { normalizeText } from './normalize-text';
 
 // Lengths are in points, on an A4 page.
 export const MARGIN = 48;

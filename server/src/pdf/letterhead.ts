@@ -1,6 +1,6 @@
 import type { InvoiceParty } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatCountry } from './formats';
+import { formatCountry } from '../formats/countries';
 import { type Column, CONTENT_WIDTH, createField, drawDivider, type Paragraph, writeRow } from './layout';
 import { findVatId } from './vat-id';
 

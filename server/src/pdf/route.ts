@@ -1,6 +1,6 @@
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatNumber } from './formats';
+import { formatNumber } from '../formats/numbers';
 import {
   COLORS,
   CONTENT_WIDTH,

@@ -23,7 +23,7 @@ export function createDatasetGeocoder(database: Database): Geocoder {
 
 async function searchPlaces(database: Database, query: string): Promise<Place[]> {
   const { rows } = await sql<Place>`
-    with readings as materialized (
+    with interpretations as materialized (
       select
         normalize_place_name(name) collate "C" as prefix, "isPrefix" as is_prefix, street, boost,
         array(select normalize_place_name(qualifier) from unnest(qualifiers) as qualifier) as qualifiers
@@ -32,21 +32,21 @@ async function searchPlaces(database: Database, query: string): Promise<Place[]>
     ),
     matches as materialized (
       select distinct on (places.id) places.*, street, score
-      from readings
+      from interpretations
       cross join lateral (
         select place_id, boost * weight * case when name = prefix then ${EXACT_MATCH_BOOST}::int else 1 end as score
         from place_names
         where name between prefix and prefix || case when is_prefix then chr(1114111) else '' end
         order by score desc
-        limit case when cardinality(readings.qualifiers) = 0 then 100 end
+        limit case when cardinality(interpretations.qualifiers) = 0 then 100 end
       ) as names
-      join places on places.id = place_id and places.qualifiers @> readings.qualifiers
+      join places on places.id = place_id and places.qualifiers @> interpretations.qualifiers
       where length(prefix) >= ${MIN_NAME_LENGTH}
       order by places.id, score desc
     )
     select name, region, country, lat, lng, time_zone, street
     from matches
-    -- When the query reads as a town alone, readings that make a street of its other words are noise.
+    -- When the whole query names a town, drop the interpretations that make a street of some of its words.
     where street is null or not exists (select from matches where street is null)
     order by score desc, id
     limit ${MAX_RESULT_COUNT}

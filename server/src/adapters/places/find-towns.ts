@@ -24,7 +24,7 @@ export async function findTowns(database: Database, { name, areas, country }: To
       where place_names.name = normalize_place_name(${name}) collate "C"
         and country = coalesce(${countryCode}, country)
         and qualifiers @> array(select normalize_place_name(area) from unnest(${qualifiers}::text[]) as area)
-    ) as namesakes
+    ) as matches
     where weight >= max_weight / ${MAX_WEIGHT_RATIO}
     order by weight desc, id
     limit ${MAX_TOWN_COUNT}

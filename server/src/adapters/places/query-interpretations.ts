@@ -22,7 +22,7 @@ function joinWords(words: string[]): string {
   return words.join(' ').replace(/,$/, '');
 }
 
-/** Lists the readings of "Łódź", "Springfield IL", "Annopol 17, 03-236 Warszawa" or "Warszawa, Annopol 17". */
+/** Lists the interpretations of "Łódź", "Springfield IL", "Annopol 17, 03-236 Warszawa" or "Warszawa, Annopol 17". */
 export function listInterpretations(query: string): Interpretation[] {
   const words: string[] = query.replace(/\s*[,;\n][\s,;]*/g, ', ').match(/[^\s,]+,?/g) ?? [];
   const interpretations: Interpretation[] = [];
@@ -40,7 +40,7 @@ export function listInterpretations(query: string): Interpretation[] {
 function interpretSpan(words: string[], start: number, end: number): Interpretation[] {
   const [before, span, after] = [words.slice(0, start), words.slice(start, end), words.slice(end)];
   const name = joinWords(span);
-  // A longer name is the better reading: "Frankfurt am Main" before "Main".
+  // A longer name is the better interpretation: "Frankfurt am Main" before "Main".
   const lengthBoost = 100 ** span.length;
   const interpretations: Interpretation[] = [];
 

@@ -5,10 +5,10 @@ function getUnitFactor(currency: string): number {
   return currency.toUpperCase() === 'JPY' ? 1 : 100;
 }
 
-export function toStripeAmount(amount: string, currency: string): number {
+export function convertToStripeAmount(amount: string, currency: string): number {
   return new Big(amount).times(getUnitFactor(currency)).toNumber();
 }
 
-export function fromStripeAmount(amount: number, currency: string): string {
+export function convertFromStripeAmount(amount: number, currency: string): string {
   return new Big(amount).div(getUnitFactor(currency)).toFixed();
 }

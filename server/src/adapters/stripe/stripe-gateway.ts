@@ -9,7 +9,7 @@ import type {
   ChargeState,
   PaymentGateway,
 } from '../../ports/payment-gateway';
-import { toStripeAmount } from './stripe-amounts';
+import { convertToStripeAmount } from './stripe-amounts';
 import { convertAccount, convertFailure, convertIntent } from './stripe-states';
 
 /** The client's default of 80 seconds, tried three times, is far longer than a payer waits. */
@@ -104,7 +104,7 @@ export function createStripeGateway(options: StripeGatewayOptions): PaymentGatew
 
     createCharge(request) {
       const params: Stripe.PaymentIntentCreateParams = {
-        amount: toStripeAmount(request.amount, request.currency),
+        amount: convertToStripeAmount(request.amount, request.currency),
         currency: request.currency.toLowerCase(),
         description: request.description,
         allowed_payment_method_types: ['card'],

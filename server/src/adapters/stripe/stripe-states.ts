@@ -2,7 +2,7 @@ import type { FailureReason } from '@fleetbook/domain/payments/payments.schemas'
 import type Stripe from 'stripe';
 
 import type { ChargeFailure, ChargeState, GatewayAccount } from '../../ports/payment-gateway';
-import { fromStripeAmount } from './stripe-amounts';
+import { convertFromStripeAmount } from './stripe-amounts';
 
 /** A lost, stolen or fraudulent card has no entry: Stripe advises showing it as a plain decline. */
 const FAILURE_REASON_BY_CODE: Record<string, FailureReason> = {
@@ -38,7 +38,7 @@ export function convertIntent(intent: Stripe.PaymentIntent): ChargeState {
     case 'succeeded':
       return {
         status: 'succeeded',
-        amount: fromStripeAmount(intent.amount_received, intent.currency),
+        amount: convertFromStripeAmount(intent.amount_received, intent.currency),
         currency: intent.currency.toUpperCase(),
       };
     case 'canceled':

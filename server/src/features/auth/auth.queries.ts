@@ -4,6 +4,7 @@ import type { Database, Transaction } from '../../database/database';
 import type { SignInCodes } from '../../database/tables.generated';
 
 type SignInCode = Selectable<SignInCodes>;
+export type SessionFilter = { id: string } | { userId: string };
 
 export async function replaceSignInCode(database: Database, code: SignInCode): Promise<void> {
   await database
@@ -70,10 +71,7 @@ export async function updateSessionLastUse(database: Database, sessionId: string
     .execute();
 }
 
-export async function deleteSessions(
-  transaction: Transaction,
-  filter: { id: string } | { userId: string },
-): Promise<void> {
+export async function deleteSessions(transaction: Transaction, filter: SessionFilter): Promise<void> {
   await transaction
     .deleteFrom('sessions')
     .where((builder) => builder.and(filter))

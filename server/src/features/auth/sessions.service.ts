@@ -6,7 +6,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { AuthenticatedSession, ServerContext, SessionContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import { publishAccessChange } from '../events/publish';
-import { deleteSessions, insertSession, updateSessionLastUse } from './auth.queries';
+import { deleteSessions, insertSession, type SessionFilter, updateSessionLastUse } from './auth.queries';
 import { loadSession } from './session-loader';
 
 export const MAX_IDLE_TIME_MS = 90 * millisecondsInDay;
@@ -31,21 +31,22 @@ export async function authenticateToken(
   const now = clock.now();
   const idleTimeMs = now.getTime() - Date.parse(session.lastUsedAt);
   if (idleTimeMs > MAX_IDLE_TIME_MS) return null;
-  // At most one write an hour, so that a read stays a read.
+  // At most one write an hour, so that most requests write nothing.
   if (idleTimeMs > millisecondsInHour) await updateSessionLastUse(database, session.id, now);
   return session;
 }
 
-export function signOut({ database, session }: SessionContext): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await deleteSessions(transaction, { id: session.id });
-    await publishAccessChange(transaction, session.userId);
-  });
+export function signOut(context: SessionContext): Promise<void> {
+  return endSessions(context, { id: context.session.id });
 }
 
-export function signOutEverywhere({ database, session }: SessionContext): Promise<void> {
+export function signOutEverywhere(context: SessionContext): Promise<void> {
+  return endSessions(context, { userId: context.session.userId });
+}
+
+function endSessions({ database, session }: SessionContext, filter: SessionFilter): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    await deleteSessions(transaction, { userId: session.userId });
+    await deleteSessions(transaction, filter);
     await publishAccessChange(transaction, session.userId);
   });
 }

@@ -10,22 +10,17 @@ import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import { isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
 import { assertNotArchived } from '@fleetbook/domain/fleet/archiving';
 import type { Driver } from '@fleetbook/domain/fleet/drivers.schemas';
-import { canCarry } from '@fleetbook/domain/fleet/truck-fit';
 import type { Truck } from '@fleetbook/domain/fleet/trucks.schemas';
 
 import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { lockDeliveryById, readDeliveryRow } from '../deliveries/deliveries.queries';
+import { readDeliveryRow } from '../deliveries/deliveries.queries';
 import { applyDeliveryEvent } from '../deliveries/delivery-events';
 import { lockDriver } from '../fleet/drivers.queries';
 import { lockTruck } from '../fleet/trucks.queries';
 import { lockDeliveryAndBooking, type LockedBooking, readBooking, saveBooking } from './bookings.queries';
-import {
-  assertNoTripInProgress,
-  readAssignmentOptions,
-  readTruckBusyUntil,
-  readUnfinishedJobs,
-} from './holds.queries';
+import { assertNoTripInProgress, readAssignmentOptions } from './holds.queries';
+import { assertTruckAvailable } from './truck-availability';
 
 export async function getAssignmentOptions(
   { database, member }: RequestContext,
@@ -137,46 +132,4 @@ async function changeDriver(
       locationSharing: 'unknown',
     },
   });
-}
-
-/** Returns a driver's upcoming jobs to `booked`. The caller holds the driver's lock. */
-export async function unassignDriver(
-  context: RequestContext,
-  transaction: Transaction,
-  driverId: string,
-): Promise<void> {
-  await assertNoTripInProgress(transaction, driverId);
-
-  for (const job of await readUnfinishedJobs(transaction, { driverId })) {
-    const delivery = await lockDeliveryById(transaction, job.id);
-    if (delivery.driverId !== driverId || delivery.status !== 'assigned' || delivery.bookingId === null)
-      continue;
-
-    await saveBooking(transaction, delivery.bookingId, { driverId: null });
-    await applyDeliveryEvent(context, transaction, delivery, {
-      type: 'driverRemoved',
-      update: { status: 'booked', driverId: null },
-    });
-  }
-}
-
-export async function assertTruckAvailable(
-  transaction: Transaction,
-  { delivery, booking }: LockedBooking,
-  truck: Truck,
-): Promise<void> {
-  assertNotArchived(truck, 'truck');
-  if (!canCarry(truck, delivery)) {
-    throw new ApiError(
-      'truck-unsuitable',
-      `The type or payload of truck ${truck.id} does not fit delivery ${delivery.id}`,
-    );
-  }
-
-  const busyUntil = await readTruckBusyUntil(transaction, booking, truck.id);
-  if (busyUntil !== null) {
-    throw new ApiError('truck-conflict', 'Truck already booked', {
-      details: { plate: truck.plate, busyUntil },
-    });
-  }
 }

@@ -81,6 +81,15 @@ export async function lockDeliveryAndBooking(
   return { delivery, booking };
 }
 
+/** Throws `not-found` unless the member's company is a party to the booking. */
+export async function lockOwnBooking(
+  transaction: Transaction,
+  member: Member,
+  bookingId: string,
+): Promise<LockedBooking> {
+  return lockDeliveryAndBooking(transaction, await readBooking(transaction, member, bookingId));
+}
+
 /** Ordered by delivery, which is the order for locking them. */
 export function readPendingBookings(
   database: Database,

@@ -8,25 +8,21 @@ import {
   handBackSchema,
   reassignmentSchema,
 } from '@fleetbook/domain/bookings/bookings.schemas';
-import { counterOfferInputSchema } from '@fleetbook/domain/bookings/counter-offer';
 import { createPageSchema, idParamsSchema } from '@fleetbook/domain/common/common.schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext } from '../../http/access';
 import { sendPdf } from '../../http/send-pdf';
 import { acceptBooking, getAssignmentOptions, reassignBooking } from './assignment.service';
-import {
-  cancelBooking,
-  createBooking,
-  declineBooking,
-  getBooking,
-  handBackBooking,
-  listBookings,
-} from './bookings.service';
+import { getBooking, listBookings } from './bookings.service';
+import { cancelBooking, declineBooking, handBackBooking } from './cancellation.service';
 import { getConfirmationPdf } from './confirmation.service';
-import { acceptCounterOffer, createCounterOffer, declineCounterOffer } from './counter-offer.service';
+import { counterOfferRoutes } from './counter-offer.routes';
+import { createBooking } from './request.service';
 
 export const bookingRoutes: FastifyPluginAsyncZod = async (app) => {
+  app.register(counterOfferRoutes);
+
   app.get(
     '/v1/bookings',
     { schema: { querystring: bookingListQuerySchema, response: { 200: createPageSchema(bookingSchema) } } },
@@ -79,24 +75,6 @@ export const bookingRoutes: FastifyPluginAsyncZod = async (app) => {
     '/v1/bookings/:id/assignment-options',
     { schema: { params: idParamsSchema, response: { 200: assignmentOptionsSchema } } },
     (request) => getAssignmentOptions(getRequestContext(request), request.params.id),
-  );
-
-  app.post(
-    '/v1/bookings/:id/counter-offer',
-    { schema: { params: idParamsSchema, body: counterOfferInputSchema, response: { 200: bookingSchema } } },
-    (request) => createCounterOffer(getRequestContext(request), request.params.id, request.body),
-  );
-
-  app.post(
-    '/v1/bookings/:id/counter-offer/accept',
-    { schema: { params: idParamsSchema, response: { 200: bookingSchema } } },
-    (request) => acceptCounterOffer(getRequestContext(request), request.params.id),
-  );
-
-  app.post(
-    '/v1/bookings/:id/counter-offer/decline',
-    { schema: { params: idParamsSchema, response: { 200: bookingSchema } } },
-    (request) => declineCounterOffer(getRequestContext(request), request.params.id),
   );
 
   app.get('/v1/bookings/:id/confirmation', { schema: { params: idParamsSchema } }, async (request, reply) =>

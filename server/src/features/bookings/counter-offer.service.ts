@@ -14,9 +14,16 @@ import { applyDeliveryEvent } from '../deliveries/delivery-events';
 import { lockDriver } from '../fleet/drivers.queries';
 import { lockTruck } from '../fleet/trucks.queries';
 import { enqueueNotification } from '../notifications/enqueue-notification';
-import { assertTruckAvailable, unassignDriver } from './assignment.service';
-import { type BookingRow, lockDeliveryAndBooking, readBooking, saveBooking } from './bookings.queries';
+import {
+  type BookingRow,
+  lockDeliveryAndBooking,
+  lockOwnBooking,
+  readBooking,
+  saveBooking,
+} from './bookings.queries';
 import { endBooking } from './end-booking';
+import { assertTruckAvailable } from './truck-availability';
+import { unassignDriver } from './unassign-driver';
 
 export function createCounterOffer(
   context: RequestContext,
@@ -62,7 +69,7 @@ export function acceptCounterOffer(context: RequestContext, bookingId: string): 
 
   return database.transaction().execute(async (transaction) => {
     const request = await readBooking(transaction, member, bookingId);
-    const { price, driverId } = getCounterOffer(request);
+    const { price, driverId } = requireCounterOffer(request);
     const truck = await lockTruck(transaction, request.carrierId, request.truckId);
     const driver = await lockDriver(transaction, request.carrierId, driverId);
     const { delivery, booking } = await lockDeliveryAndBooking(transaction, request);
@@ -96,17 +103,14 @@ export function declineCounterOffer(context: RequestContext, bookingId: string):
   requirePermission(member, 'deliveries.manage');
 
   return database.transaction().execute(async (transaction) => {
-    const locked = await lockDeliveryAndBooking(
-      transaction,
-      await readBooking(transaction, member, bookingId),
-    );
-    getCounterOffer(locked.booking);
+    const locked = await lockOwnBooking(transaction, member, bookingId);
+    requireCounterOffer(locked.booking);
     await endBooking(context, transaction, locked, { state: 'declined', eventType: 'counterDeclined' });
     return readBooking(transaction, member, bookingId);
   });
 }
 
-function getCounterOffer({ id, counterPrice, counterDriverId }: BookingRow): {
+function requireCounterOffer({ id, counterPrice, counterDriverId }: BookingRow): {
   price: string;
   driverId: string;
 } {

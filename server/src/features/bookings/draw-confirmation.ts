@@ -4,8 +4,9 @@ import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
 import { formatTemperatureRange } from '@fleetbook/domain/deliveries/temperature-range';
 import { FREE_WAITING_HOURS } from '@fleetbook/domain/waiting/waiting-time';
 
+import { formatMoney, formatNumber } from '../../formats/numbers';
+import { formatDateTime } from '../../formats/times';
 import { createDocument } from '../../pdf/create-document';
-import { formatDateTime, formatMoney, formatNumber } from '../../pdf/formats';
 import { COLORS, drawDivider, writeRow } from '../../pdf/layout';
 import { createColumn, writeLetterhead } from '../../pdf/letterhead';
 import { writeRoute } from '../../pdf/route';

@@ -1,9 +1,15 @@
 import { assertBookingTransition } from '@fleetbook/domain/bookings/booking-rules';
 
+import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import { incrementCarrierRecord } from '../carriers/records.queries';
 import { type ActorContext, applyDeliveryEvent } from '../deliveries/delivery-events';
-import { type LockedBooking, saveBooking } from './bookings.queries';
+import {
+  lockDeliveryAndBooking,
+  type LockedBooking,
+  readPendingBookings,
+  saveBooking,
+} from './bookings.queries';
 
 interface BookingEnding {
   state: keyof typeof EVENT_TYPE_BY_STATE;
@@ -36,4 +42,20 @@ export async function endBooking(
     note: reason,
     update: { status: 'draft', bookingId: null, carrierId: null, driverId: null, locationSharing: 'unknown' },
   });
+}
+
+/** The caller holds the truck's lock. */
+export async function declineTruckRequests(
+  context: RequestContext,
+  transaction: Transaction,
+  truckId: string,
+): Promise<void> {
+  for (const request of await readPendingBookings(transaction, { truckId })) {
+    const locked = await lockDeliveryAndBooking(transaction, request);
+    if (locked.booking.state !== 'pending') continue;
+    await endBooking(context, transaction, locked, {
+      state: 'declined',
+      reason: 'The truck is no longer available.',
+    });
+  }
 }

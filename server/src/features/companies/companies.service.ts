@@ -21,16 +21,15 @@ export function createCompany(
     if (member?.companyId === id) return getCompany(transaction, id);
     if (member) throw new ApiError('already-member', `User ${session.userId} already belongs to a company`);
 
-    const company = await insertCompany(transaction, {
-      ...fields,
+    const createdAt = clock.now().toISOString();
+    const company = requireFound(
+      await insertCompany(transaction, { ...fields, id, iban, createdAt }),
+      'company',
       id,
-      iban,
-      createdAt: clock.now().toISOString(),
-    });
-    const createdCompany = requireFound(company, 'company', id);
+    );
     await insertMember(transaction, { userId: session.userId, companyId: id, role: 'admin', displayName });
     await publishAccessChange(transaction, session.userId);
-    return createdCompany;
+    return company;
   });
 }
 

@@ -4,7 +4,7 @@ import { assertNotArchived } from '@fleetbook/domain/fleet/archiving';
 
 import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { unassignDriver } from '../bookings/assignment.service';
+import { unassignDriver } from '../bookings/unassign-driver';
 import { publishChange } from '../events/publish';
 import { lockDriver } from '../fleet/drivers.queries';
 import { deleteUnusedInvites } from './invites.queries';

@@ -4,13 +4,14 @@ import {
   type Expression,
   type Insertable,
   type Selectable,
+  type SelectQueryBuilder,
   sql,
   type SqlBool,
   type Updateable,
 } from 'kysely';
 
 import type { Database, Transaction } from '../../database/database';
-import type { Deliveries } from '../../database/tables.generated';
+import type { DB, Deliveries } from '../../database/tables.generated';
 
 export type DeliveryRow = Selectable<Deliveries>;
 
@@ -20,17 +21,19 @@ export function isVisibleTo(member: Member): Expression<SqlBool> {
   return sql`deliveries.carrier_id = ${member.companyId}`;
 }
 
+function selectDelivery(
+  database: Database,
+  deliveryId: string,
+): SelectQueryBuilder<DB, 'deliveries', DeliveryRow> {
+  return database.selectFrom('deliveries').selectAll().where('id', '=', deliveryId);
+}
+
 export function findDeliveryRow(
   database: Database,
   member: Member,
   deliveryId: string,
 ): Promise<DeliveryRow | undefined> {
-  return database
-    .selectFrom('deliveries')
-    .selectAll()
-    .where('id', '=', deliveryId)
-    .where(isVisibleTo(member))
-    .executeTakeFirst();
+  return selectDelivery(database, deliveryId).where(isVisibleTo(member)).executeTakeFirst();
 }
 
 export async function readDeliveryRow(
@@ -46,10 +49,7 @@ export async function lockDelivery(
   member: Member,
   deliveryId: string,
 ): Promise<DeliveryRow> {
-  const delivery = await transaction
-    .selectFrom('deliveries')
-    .selectAll()
-    .where('id', '=', deliveryId)
+  const delivery = await selectDelivery(transaction, deliveryId)
     .where(isVisibleTo(member))
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -58,36 +58,8 @@ export async function lockDelivery(
 
 /** Locks without an access check, for a caller that has reached the delivery through its own booking. */
 export async function lockDeliveryById(transaction: Transaction, deliveryId: string): Promise<DeliveryRow> {
-  const delivery = await transaction
-    .selectFrom('deliveries')
-    .selectAll()
-    .where('id', '=', deliveryId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  const delivery = await selectDelivery(transaction, deliveryId).forNoKeyUpdate().executeTakeFirst();
   return requireFound(delivery, 'delivery', deliveryId);
-}
-
-/** Reserves `count` consecutive numbers and returns the first. */
-export async function allocateDeliveryNumbers(
-  database: Database,
-  shipperId: string,
-  count: number,
-): Promise<number> {
-  const { lastDeliveryNumber } = await database
-    .updateTable('companies')
-    .set((builder) => ({ lastDeliveryNumber: builder('lastDeliveryNumber', '+', count) }))
-    .where('id', '=', shipperId)
-    .returning('lastDeliveryNumber')
-    .executeTakeFirstOrThrow();
-  return lastDeliveryNumber - count + 1;
-}
-
-export function formatReference(deliveryNumber: number): string {
-  return `D-${deliveryNumber}`;
-}
-
-export async function allocateReference(transaction: Transaction, shipperId: string): Promise<string> {
-  return formatReference(await allocateDeliveryNumbers(transaction, shipperId, 1));
 }
 
 export async function insertDeliveryIfAbsent(

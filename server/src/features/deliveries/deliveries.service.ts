@@ -23,7 +23,6 @@ import {
 import type { RequestContext } from '../../context';
 import { saveBooking } from '../bookings/bookings.queries';
 import {
-  allocateReference,
   deleteDeliveryRow,
   findDeliveryRow,
   insertDeliveryIfAbsent,
@@ -35,6 +34,7 @@ import { addDetails, readDelivery } from './delivery-details';
 import { applyDeliveryEvent, publishDeliveryChange } from './delivery-events';
 import { resolveDeliveryFields } from './delivery-fields';
 import { countDeliveriesByStatus, readDeliveryRowPage } from './delivery-list.queries';
+import { allocateReference } from './references';
 
 export async function listDeliveries(
   { database, member }: RequestContext,

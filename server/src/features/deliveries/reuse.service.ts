@@ -6,7 +6,6 @@ import {
   deliveryInputSchema,
   type RepeatInput,
 } from '@fleetbook/domain/deliveries/deliveries.schemas';
-import { moveToNextOccurrence } from '@fleetbook/domain/deliveries/repeat-windows';
 import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
 import type { PlaceQuery } from '@fleetbook/domain/places/places.schemas';
 
@@ -14,6 +13,7 @@ import type { RequestContext } from '../../context';
 import { createDelivery } from './deliveries.service';
 import { readDelivery } from './delivery-details';
 import { readEarlierStops } from './earlier-stops.queries';
+import { shiftToNextOccurrence } from './shift-windows';
 
 /** Creates a draft like the delivery, at its next weekly occurrence and without its order number. */
 export async function repeatDelivery(
@@ -25,7 +25,7 @@ export async function repeatDelivery(
   requirePermission(member, 'deliveries.manage');
   const original = await readDelivery(database, member, deliveryId);
 
-  const copy = { ...original, ...moveToNextOccurrence(original, clock.now()), id, orderNumber: null };
+  const copy = { ...original, ...shiftToNextOccurrence(original, clock.now()), id, orderNumber: null };
   return createDelivery(context, parseInput(deliveryInputSchema, copy));
 }
 

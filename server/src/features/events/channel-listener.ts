@@ -37,7 +37,7 @@ export async function listenToChannel(
     );
   }
 
-  /** Repeating LISTEN changes nothing, and detects a connection that died without being closed. */
+  /** Repeating LISTEN changes nothing, and detects a connection that failed without being closed. */
   async function listen(client: pg.Client): Promise<void> {
     try {
       await client.query(`listen ${channel}`);

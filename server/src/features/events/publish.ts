@@ -3,6 +3,7 @@ import type { Position } from '@fleetbook/domain/tracking/tracking.schemas';
 import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../../database/database';
+import { splitIntoChunks } from '../../split-into-chunks';
 
 export const EVENT_CHANNEL = 'fleetbook_events';
 
@@ -48,9 +49,9 @@ export function publishAccessChange(transaction: Transaction, userId: string): P
 }
 
 export function publishPositions(database: Database, updates: PositionUpdate[]): Promise<void> {
-  const events: InstanceEvent[] = [];
-  for (let index = 0; index < updates.length; index += MAX_UPDATES_PER_PAYLOAD) {
-    events.push({ type: 'positions', updates: updates.slice(index, index + MAX_UPDATES_PER_PAYLOAD) });
-  }
-  return publishEvents(database, events);
+  const chunks = splitIntoChunks(updates, MAX_UPDATES_PER_PAYLOAD);
+  return publishEvents(
+    database,
+    chunks.map((chunk) => ({ type: 'positions', updates: chunk })),
+  );
 }

@@ -40,7 +40,7 @@ function parseToken(text: string): string | undefined {
   }
 }
 
-/** The message is for the app, which cannot see ping frames. A missing pong frame ends a dead connection. */
+/** The message is for the app, which cannot see ping frames. A missing pong frame ends an unresponsive connection. */
 export function startHeartbeat(socket: WebSocket): void {
   let isAwaitingPong = false;
   const timer = setInterval(() => {

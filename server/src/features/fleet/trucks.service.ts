@@ -9,8 +9,8 @@ import { canCarry } from '@fleetbook/domain/fleet/truck-fit';
 import type { Truck, TruckInput, TruckListQuery, TruckUpdate } from '@fleetbook/domain/fleet/trucks.schemas';
 
 import type { RequestContext } from '../../context';
+import { declineTruckRequests } from '../bookings/end-booking';
 import { readUnfinishedJobs } from '../bookings/holds.queries';
-import { declineTruckRequests } from '../bookings/bookings.service';
 import { getCompany } from '../companies/companies.queries';
 import { publishChange } from '../events/publish';
 import { readScheduleDays } from './schedule.queries';

@@ -4,12 +4,9 @@ import { type Import, isEncodingUnconfirmed } from '@fleetbook/domain/imports/im
 
 import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import {
-  allocateDeliveryNumbers,
-  formatReference,
-  insertDeliveryIfAbsent,
-} from '../deliveries/deliveries.queries';
+import { insertDeliveryIfAbsent } from '../deliveries/deliveries.queries';
 import { publishDeliveryChange } from '../deliveries/delivery-events';
+import { allocateDeliveryNumbers, formatReference } from '../deliveries/references';
 import { lockImport, readImport, readImportRecord, saveImport } from './imports.queries';
 import { markNewDuplicates, readRows, ROW_BATCH_SIZE } from './rows.queries';
 

@@ -6,7 +6,7 @@ import type { Invoices } from '../../database/tables.generated';
 import { publishChange } from '../events/publish';
 import { saveInvoice } from './invoices.queries';
 
-/** Tells both offices to refetch. A shipper does not hear of a draft. */
+/** Tells both offices to refetch. A draft is published to its carrier only. */
 export function publishInvoiceChange(transaction: Transaction, invoice: Invoice): Promise<void> {
   const companyIds = invoice.state === 'draft' ? [invoice.carrierId] : [invoice.carrierId, invoice.shipperId];
   return publishChange(transaction, 'invoices', invoice.id, { companyIds });

@@ -17,17 +17,13 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { getRequestContext } from '../../http/access';
 import { sendPdf } from '../../http/send-pdf';
 import {
-  createInvoice,
-  deleteInvoice,
   getInvoice,
   getInvoicePdf,
   getInvoiceSummary,
-  issueInvoice,
   listInvoices,
   listUninvoicedJobs,
-  updateInvoice,
-  voidInvoice,
 } from './invoices.service';
+import { createInvoice, deleteInvoice, issueInvoice, updateInvoice, voidInvoice } from './lifecycle.service';
 
 export const invoiceRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(

@@ -3,8 +3,9 @@ import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
 import { PROBLEM_LABELS } from '@fleetbook/domain/problems/problems.schemas';
 
 import type { Database } from '../../database/database';
-import { getBookingTexts, type Text } from './booking-texts';
-import { formatDayTime, formatMoney, formatWindow } from './message-format';
+import { formatMoney } from '../../formats/numbers';
+import { formatDayTime, formatWindow } from '../../formats/times';
+import { getBookingTexts, type MessageText } from './booking-texts';
 import type { AddressedMessage, BookingNotification, Message } from './notification';
 
 type EventType = BookingNotification['type'];
@@ -81,7 +82,7 @@ export async function createBookingMessages(
     reason: note === null ? '' : ` Reason: ${note}`,
   });
   const isStatus = DRIVER_STATUSES.some((status) => status === type);
-  const createMessage = ([title, body]: Text, path: string): Message => ({
+  const createMessage = ([title, body]: MessageText, path: string): Message => ({
     title: `${title} · ${reference} ${pickup.city} → ${dropoff.city}`,
     body,
     facts: [
@@ -119,6 +120,6 @@ export async function createBookingMessages(
 }
 
 function describeStop(stop: Stop): string {
-  const place = stop.address.includes(stop.city) ? stop.address : `${stop.address}, ${stop.city}`;
-  return `${place}\n${formatWindow(stop)}`;
+  const address = stop.address.includes(stop.city) ? stop.address : `${stop.address}, ${stop.city}`;
+  return `${address}\n${formatWindow(stop)}`;
 }

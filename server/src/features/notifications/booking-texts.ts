@@ -19,16 +19,16 @@ export interface BookingFacts {
   reason: string;
 }
 
-export type Text = [title: string, body: string];
+export type MessageText = [title: string, body: string];
 
 /** A party without a text is not notified. A driver's text never has the price. */
-export type BookingTexts = Partial<Record<'shipper' | 'carrier' | 'driver' | 'replacedDriver', Text>>;
+export type BookingTexts = Partial<Record<'shipper' | 'carrier' | 'driver' | 'replacedDriver', MessageText>>;
 
-function tellAll(text: Text): BookingTexts {
+function createTextsForAll(text: MessageText): BookingTexts {
   return { shipper: text, carrier: text, driver: text };
 }
 
-function tellOffices(text: Text): BookingTexts {
+function createTextsForOffices(text: MessageText): BookingTexts {
   return { shipper: text, carrier: text };
 }
 
@@ -44,9 +44,9 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
     pickupWindow,
     reason,
   } = facts;
-  const newJob: Text = ['New job', `Pickup in ${pickupCity}, ${pickupWindow}, with ${plate}.`];
-  const cancelledJob: Text = ['Job cancelled', `Do not go to the pickup in ${pickupCity}.`];
-  const lostJob: Text = ['Job reassigned', 'This job is no longer yours.'];
+  const newJob: MessageText = ['New job', `Pickup in ${pickupCity}, ${pickupWindow}, with ${plate}.`];
+  const cancelledJob: MessageText = ['Job cancelled', `Do not go to the pickup in ${pickupCity}.`];
+  const reassignedJob: MessageText = ['Job reassigned', 'This job is no longer yours.'];
 
   switch (type) {
     case 'requested':
@@ -67,7 +67,7 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
     case 'counterDeclined':
       return { carrier: ['Counter-offer declined', `${shipperName} will not pay ${facts.counterPrice}.`] };
     case 'counterExpired': {
-      const text: Text = [
+      const text: MessageText = [
         'Counter-offer expired',
         `The offer of ${facts.counterPrice} was not answered in time.`,
       ];
@@ -109,7 +109,7 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
       return {
         shipper: ['Driver changed', `${driverName} now drives this delivery.`],
         driver: newJob,
-        replacedDriver: lostJob,
+        replacedDriver: reassignedJob,
       };
     case 'driverRemoved':
       return {
@@ -118,7 +118,7 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
           `${carrierName} is choosing another driver. The truck stays booked.`,
         ],
         carrier: ['Choose a driver', `This job has no driver. Pickup ${pickupWindow}.`],
-        driver: lostJob,
+        driver: reassignedJob,
       };
     case 'truckChanged':
       return {
@@ -126,39 +126,51 @@ export function getBookingTexts(type: BookingNotification['type'], facts: Bookin
         driver: ['Truck changed', `Take ${plate} for this job.`],
       };
     case 'atPickup':
-      return tellAll(['Arrived at pickup', `${driverName} is at the pickup in ${pickupCity}.`]);
+      return createTextsForAll(['Arrived at pickup', `${driverName} is at the pickup in ${pickupCity}.`]);
     case 'inTransit':
-      return tellAll(['Loaded', `${driverName} is on the way to ${dropoffCity}.`]);
+      return createTextsForAll(['Loaded', `${driverName} is on the way to ${dropoffCity}.`]);
     case 'atDropoff':
-      return tellAll(['Arrived at drop-off', `${driverName} is at the drop-off in ${dropoffCity}.`]);
+      return createTextsForAll([
+        'Arrived at drop-off',
+        `${driverName} is at the drop-off in ${dropoffCity}.`,
+      ]);
     case 'delivered':
-      return tellAll(['Delivered', `The cargo was handed over in ${dropoffCity}.`]);
+      return createTextsForAll(['Delivered', `The cargo was handed over in ${dropoffCity}.`]);
     case 'arrivalUndone':
-      return tellAll(['Arrival undone', `${driverName} has not arrived at the pickup yet.`]);
+      return createTextsForAll(['Arrival undone', `${driverName} has not arrived at the pickup yet.`]);
     case 'notDelivered':
-      return tellAll(['Not delivered', `${carrierName} closed the trip without delivering.${reason}`]);
+      return createTextsForAll([
+        'Not delivered',
+        `${carrierName} closed the trip without delivering.${reason}`,
+      ]);
     case 'lateDriverReport':
-      return tellOffices([
+      return createTextsForOffices([
         'Check with the driver',
         `${driverName} reported progress after this job was cancelled or reassigned.`,
       ]);
     case 'problemReported':
-      return tellOffices([
+      return createTextsForOffices([
         `Problem: ${facts.problemLabel}`,
         facts.note === null ? `${driverName} reported it, in ${plate}.` : `${driverName}: ${facts.note}`,
       ]);
     case 'problemResolved':
       return {};
     case 'pickupMissed':
-      return tellOffices(['Pickup missed', `The window was ${pickupWindow}, and ${plate} has not arrived.`]);
+      return createTextsForOffices([
+        'Pickup missed',
+        `The window was ${pickupWindow}, and ${plate} has not arrived.`,
+      ]);
     case 'late':
-      return tellOffices([
+      return createTextsForOffices([
         'Running late',
         facts.arrivalTime === undefined
           ? `The drop-off window was ${facts.dropoffWindow}, and ${plate} has not arrived.`
           : `Estimated arrival ${facts.arrivalTime}. The drop-off window is ${facts.dropoffWindow}.`,
       ]);
     case 'silent':
-      return tellOffices(['No signal', `${driverName}'s phone has sent no position for 30 minutes.`]);
+      return createTextsForOffices([
+        'No signal',
+        `${driverName}'s phone has sent no position for 30 minutes.`,
+      ]);
   }
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/database';
-import { formatMoney, formatWindow } from './message-format';
+import { formatMoney } from '../../formats/numbers';
+import { formatWindow } from '../../formats/times';
 import type { AddressedMessage, CapacityNotification } from './notification';
 
 export async function createCapacityMessages(

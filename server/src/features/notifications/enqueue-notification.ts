@@ -3,5 +3,5 @@ import { enqueueTask } from '../../jobs/enqueue-task';
 import type { Notification } from './notification';
 
 export function enqueueNotification(transaction: Transaction, notification: Notification): Promise<void> {
-  return enqueueTask(transaction, 'notify', notification);
+  return enqueueTask(transaction, 'dispatchNotification', notification);
 }

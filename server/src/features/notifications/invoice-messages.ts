@@ -1,10 +1,8 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Database } from '../../database/database';
+import { formatMoney } from '../../formats/numbers';
+import { formatShortDate } from '../../formats/times';
 import { readInvoiceById } from '../invoices/invoices.queries';
-import type { Text } from './booking-texts';
-import { formatMoney } from './message-format';
+import type { MessageText } from './booking-texts';
 import type { AddressedMessage, InvoiceNotification } from './notification';
 
 export async function createInvoiceMessages(
@@ -16,9 +14,9 @@ export async function createInvoiceMessages(
     invoiceId,
   );
   const total = formatMoney(invoice.total, invoice.currency);
-  const dueDate = format(parseISO(invoice.dueDate), 'd MMM yyyy');
+  const dueDate = formatShortDate(invoice.dueDate);
 
-  const textsByType: Record<InvoiceNotification['type'], { shipper: Text; carrier?: Text }> = {
+  const textsByType: Record<InvoiceNotification['type'], { shipper: MessageText; carrier?: MessageText }> = {
     invoiceIssued: { shipper: [`New invoice ${number}`, `${carrier.name} bills ${total}, due ${dueDate}.`] },
     invoicePaid: {
       shipper: [`Invoice ${number} is paid`, `${carrier.name} received ${total}.`],
@@ -39,7 +37,7 @@ export async function createInvoiceMessages(
     },
   };
 
-  const addressMessage = ([title, body]: Text, companyId: string): AddressedMessage => ({
+  const addressMessage = ([title, body]: MessageText, companyId: string): AddressedMessage => ({
     category: 'invoices',
     audience: { officeOf: companyId },
     message: {

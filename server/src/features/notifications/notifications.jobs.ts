@@ -9,7 +9,7 @@ import type { AddressedMessage, Notification } from './notification';
 import { readRecipients, type Recipient } from './notifications.queries';
 
 /** Enqueues one task for each recipient and channel, so that a retry repeats nothing that succeeded. */
-export function notify({ database }: ServerContext, notification: Notification): Promise<void> {
+export function dispatchNotification({ database }: ServerContext, notification: Notification): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const notifiedUids = new Set<string>();
 

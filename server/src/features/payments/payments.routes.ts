@@ -5,23 +5,16 @@ import {
   pageQuerySchema,
 } from '@fleetbook/domain/common/common.schemas';
 import {
-  cardAccountSchema,
   cardPaymentInputSchema,
-  onboardingLinkSchema,
   paymentOptionsSchema,
   paymentSchema,
   transferInputSchema,
 } from '@fleetbook/domain/payments/payments.schemas';
-import { ONBOARDING_RETURN_URL } from '@fleetbook/domain/payments/return-urls';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext } from '../../http/access';
-import {
-  createOnboardingLink,
-  getCardAccount,
-  getPaymentOptions,
-  ONBOARDING_RETURN_PATH,
-} from './card-account.service';
+import { cardAccountRoutes } from './card-account.routes';
+import { getPaymentOptions } from './card-account.service';
 import { payByCard } from './pay-by-card.service';
 import { cancelPayment, listPayments, refreshPayment } from './payments.service';
 import { recordTransfer, reverseTransfer } from './transfers.service';
@@ -33,6 +26,7 @@ const PAYMENT_ACTION_SCHEMA = {
 };
 
 export const paymentRoutes: FastifyPluginAsyncZod = async (app) => {
+  app.register(cardAccountRoutes);
   app.register(webhookRoutes);
 
   app.get(
@@ -75,22 +69,5 @@ export const paymentRoutes: FastifyPluginAsyncZod = async (app) => {
     '/v1/invoices/:id/transfers',
     { schema: { params: idParamsSchema, body: transferInputSchema, response: { 200: paymentSchema } } },
     (request) => recordTransfer(getRequestContext(request), request.params.id, request.body),
-  );
-
-  app.get('/v1/card-account', { schema: { response: { 200: cardAccountSchema } } }, (request) =>
-    getCardAccount(getRequestContext(request)),
-  );
-
-  app.post(
-    '/v1/card-account/onboarding-links',
-    { schema: { response: { 200: onboardingLinkSchema } } },
-    (request) => createOnboardingLink(getRequestContext(request)),
-  );
-
-  // Stripe's onboarding returns only to an HTTPS address, so this one leads back to the app.
-  app.get(
-    ONBOARDING_RETURN_PATH,
-    { config: { access: 'public' }, schema: { hide: true } },
-    (_request, reply) => reply.redirect(ONBOARDING_RETURN_URL),
   );
 };

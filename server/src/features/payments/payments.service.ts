@@ -46,7 +46,7 @@ export async function cancelPayment(
   );
 }
 
-/** Events repeat and arrive out of order, so an event only prompts a question to the gateway. */
+/** Events repeat and arrive out of order, so an event only triggers a query to the gateway. */
 export async function handleWebhook(
   context: ServerContext,
   rawBody: Buffer,

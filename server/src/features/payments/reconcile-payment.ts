@@ -2,17 +2,22 @@ import { CONFIRMATION_TIMEOUT_MINUTES } from '@fleetbook/domain/payments/payment
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { ServerContext } from '../../context';
-import type { ChargeReference } from '../../ports/payment-gateway';
+import type { ChargeReference, ChargeState } from '../../ports/payment-gateway';
 import { callGateway } from './gateway-access';
 import { type PaymentRow, savePayment } from './payments.queries';
 import { recordChargeState, updatePendingPayment } from './record-charge';
 
-/** Longer than a Pay request can run. A charge that has no card by then belongs to a request that died. */
+/** Longer than a Pay request can run. A charge that has no card by then belongs to an interrupted request. */
 const SUBMISSION_TIMEOUT_MINUTES = 2;
 
 function getChargeReference({ id, gatewayAccountId, processorId }: PaymentRow): ChargeReference | undefined {
   if (gatewayAccountId === null || processorId === null) return undefined;
   return { paymentId: id, accountId: gatewayAccountId, processorId };
+}
+
+function isAbandoned({ status }: ChargeState, ageMinutes: number): boolean {
+  if (status === 'succeeded' || status === 'failed') return false;
+  return ageMinutes >= (status === 'created' ? SUBMISSION_TIMEOUT_MINUTES : CONFIRMATION_TIMEOUT_MINUTES);
 }
 
 /** Brings a pending payment up to date with the gateway, and cancels it if it was abandoned. */
@@ -24,14 +29,9 @@ export async function reconcilePayment(context: ServerContext, payment: PaymentR
     ? await callGateway(context, (gateway) => gateway.getCharge(charge))
     : ({ status: 'created' } as const);
   const ageMinutes = differenceInMinutes(context.clock.now(), payment.at);
-  const isAbandoned =
-    state.status === 'created'
-      ? ageMinutes >= SUBMISSION_TIMEOUT_MINUTES
-      : state.status !== 'succeeded' &&
-        state.status !== 'failed' &&
-        ageMinutes >= CONFIRMATION_TIMEOUT_MINUTES;
-
-  return isAbandoned ? cancelPendingPayment(context, payment) : recordChargeState(context, payment, state);
+  return isAbandoned(state, ageMinutes)
+    ? cancelPendingPayment(context, payment)
+    : recordChargeState(context, payment, state);
 }
 
 /** The payment fails only once it is certain that no money can move. It can also turn out to have succeeded. */

@@ -2,14 +2,14 @@ import { ApiError } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { MAX_PROBLEMS_PER_JOB, type ProblemReport } from '@fleetbook/domain/problems/problems.schemas';
-import { calculateClockOffsetMs } from '@fleetbook/domain/tracking/clock-offset';
-import { addMilliseconds, min } from 'date-fns';
+import { correctPhoneTime } from '@fleetbook/domain/tracking/clock-offset';
 
 import type { RequestContext } from '../../context';
 import { lockDelivery, lockDeliveryById, readDeliveryRow } from '../deliveries/deliveries.queries';
 import { readDelivery } from '../deliveries/delivery-details';
 import { applyDeliveryEvent } from '../deliveries/delivery-events';
-import { findLostJob } from '../tracking/former-driver';
+import { assertAssignedDriver } from '../tracking/driver-access';
+import { findFormerJob } from '../tracking/former-driver';
 import { findEventRow, readEventRows } from '../tracking/trips.queries';
 
 /** Also accepts a report that was written offline and arrives after the office recorded the delivery. */
@@ -24,13 +24,11 @@ export function reportProblem(
   return database.transaction().execute(async (transaction) => {
     const delivery = await lockDeliveryById(transaction, deliveryId);
     const timeline = await readEventRows(transaction, deliveryId);
-    const lostJob = findLostJob(delivery, timeline, member.driverId);
-    if (lostJob) throw lostJob.error;
+    const formerJob = findFormerJob(delivery, timeline, member.driverId);
+    if (formerJob) throw formerJob.error;
 
     await readDeliveryRow(transaction, member, deliveryId);
-    if (member.driverId === null || delivery.driverId !== member.driverId) {
-      throw new ApiError('forbidden', `Member ${member.uid} is not the driver of delivery ${deliveryId}`);
-    }
+    assertAssignedDriver(member, delivery);
 
     const problems = timeline.filter((event) => event.problem && event.bookingId === delivery.bookingId);
     const isReplay = problems.some(({ id }) => id === report.id);
@@ -45,7 +43,7 @@ export function reportProblem(
     await applyDeliveryEvent(context, transaction, delivery, {
       type: 'problemReported',
       id: report.id,
-      at: min([now, addMilliseconds(report.at, calculateClockOffsetMs(report.sentAt, now))]),
+      at: correctPhoneTime(report, now),
       note: report.note,
       problem: { type: report.type, photoId: report.photoId ?? null },
       update: { alerts: [...new Set(['problem' as const, ...delivery.alerts])] },

@@ -5,8 +5,8 @@ import { MAX_PHOTOS_PER_JOB, type PhotoList } from '@fleetbook/domain/tracking/p
 import type { RequestContext } from '../../context';
 import { type DeliveryRow, lockDelivery, readDeliveryRow } from '../deliveries/deliveries.queries';
 import { publishDeliveryChange } from '../deliveries/delivery-events';
+import { readDriverJob } from './driver-access';
 import { encodePhoto } from './encode-photo';
-import { readJob } from './former-driver';
 import { findPhoto, insertPhotoIfAbsent, readPhotoIds } from './photos.queries';
 
 interface PhotoKey {
@@ -21,12 +21,12 @@ export async function savePhoto(
   image: Buffer,
 ): Promise<void> {
   // Refuse before the costly decoding.
-  getJobBookingId(member, await readJob(database, member, deliveryId));
+  requireUploadableBookingId(member, await readDriverJob(database, member, deliveryId));
   const jpeg = await encodePhoto(image);
 
   await database.transaction().execute(async (transaction) => {
     const delivery = await lockDelivery(transaction, member, deliveryId);
-    const bookingId = getJobBookingId(member, delivery);
+    const bookingId = requireUploadableBookingId(member, delivery);
     const photoIds = await readPhotoIds(transaction, bookingId);
     if (photoIds.includes(photoId)) return;
     if (photoIds.length >= MAX_PHOTOS_PER_JOB) {
@@ -39,7 +39,7 @@ export async function savePhoto(
   });
 }
 
-function getJobBookingId(member: Member, { id, bookingId, status }: DeliveryRow): string {
+function requireUploadableBookingId(member: Member, { id, bookingId, status }: DeliveryRow): string {
   if (member.companyType !== 'carrier')
     throw new ApiError('forbidden', 'Only the carrier can upload a photo');
   if (bookingId === null || status === 'requested') {

@@ -1,5 +1,5 @@
 // These statements run for every ping. They are named, so that PostgreSQL plans them once per connection, and
-// bypass Kysely, whose query building and key mapping took an eighth of the server's time.
+// bypass Kysely, whose query building and key mapping cost an eighth of a request's CPU time.
 import type { TripPing } from '@fleetbook/domain/tracking/ping-filter';
 import type { Marker } from '@fleetbook/domain/tracking/plausibility';
 import { CompiledQuery } from 'kysely';
@@ -9,7 +9,7 @@ import type { Database } from '../../database/database';
 import type { DeliveryRow } from '../deliveries/deliveries.queries';
 import type { EventRow } from './trips.queries';
 
-/** What the server must know about a delivery to judge its pings. */
+/** What the server must know about a delivery to evaluate its pings. */
 export interface TrackedDelivery extends Pick<
   DeliveryRow,
   'id' | 'status' | 'shipperId' | 'carrierId' | 'bookingId' | 'driverId'

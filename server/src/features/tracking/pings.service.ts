@@ -10,7 +10,7 @@ import { simplify } from '@turf/simplify';
 import type { RequestContext, ServerContext } from '../../context';
 import { readDeliveryRow } from '../deliveries/deliveries.queries';
 import type { PositionPublisher } from '../events/position-publisher';
-import { findLostJob } from './former-driver';
+import { findFormerJob } from './former-driver';
 import { type PingRow, readTrackedDeliveries, savePings, type TrackedDelivery } from './ping-ingest.queries';
 import { readPingPage, samplePings } from './pings.queries';
 
@@ -48,15 +48,15 @@ export async function recordPings(
       );
     }
     const pings = selectTripPings(batch, getDriverPeriods(delivery.timeline, member.driverId), receivedAt);
-    const lostJob = findLostJob(delivery, delivery.timeline, member.driverId);
-    if (lostJob && pings.length === 0) return lostJob.error;
+    const formerJob = findFormerJob(delivery, delivery.timeline, member.driverId);
+    if (formerJob && pings.length === 0) return formerJob.error;
 
     for (const ping of pings) {
       const marker = changedMarkers.get(delivery) ?? delivery.marker;
       const { lat, lng, speedKph, heading, correctedAt: at } = ping;
-      const verdict = ping.isInFuture ? undefined : applyPing(marker, { lat, lng, speedKph, heading, at });
-      if (verdict && verdict.marker !== marker) changedMarkers.set(delivery, verdict.marker);
-      rows.push({ ping, deliveryId, driverUid: member.uid, isPlausible: verdict?.isPlausible ?? false });
+      const evaluation = ping.isInFuture ? undefined : applyPing(marker, { lat, lng, speedKph, heading, at });
+      if (evaluation && evaluation.marker !== marker) changedMarkers.set(delivery, evaluation.marker);
+      rows.push({ ping, deliveryId, driverUid: member.uid, isPlausible: evaluation?.isPlausible ?? false });
     }
     return { acceptedCount: pings.length, discardedCount: batch.pings.length - pings.length };
   });

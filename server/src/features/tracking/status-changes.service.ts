@@ -3,10 +3,10 @@ import { ApiError } from '@fleetbook/domain/common/errors';
 import { hasPermission, requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { createTransitionError, getNextDriverStatus } from '@fleetbook/domain/deliveries/delivery-status';
-import { calculateClockOffsetMs } from '@fleetbook/domain/tracking/clock-offset';
+import { correctPhoneTime } from '@fleetbook/domain/tracking/clock-offset';
 import type { ProofEntry, StatusChangeInput } from '@fleetbook/domain/tracking/tracking.schemas';
 import { getTripEvents } from '@fleetbook/domain/tracking/trip-history';
-import { addMilliseconds, max, min } from 'date-fns';
+import { max } from 'date-fns';
 
 import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
@@ -24,7 +24,7 @@ import { applyDeliveryEvent, publishDeliveryChange } from '../deliveries/deliver
 import { insertTimelineEvent } from '../deliveries/timeline.queries';
 import { publishChange } from '../events/publish';
 import { enqueueNotification } from '../notifications/enqueue-notification';
-import { findLostJob, type LostJob } from './former-driver';
+import { findFormerJob, type FormerJob } from './former-driver';
 import {
   type EventRow,
   findEventRow,
@@ -48,8 +48,7 @@ export async function recordStatusChange(
   change: StatusChangeInput,
 ): Promise<Delivery> {
   const { database, clock, member } = context;
-  const now = clock.now();
-  const at = min([now, addMilliseconds(change.at, calculateClockOffsetMs(change.sentAt, now))]);
+  const at = correctPhoneTime(change, clock.now());
 
   // A former driver's refusal is returned and not thrown, so that the notification to the offices commits.
   const result = await database.transaction().execute(async (transaction) => {
@@ -59,10 +58,10 @@ export async function recordStatusChange(
     const entry = { delivery, timeline: await readEventRows(transaction, deliveryId), change, at };
 
     const managesJob = hasPermission(member, 'bookings.respond') && delivery.carrierId === member.companyId;
-    const lostJob = findLostJob(delivery, entry.timeline, member.driverId);
-    if (lostJob && (!managesJob || delivery.status === 'cancelled')) {
-      await reportLateEntry(context, transaction, entry, lostJob);
-      return lostJob.error;
+    const formerJob = findFormerJob(delivery, entry.timeline, member.driverId);
+    if (formerJob && (!managesJob || delivery.status === 'cancelled')) {
+      await reportLateEntry(context, transaction, entry, formerJob);
+      return formerJob.error;
     }
 
     await readDeliveryRow(transaction, member, deliveryId);
@@ -161,7 +160,7 @@ async function reportLateEntry(
   { member }: RequestContext,
   transaction: Transaction,
   { timeline, change }: StatusEntry,
-  { bookingId, driverId }: LostJob,
+  { bookingId, driverId }: FormerJob,
 ): Promise<void> {
   const isReplay = timeline.some((event) => event.id === change.id);
   if (isReplay || !(await insertLateDriverReport(transaction, { bookingId, driverId }))) return;
@@ -171,7 +170,7 @@ async function reportLateEntry(
     bookingId,
     driverIds: [driverId],
     actorUid: member.uid,
-    note: member.displayName,
+    note: null,
   });
 }
 

@@ -14,7 +14,6 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { getRequestContext } from '../../http/access';
 import { listDeliveries } from '../deliveries/deliveries.service';
-import { problemRoutes } from '../problems/problems.routes';
 import { photoRoutes } from './photos.routes';
 import { pingRoutes } from './pings.routes';
 import { recordStatusChange } from './status-changes.service';
@@ -23,7 +22,6 @@ import { closeTrip, setLocationSharing, undoArrival } from './trips.service';
 export const trackingRoutes: FastifyPluginAsyncZod = async (app) => {
   app.register(pingRoutes);
   app.register(photoRoutes);
-  app.register(problemRoutes);
 
   app.get(
     '/v1/vehicles',

@@ -1,4 +1,3 @@
-import { ApiError } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { createTransitionError, isInGroup } from '@fleetbook/domain/deliveries/delivery-status';
@@ -9,7 +8,7 @@ import { saveBooking } from '../bookings/bookings.queries';
 import { lockDelivery, saveDelivery } from '../deliveries/deliveries.queries';
 import { readDelivery } from '../deliveries/delivery-details';
 import { applyDeliveryEvent, publishDeliveryChange } from '../deliveries/delivery-events';
-import { readJob } from './former-driver';
+import { assertAssignedDriver, readDriverJob } from './driver-access';
 import { deleteLocationData, insertEndedTrip } from './trips.queries';
 
 /** Takes back a mistaken arrival at pickup. No trip took place, so its pings are deleted. */
@@ -66,11 +65,9 @@ export function setLocationSharing(
   { state }: LocationSharingInput,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    await readJob(transaction, member, deliveryId);
+    await readDriverJob(transaction, member, deliveryId);
     const delivery = await lockDelivery(transaction, member, deliveryId);
-    if (member.driverId === null || delivery.driverId !== member.driverId) {
-      throw new ApiError('forbidden', `Member ${member.uid} is not the driver of delivery ${deliveryId}`);
-    }
+    assertAssignedDriver(member, delivery);
     if (delivery.locationSharing === state) return;
 
     await saveDelivery(transaction, deliveryId, { locationSharing: state }, clock.now());

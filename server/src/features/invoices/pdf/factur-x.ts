@@ -3,7 +3,7 @@ import { calculateLineAmount, convertToPercent } from '@fleetbook/domain/invoice
 import type { Invoice, InvoiceLine, InvoiceParty } from '@fleetbook/domain/invoices/invoices.schemas';
 import Big from 'big.js';
 
-import { normalizeText } from '../../../pdf/formats';
+import { normalizeText } from '../../../pdf/normalize-text';
 import { findVatId } from '../../../pdf/vat-id';
 
 type UblInvoice = UblDocument['ubl:Invoice'];

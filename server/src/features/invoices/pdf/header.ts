@@ -2,7 +2,8 @@ import { getLocalDate } from '@fleetbook/domain/common/time-zones';
 import { getInvoiceTitle } from '@fleetbook/domain/invoices/invoice-labels';
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatDate, formatMoney } from '../../../pdf/formats';
+import { formatMoney } from '../../../formats/numbers';
+import { formatDate } from '../../../formats/times';
 import { COLORS, createField, type Paragraph, SECTION_GAP, writeRow } from '../../../pdf/layout';
 import { createColumn, writeLetterhead } from '../../../pdf/letterhead';
 

@@ -2,7 +2,7 @@ import { getTaxName, UNIT_SYMBOLS } from '@fleetbook/domain/invoices/invoice-lab
 import { calculateLineAmount, convertToPercent } from '@fleetbook/domain/invoices/invoice-totals';
 import type { Invoice, InvoiceLine } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatMoney, formatNumber } from '../../../pdf/formats';
+import { formatMoney, formatNumber } from '../../../formats/numbers';
 import {
   COLORS,
   type Column,

@@ -1,6 +1,6 @@
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { formatDateTime } from '../../../pdf/formats';
+import { formatDateTime } from '../../../formats/times';
 import {
   COLORS,
   type Column,

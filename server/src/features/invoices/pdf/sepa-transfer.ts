@@ -1,7 +1,7 @@
 import { isUnpaid } from '@fleetbook/domain/invoices/invoice-states';
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 
-import { normalizeText } from '../../../pdf/formats';
+import { normalizeText } from '../../../pdf/normalize-text';
 
 const MAX_BENEFICIARY_LENGTH = 70;
 

@@ -1,14 +1,14 @@
 import { TZDate } from '@date-fns/tz';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
-import { DRIVER_STATUSES, type DeliveryStatus } from '@fleetbook/domain/deliveries/delivery-status';
+import { type DeliveryStatus, DRIVER_STATUSES } from '@fleetbook/domain/deliveries/delivery-status';
 import { calculateRoadDistanceKm } from '@fleetbook/domain/places/distance';
+import { calculateLinkExpiry } from '@fleetbook/domain/tracking-links/link-expiry';
 import { estimateArrival, type EstimatedDelivery } from '@fleetbook/domain/tracking/arrival-estimate';
 import { getSignalState } from '@fleetbook/domain/tracking/signal-state';
 import { getStatusTime } from '@fleetbook/domain/tracking/trip-history';
-import { calculateLinkExpiry } from '@fleetbook/domain/tracking-links/link-expiry';
 import { format, isSameDay } from 'date-fns';
 
-import { formatWindow } from '../../notifications/message-format';
+import { formatWindow } from '../../../formats/times';
 
 export type TrackedDelivery = EstimatedDelivery &
   Pick<Delivery, 'reference' | 'orderNumber' | 'shipperName' | 'pickup' | 'dropoff' | 'locationSharing'> & {
