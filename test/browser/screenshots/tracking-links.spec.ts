@@ -71,7 +71,7 @@ test('share tracking', async ({ page }) => {
   await restoreRequests();
 
   await pressButton(page, 'Create link');
-  await captureWith(page, 'Link is on', 'share-tracking', 'shared');
+  await captureWith(page, 'Link active', 'share-tracking', 'shared');
 
   await setOffline(page);
   await captureWith(page, 'to stop sharing', 'share-tracking', 'offline');
@@ -79,5 +79,5 @@ test('share tracking', async ({ page }) => {
 
   await setNarrowViewport(page);
   await doubleTextSize(page);
-  await captureWith(page, 'Link is on', 'share-tracking', 'large-text');
+  await captureWith(page, 'Link active', 'share-tracking', 'large-text');
 });

@@ -71,7 +71,7 @@ function LinkDetails({ delivery, url }: { delivery: Delivery; url: string | null
       ) : (
         <Card variant="muted">
           <Column gap="sm" align="flex-start">
-            <Pill label="Link is on" tone="success" />
+            <Pill label="Link active" tone="success" />
           </Column>
           <Text variant="label" numberOfLines={1} ellipsizeMode="middle" selectable>
             {url}

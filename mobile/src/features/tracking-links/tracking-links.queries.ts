@@ -1,17 +1,12 @@
 import type { TrackingLink } from '@fleetbook/domain/tracking-links/tracking-links.schemas';
-import {
-  type QueryKey,
-  type UseMutationResult,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '../../sync/api-client';
 import { useApiMutation } from '../../sync/use-api-mutation';
 import { useApiQuery } from '../../sync/use-api-query';
 import { getTrackingLink } from './tracking-links.api';
 
-function getLinkKey(deliveryId: string): QueryKey {
+function getLinkKey(deliveryId: string): ['deliveries', string, string] {
   return ['deliveries', 'trackingLink', deliveryId];
 }
 

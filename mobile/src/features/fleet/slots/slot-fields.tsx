@@ -71,7 +71,7 @@ export function SlotFields({ form, currency }: SlotFieldsProps): ReactNode {
           {(field) => (
             <field.NumberField
               label="Waiting rate per hour"
-              hint={`Optional. Charged after ${FREE_WAITING_HOURS} free hours at each stop.`}
+              hint={`Optional. Each stop has ${FREE_WAITING_HOURS} free hours.`}
               kind="decimal"
               suffix={currency}
             />

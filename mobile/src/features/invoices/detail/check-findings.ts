@@ -58,7 +58,7 @@ export function describeWaiting(
   const { timeZone } = invoice.delivery[stop.stopKind];
   const formatAmount = (amount: string): string => formatter.formatMoney(amount, invoice.currency);
 
-  const detailLines = [`On site ${formatter.formatWindow(stop.arrivedAt, stop.leftAt, timeZone)}`];
+  const detailLines = [`On site: ${formatter.formatWindow(stop.arrivedAt, stop.leftAt, timeZone)}`];
   if (stop.countedFrom !== stop.arrivedAt) {
     detailLines.push(`Counted from the window's start, ${formatter.formatTime(stop.countedFrom, timeZone)}`);
   }

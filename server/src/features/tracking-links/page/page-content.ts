@@ -50,7 +50,7 @@ const STATUS_PILLS: Partial<Record<DeliveryStatus, TonedText>> = {
 
 const STEP_TITLES = {
   atPickup: 'Truck at pickup',
-  inTransit: 'Loaded and on the way',
+  inTransit: 'Loaded',
   atDropoff: 'Truck at destination',
   delivered: 'Delivered',
 };
@@ -101,7 +101,7 @@ function describeArrival(
   const estimate = estimateArrival(delivery, now);
   if (estimate === null) {
     return {
-      headline: `Planned for ${format(new TZDate(dropoff.windowStart, dropoff.timeZone), 'EEE d MMM')}`,
+      headline: `Due ${format(new TZDate(dropoff.windowStart, dropoff.timeZone), 'EEE d MMM')}`,
       explanation:
         status === 'inTransit'
           ? "There is no estimate without the truck's current position."
@@ -112,7 +112,7 @@ function describeArrival(
   return {
     headline: `Arrives about ${formatTime(at)}`,
     punctuality: describePunctuality(lateMinutes),
-    explanation: `${Math.round(remainingKm).toLocaleString('en-GB')} km to go`,
+    explanation: `${Math.round(remainingKm).toLocaleString('en-GB')} km to go · estimate`,
   };
 }
 

@@ -15,7 +15,7 @@ header { display: flex; align-items: center; gap: 10px; padding: 0 4px 20px; fon
 header svg { width: 32px; height: 32px; }
 main { display: grid; gap: 12px; grid-template-columns: minmax(0, 1fr); }
 section { padding: 20px; border-radius: 18px; background: var(--surface); }
-h1 { margin: 14px 0 4px; font-size: 1.875rem; line-height: 1.2; letter-spacing: -0.02em; }
+h1 { margin: 14px 0 4px; font-size: 1.875rem; line-height: 1.2; letter-spacing: -0.02em; text-wrap: balance; }
 h2 { margin-bottom: 14px; color: var(--secondary); font-size: 0.875rem; }
 b { font-weight: 600; }
 small { display: block; color: var(--secondary); font-size: 0.875rem; }
@@ -61,7 +61,7 @@ dt { color: var(--secondary); }
 .ended svg { width: 200px; fill: none; stroke: var(--outline); stroke-width: 3; stroke-linecap: round; }
 .ended circle:first-child { fill: var(--muted); stroke: none; }
 .ended h1 { margin: 20px 0 8px; font-size: 1.5rem; }
-.ended p { max-width: 26em; margin: auto; }
+.ended p { max-width: 26em; margin: auto; text-wrap: balance; }
 
 @media (min-width: 720px) {
   body { padding-top: 48px; }
