@@ -1,5 +1,6 @@
 import {
   type Import,
+  type ImportQuestion,
   type ImportRowState,
   isEncodingUnconfirmed,
 } from '@fleetbook/domain/imports/imports.schemas';
@@ -17,7 +18,7 @@ import { StackScreen } from '../../ui/screen/stack-screen';
 import { CardListSkeleton } from '../../ui/skeleton';
 import { FileCard } from './file-card';
 import { useConfirmImport, useImportRows } from './imports.queries';
-import { Questions } from './questions';
+import { QuestionList, QuestionSheet } from './questions';
 import { RowCard } from './row-card';
 import { APPEARANCE_BY_STATE } from './row-states';
 
@@ -28,6 +29,8 @@ const FILTER_STATES = ['problem', 'ready', 'duplicate'] as const;
 export function ImportPreview({ deliveryImport }: { deliveryImport: Import }): ReactElement {
   const { id, questions, rowCount, rowCountByState } = deliveryImport;
   const [chosenFilter, setChosenFilter] = useState<ImportRowState | 'all'>('all');
+  // The list's header mounts again when the rows arrive, so the sheet and its state are outside it.
+  const [openQuestion, setOpenQuestion] = useState<ImportQuestion | null>(null);
   const states = FILTER_STATES.filter((state) => rowCountByState[state] > 0);
   // An answer can empty the chosen filter.
   const state = states.find((candidate) => candidate === chosenFilter);
@@ -51,7 +54,7 @@ export function ImportPreview({ deliveryImport }: { deliveryImport: Import }): R
   const header = (
     <>
       <FileCard deliveryImport={deliveryImport} />
-      {questions.length > 0 && <Questions importId={id} questions={questions} />}
+      {questions.length > 0 && <QuestionList questions={questions} onOpen={setOpenQuestion} />}
     </>
   );
 
@@ -74,6 +77,9 @@ export function ImportPreview({ deliveryImport }: { deliveryImport: Import }): R
         isLoadingMore={rows.isFetchingNextPage}
         onLoadMore={rows.fetchNextPage}
       />
+      {openQuestion && (
+        <QuestionSheet importId={id} question={openQuestion} onClose={() => setOpenQuestion(null)} />
+      )}
     </StackScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ImportQuestion } from '@fleetbook/domain/imports/imports.schemas';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ErrorNotice } from '../../sync/components/error-notice';
 import { useOfflineReason } from '../../sync/use-is-offline';
@@ -12,42 +12,34 @@ import { Sheet } from '../../ui/screen/sheet';
 import { Section } from '../../ui/section';
 import { useAnswerQuestion } from './imports.queries';
 
-/** One row for each ambiguity. It opens the options, also to change an answer. */
-export function Questions({
-  importId,
-  questions,
-}: {
-  importId: string;
+interface QuestionListProps {
   questions: ImportQuestion[];
-}): ReactElement {
-  const [openQuestion, setOpenQuestion] = useState<ImportQuestion | null>(null);
+  onOpen: (question: ImportQuestion) => void;
+}
 
+/** One row for each ambiguity. It opens the options, also to change an answer. */
+export function QuestionList({ questions, onOpen }: QuestionListProps): ReactElement {
   return (
-    <>
-      <Section title="Questions about this file">
-        {questions.map((question) => {
-          const chosenOption = question.options.find(({ value }) => value === question.answer);
-          return (
-            <ListRow
-              key={question.id}
-              leading={
-                <Icon
-                  icon={chosenOption ? CircleCheck : CircleQuestionMark}
-                  tone={chosenOption ? 'success' : 'warning'}
-                />
-              }
-              title={question.title}
-              subtitle={chosenOption?.label ?? 'Needs your answer'}
-              subtitleTone={chosenOption ? 'secondary' : 'warning'}
-              onPress={() => setOpenQuestion(question)}
-            />
-          );
-        })}
-      </Section>
-      {openQuestion && (
-        <QuestionSheet importId={importId} question={openQuestion} onClose={() => setOpenQuestion(null)} />
-      )}
-    </>
+    <Section title="Questions about this file">
+      {questions.map((question) => {
+        const chosenOption = question.options.find(({ value }) => value === question.answer);
+        return (
+          <ListRow
+            key={question.id}
+            leading={
+              <Icon
+                icon={chosenOption ? CircleCheck : CircleQuestionMark}
+                tone={chosenOption ? 'success' : 'warning'}
+              />
+            }
+            title={question.title}
+            subtitle={chosenOption?.label ?? 'Needs your answer'}
+            subtitleTone={chosenOption ? 'secondary' : 'warning'}
+            onPress={() => onOpen(question)}
+          />
+        );
+      })}
+    </Section>
   );
 }
 
@@ -57,7 +49,7 @@ interface QuestionSheetProps {
   onClose: () => void;
 }
 
-function QuestionSheet({ importId, question, onClose }: QuestionSheetProps): ReactElement {
+export function QuestionSheet({ importId, question, onClose }: QuestionSheetProps): ReactElement {
   const answer = useAnswerQuestion(importId);
   const offlineReason = useOfflineReason('answer');
   const selectedValue = answer.isPending ? answer.variables.answer : question.answer;
