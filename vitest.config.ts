@@ -1,7 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // A worker often waits for PostgreSQL, so each core gets one. More than 4 can exhaust its 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false } },
       {

@@ -33,7 +33,7 @@ export async function startDeployment() {
       STRIPE_API_URL: services.stripe.url,
       STRIPE_SECRET_KEY: STRIPE_SECRETS.secretKey,
       STRIPE_WEBHOOK_SECRET: STRIPE_SECRETS.webhookSecret,
-      // The smallest pool, so that a connection leaked during a fault is soon missed.
+      // The smallest pool, so that a connection leaked during a fault soon exhausts it.
       DATABASE_POOL_SIZE: 8,
       LOG_LEVEL: 'warn',
     });

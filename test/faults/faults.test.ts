@@ -202,7 +202,7 @@ test('drains on SIGTERM after all these faults', async () => {
   expect(exits.map(([exitCode]) => exitCode)).toEqual([0, 0]);
 });
 
-test('gives back everything from a pg_dump, and works on the restored database', async () => {
+test('restores every row from a pg_dump, and works on the restored database', async () => {
   const directory = await mkdtemp(join(tmpdir(), 'fleetbook-dump-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const dumpPath = join(directory, 'fleetbook.dump');

@@ -36,16 +36,16 @@ async function requestTruck(shipper, slot) {
   );
 }
 
-/** Accepts two overlapping requests for one truck at once, and declines the one that loses. */
-async function raceForTruck(shipper, { carrier, driverId, slot }) {
+/** Accepts two overlapping requests for one truck at once, and declines the one that is refused. */
+async function acceptConcurrently(shipper, { carrier, driverId, slot }) {
   const requests = [await requestTruck(shipper, slot), await requestTruck(shipper, slot)];
   const accepts = requests.map(({ id }) => sendWrite(() => acceptBooking(carrier, id, { driverId })));
   expect(await collectOutcomes(accepts)).toEqual(['ok', 'truck-conflict']);
 
   const booking = await Promise.any(accepts);
-  const loser = requests.find(({ id }) => id !== booking.id);
-  await sendWrite(() => declineBooking(carrier, loser.id, {}));
-  return { booking, declinedDeliveryId: loser.deliveryId };
+  const refusedRequest = requests.find(({ id }) => id !== booking.id);
+  await sendWrite(() => declineBooking(carrier, refusedRequest.id, {}));
+  return { booking, declinedDeliveryId: refusedRequest.deliveryId };
 }
 
 /** Returns the times of the acknowledged pings. */
@@ -64,7 +64,7 @@ async function driveTrip(driver, deliveryId) {
   return pingTimes;
 }
 
-/** An impatient payer, who cancels a pending payment and pays again. */
+/** Cancels a pending payment and pays again, without waiting for reconciliation. */
 async function payUntilSucceeded(shipper, invoiceId) {
   let payment = await sendWrite((id) => payByCard(shipper, invoiceId, { id, card: TEST_CARDS.accepted }));
   if (payment.status === 'pending') payment = await sendWrite(() => cancelPayment(shipper, payment));
@@ -73,7 +73,7 @@ async function payUntilSucceeded(shipper, invoiceId) {
 
 /** Takes one job from draft to paid invoice, and returns what the server acknowledged. */
 async function runJob(shipper, fleet) {
-  const { booking, declinedDeliveryId } = await raceForTruck(shipper, fleet);
+  const { booking, declinedDeliveryId } = await acceptConcurrently(shipper, fleet);
   const pingTimes = await driveTrip(fleet.driver, booking.deliveryId);
   const draft = await sendWrite((id) => createInvoice(fleet.carrier, { id, bookingId: booking.id }));
   const invoice = await sendWrite(() => issueInvoice(fleet.carrier, draft.id));

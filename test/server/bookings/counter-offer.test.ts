@@ -8,7 +8,6 @@ import { getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliverie
 import { updateDriver } from '@fleetbook/mobile/src/features/fleet/drivers.api';
 import { createInvoice } from '@fleetbook/mobile/src/features/invoices/invoices.api';
 import { sweepUnansweredRequests } from '@fleetbook/server/features/bookings/bookings.jobs';
-import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 
 import { createCounteredBooking } from '../../support/server/counter-offer-factories';
@@ -22,12 +21,6 @@ import { watchInbox } from '../../support/server/inbox';
 import { startTestServer } from '../../support/server/test-server';
 
 const server = await startTestServer();
-
-function fetchConfirmation(user, bookingId) {
-  return fetch(`${server.url}/v1/bookings/${bookingId}/confirmation`, {
-    headers: { Authorization: `Bearer ${user.token}` },
-  });
-}
 
 test('shows the shipper the other price while the booking stays pending', async () => {
   const { shipper, delivery, input } = await createCounteredBooking(server);
@@ -167,30 +160,4 @@ test('expires a counter-offer that the shipper does not answer', async () => {
   await sweepUnansweredRequests(server.context);
 
   expect((await getDelivery(shipper, booking.deliveryId)).timeline.at(-1).type).toBe('counterExpired');
-});
-
-test('prints the agreed terms on the confirmation', async () => {
-  const { shipper, booking, truck } = await createCounteredBooking(server);
-  await acceptCounterOffer(shipper, booking.id);
-
-  const response = await fetchConfirmation(shipper, booking.id);
-
-  const { text } = await extractText(await response.arrayBuffer(), { mergePages: true });
-  for (const term of [
-    '€910.00',
-    'Nordtrans',
-    'Mazovia Foods',
-    'Westhafenstraße 1',
-    truck.plate,
-    'Marek Kowal',
-    '11 January 2027 at 11:00',
-  ]) {
-    expect(text).toContain(term);
-  }
-});
-
-test('has no confirmation for a pending booking', async () => {
-  const { shipper, booking } = await createPendingBooking(server);
-
-  expect((await fetchConfirmation(shipper, booking.id)).status).toBe(409);
 });

@@ -1,59 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  createInvoice,
-  getInvoicePdfUrl,
-  voidInvoice,
-} from '@fleetbook/mobile/src/features/invoices/invoices.api';
+import { createInvoice, voidInvoice } from '@fleetbook/mobile/src/features/invoices/invoices.api';
 import { buildSepaPayload } from '@fleetbook/server/features/invoices/pdf/sepa-transfer';
 import sharp from 'sharp';
-import { extractText, getDocumentProxy } from 'unpdf';
 import { describe, expect, test } from 'vitest';
 
-import {
-  createCarrier,
-  createJobInStatus,
-  createShipper,
-  recordStatus,
-} from '../../support/server/factories';
+import { createJobInStatus, createShipper, recordStatus } from '../../support/server/factories';
 import {
   createDraftInvoice,
+  createInvoiceFrom,
   createIssuedInvoice,
   GERMAN_COMPANY,
 } from '../../support/server/invoice-factories';
+import { readPdf, requestPdf, ROUNDING_EXAMPLE } from '../../support/server/invoice-pdf';
 import { startTestServer } from '../../support/server/test-server';
 import { putPhoto } from '../../support/server/tracking-factories';
 
 const server = await startTestServer();
-
-const ROUNDING_EXAMPLE = {
-  lines: [
-    { label: 'Loading', qty: 1.5, unitPrice: '10.01' },
-    { label: 'Unloading', qty: 1.5, unitPrice: '10.01' },
-  ],
-  taxRate: '0.23',
-};
-
-function requestPdf(user, invoice) {
-  return fetch(getInvoicePdfUrl(user, invoice.id), { headers: { Authorization: `Bearer ${user.token}` } });
-}
-
-async function readPdf({ carrier, invoice }) {
-  const response = await requestPdf(carrier, invoice);
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  const document = await getDocumentProxy(bytes);
-  const pages = (await extractText(document)).text.map((page) => page.replace(/\s+/g, ' '));
-  const attachment = (await document.getAttachments())?.['factur-x.xml'];
-  return { pages, text: pages.join(' '), xml: attachment && Buffer.from(attachment.content).toString() };
-}
-
-function readElements(xml, name) {
-  return [...xml.matchAll(new RegExp(`<ram:${name}(?: [^>]*)?>([^<]*)<`, 'g'))].map((match) => match[1]);
-}
-
-async function createInvoiceFrom(carrierInput, invoiceUpdate?) {
-  return createIssuedInvoice(server, { carrier: await createCarrier(server, carrierInput), invoiceUpdate });
-}
 
 async function createInvoiceWithProof(proof) {
   const job = await createJobInStatus(server, 'atDropoff');
@@ -125,13 +88,17 @@ describe('printed text', () => {
   test('has whole amounts in yen', async () => {
     const lines = [{ label: 'Freight', qty: 100.1, unit: 'km', unitPrice: '155' }];
 
-    const { text } = await readPdf(await createInvoiceFrom({ currency: 'JPY' }, { lines }));
+    const { text } = await readPdf(await createInvoiceFrom(server, { currency: 'JPY' }, { lines }));
 
     expect(text).toContain('Freight 100.1 km JP¥155 JP¥15,516');
   });
 
   test("has the due date of the carrier's calendar in a zone behind UTC", async () => {
-    const job = await createInvoiceFrom({ timeZone: 'America/Los_Angeles' }, { dueDate: '2027-03-31' });
+    const job = await createInvoiceFrom(
+      server,
+      { timeZone: 'America/Los_Angeles' },
+      { dueDate: '2027-03-31' },
+    );
 
     expect((await readPdf(job)).text).toContain('Due date 31 March 2027');
   });
@@ -151,11 +118,11 @@ describe('printed text', () => {
     'Երեւան Տրանս',
     '<b>Ace</b> =1+1 100%_',
   ])('has the company name %s', async (name) => {
-    expect((await readPdf(await createInvoiceFrom({ name }))).text).toContain(`From ${name}`);
+    expect((await readPdf(await createInvoiceFrom(server, { name }))).text).toContain(`From ${name}`);
   });
 
   test('shows the code point of a character that no embedded font has', async () => {
-    const { text } = await readPdf(await createInvoiceFrom({ name: '中 Cargo' }));
+    const { text } = await readPdf(await createInvoiceFrom(server, { name: '中 Cargo' }));
 
     expect(text).toContain('From [U+4E2D] Cargo');
   });
@@ -227,7 +194,7 @@ describe('proof', () => {
 
 describe('SEPA QR code', () => {
   test('holds the account, amount and reference on the lines that EPC069-12 assigns', async () => {
-    const { invoice } = await createInvoiceFrom({ name: 'Nord\ntrans' }, ROUNDING_EXAMPLE);
+    const { invoice } = await createInvoiceFrom(server, { name: 'Nord\ntrans' }, ROUNDING_EXAMPLE);
 
     expect(buildSepaPayload(invoice)).toBe(
       'BCD\n002\n1\nSCT\n\nNord trans\nPL61109010140000071219812874\nEUR36.95\n\n\n2027-0001',
@@ -235,67 +202,9 @@ describe('SEPA QR code', () => {
   });
 
   test('is absent from an invoice in złoty', async () => {
-    const { text } = await readPdf(await createInvoiceFrom({ currency: 'PLN' }));
+    const { text } = await readPdf(await createInvoiceFrom(server, { currency: 'PLN' }));
 
     expect(text).toContain('IBAN PL61');
     expect(text).not.toContain('SEPA QR code');
-  });
-});
-
-describe('Factur-X', () => {
-  test('has the same amounts as the printed invoice', async () => {
-    const { xml } = await readPdf(await createIssuedInvoice(server, { invoiceUpdate: ROUNDING_EXAMPLE }));
-
-    expect(readElements(xml, 'LineTotalAmount')).toEqual(['15.02', '15.02', '30.04']);
-    expect(readElements(xml, 'TaxTotalAmount')).toEqual(['6.91']);
-    expect(readElements(xml, 'GrandTotalAmount')).toEqual(['36.95']);
-  });
-
-  test('gives the exemption code of reverse charge', async () => {
-    const job = await createIssuedInvoice(server, { shipper: await createShipper(server, GERMAN_COMPANY) });
-
-    const { xml } = await readPdf(job);
-
-    expect(readElements(xml, 'CategoryCode')).toEqual(['AE', 'AE']);
-    expect(readElements(xml, 'ExemptionReasonCode')).toEqual(['VATEX-EU-AE']);
-  });
-
-  test('gives the note as the ground for an exemption', async () => {
-    const invoiceUpdate = { taxRate: '0', taxNote: 'Exempt under art. 113' };
-
-    const { xml } = await readPdf(await createIssuedInvoice(server, { invoiceUpdate }));
-
-    expect(readElements(xml, 'ExemptionReason')).toEqual(['Exempt under art. 113']);
-  });
-
-  test('adds the country prefix to a VAT ID that lacks it', async () => {
-    const { xml } = await readPdf(await createInvoiceFrom({ taxId: '774-000-14-54' }));
-
-    expect(readElements(xml, 'ID')).toContain('PL7740001454');
-  });
-
-  test.each([
-    ['<b>Ace</b>\u0001& Co', '&lt;b&gt;Ace&lt;/b&gt; &amp; Co'],
-    ['R&D; &amp; 中', 'R&amp;D; &amp;amp; 中'],
-  ])('keeps the company name %j as text', async (name, expectedXmlText) => {
-    const { xml } = await readPdf(await createInvoiceFrom({ name }));
-
-    expect(readElements(xml, 'Name')).toContain(expectedXmlText);
-  });
-
-  test('is absent when a party has no VAT ID', async () => {
-    const address = { street: '1 Main St', postalCode: '90001', city: 'Los Angeles', country: 'US' };
-
-    const { text, xml } = await readPdf(await createInvoiceFrom({ taxId: '12-3456789', address }));
-
-    expect(text).toContain('Tax ID 12-3456789');
-    expect(xml).toBeUndefined();
-  });
-
-  test('is absent from a void invoice', async () => {
-    const job = await createIssuedInvoice(server);
-    await voidInvoice(job.carrier, job.invoice.id);
-
-    expect((await readPdf(job)).xml).toBeUndefined();
   });
 });

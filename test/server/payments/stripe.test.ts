@@ -257,7 +257,7 @@ describe('webhooks', () => {
     expect((await sendWebhook('pi_other')).status).toBe(200);
   });
 
-  test('believes the intent, not the event', async () => {
+  test('takes the payment status from the intent and not from the event', async () => {
     const job = await createUnconfirmedPayment();
 
     await sendWebhook(job.payment.processorId);

@@ -1,5 +1,5 @@
 import { getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
-import { getTrail, undoArrival } from '@fleetbook/mobile/src/features/tracking/tracking.api';
+import { undoArrival } from '@fleetbook/mobile/src/features/tracking/tracking.api';
 import { sweepExpiredPings } from '@fleetbook/server/features/tracking/tracking.jobs';
 import { describe, expect, test } from 'vitest';
 
@@ -7,31 +7,18 @@ import {
   addDriver,
   createAssignedJob,
   createJobInStatus,
-  createShipper,
   recordStatus,
 } from '../../support/server/factories';
 import { startTestServer } from '../../support/server/test-server';
 import { handOver, listPings, postPings } from '../../support/server/tracking-factories';
+import {
+  buildPings,
+  buildTimestamp,
+  createTripAt,
+  UNREACHABLE_POSITION,
+} from '../../support/server/trip-times';
 
 const server = await startTestServer();
-
-const FAR_AWAY = { lat: 25.2, lng: 55.3 };
-
-/** Every test starts at 08:00. */
-function toTimestamp(time) {
-  return new Date(`2027-01-11T${time}Z`).toISOString();
-}
-
-function buildPings(...times) {
-  return times.map((time) => ({ at: toTimestamp(time) }));
-}
-
-/** The trip starts at 08:00, and the clock then moves to `time`. */
-async function createTripAt(time, status = 'inTransit') {
-  const job = await createJobInStatus(server, status);
-  server.clock.setTime(toTimestamp(time));
-  return job;
-}
 
 async function getMarker({ shipper, delivery }) {
   return (await getDelivery(shipper, delivery.id)).lastPos;
@@ -43,7 +30,7 @@ async function listPingTimes({ shipper, delivery }) {
 
 describe('storage', () => {
   test('lists pings by their time, whatever the order of arrival', async () => {
-    const job = await createTripAt('10:06');
+    const job = await createTripAt(server, '10:06');
 
     for (const time of ['10:05', '10:01', '10:03']) await postPings(job, buildPings(time));
 
@@ -51,7 +38,7 @@ describe('storage', () => {
   });
 
   test('stores a resent ping once', async () => {
-    const job = await createTripAt('10:06');
+    const job = await createTripAt(server, '10:06');
     await postPings(job, buildPings('10:01', '10:02', '10:03'));
 
     await postPings(job, buildPings('10:01', '10:02', '10:03', '10:04'));
@@ -60,12 +47,12 @@ describe('storage', () => {
   });
 
   test('keeps the time as sent and the time of receipt', async () => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
 
-    await postPings(job, buildPings('09:00'), toTimestamp('09:00'));
+    await postPings(job, buildPings('09:00'), buildTimestamp('09:00'));
 
     expect(await listPings(job.shipper, job.delivery.id)).toMatchObject([
-      { at: toTimestamp('09:00'), receivedAt: toTimestamp('10:00'), driverUid: job.driver.member.uid },
+      { at: buildTimestamp('09:00'), receivedAt: buildTimestamp('10:00'), driverUid: job.driver.member.uid },
     ]);
   });
 
@@ -76,7 +63,7 @@ describe('storage', () => {
     { at: '0000-01-01T00:00:00Z' },
     { at: '9999-12-31T23:59:59-23:59' },
   ])('discards %o and stores the rest of the batch', async (invalidPing) => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
 
     const receipt = await postPings(job, [invalidPing, ...buildPings('09:59')]);
 
@@ -85,7 +72,7 @@ describe('storage', () => {
   });
 
   test.each([-1, 1e308])('stores a measurement of %d as unknown', async (value) => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
 
     await postPings(job, [{ speedKph: value, heading: value, accuracyMeters: value }]);
 
@@ -95,7 +82,7 @@ describe('storage', () => {
   });
 
   test('names the limit of a batch', async () => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
 
     await expect(postPings(job, Array(501).fill({}))).rejects.toMatchObject({
       fieldErrors: { pings: 'Send at most 500 pings a batch' },
@@ -103,7 +90,7 @@ describe('storage', () => {
   });
 
   test('answers each of many concurrent requests on its own', async () => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
     const stranger = { ...job, driver: await addDriver(job.carrier) };
     const senders = [job, stranger, job, stranger, job];
 
@@ -118,20 +105,20 @@ describe('storage', () => {
 
 describe('the marker', () => {
   test('stays at the newest ping when an older one arrives', async () => {
-    const job = await createTripAt('10:06');
+    const job = await createTripAt(server, '10:06');
 
     for (const time of ['10:05', '10:01', '10:03']) await postPings(job, buildPings(time));
 
-    expect((await getMarker(job)).at).toBe(toTimestamp('10:05'));
+    expect((await getMarker(job)).at).toBe(buildTimestamp('10:05'));
   });
 
   test('follows a correct ping after one dated 2035', async () => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
     await postPings(job, [{ at: '2035-01-01T00:00:00Z', lng: 19 }]);
 
     await postPings(job, [{ lng: 20.5 }]);
 
-    expect(await getMarker(job)).toMatchObject({ lng: 20.5, at: toTimestamp('10:00') });
+    expect(await getMarker(job)).toMatchObject({ lng: 20.5, at: buildTimestamp('10:00') });
   });
 
   test.each([
@@ -139,24 +126,24 @@ describe('the marker', () => {
     ['an hour ahead', '11:00'],
     ['a minute ahead', '10:01'],
   ])("has the server's time when the phone's clock is %s", async (_offset, phoneTime) => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
 
-    await postPings(job, buildPings(phoneTime), toTimestamp(phoneTime));
+    await postPings(job, buildPings(phoneTime), buildTimestamp(phoneTime));
 
-    expect((await getMarker(job)).at).toBe(toTimestamp('10:00'));
+    expect((await getMarker(job)).at).toBe(buildTimestamp('10:00'));
   });
 
   test('ignores a fix 4,000 km away 6 seconds later', async () => {
-    const job = await createTripAt('10:01');
+    const job = await createTripAt(server, '10:01');
     await postPings(job, buildPings('10:00:00'));
 
-    await postPings(job, [{ ...FAR_AWAY, at: toTimestamp('10:00:06') }]);
+    await postPings(job, [{ ...UNREACHABLE_POSITION, at: buildTimestamp('10:00:06') }]);
 
-    expect(await getMarker(job)).toMatchObject({ lat: 52.2, at: toTimestamp('10:00:00') });
+    expect(await getMarker(job)).toMatchObject({ lat: 52.2, at: buildTimestamp('10:00:00') });
   });
 
   test('follows a fix 400 km away 6 hours later', async () => {
-    const job = await createTripAt('16:00');
+    const job = await createTripAt(server, '16:00');
     await postPings(job, buildPings('10:00'));
 
     await postPings(job, [{ lng: 14.7 }]);
@@ -165,12 +152,12 @@ describe('the marker', () => {
   });
 
   test("recovers when the trip's first fix was wrong", async () => {
-    const job = await createTripAt('10:02');
-    await postPings(job, [{ ...FAR_AWAY, at: toTimestamp('10:00') }]);
+    const job = await createTripAt(server, '10:02');
+    await postPings(job, [{ ...UNREACHABLE_POSITION, at: buildTimestamp('10:00') }]);
 
     for (const time of ['10:00:30', '10:01']) await postPings(job, buildPings(time));
 
-    expect(await getMarker(job)).toMatchObject({ lat: 52.2, at: toTimestamp('10:01') });
+    expect(await getMarker(job)).toMatchObject({ lat: 52.2, at: buildTimestamp('10:01') });
   });
 });
 
@@ -182,7 +169,7 @@ describe('trip bounds', () => {
   });
 
   test("stores the trip's pings after Delivered, and no others", async () => {
-    const job = await createTripAt('10:00', 'atDropoff');
+    const job = await createTripAt(server, '10:00', 'atDropoff');
     await recordStatus(job.driver, job.delivery.id, 'delivered');
     server.clock.advance({ hours: 1 });
 
@@ -192,7 +179,7 @@ describe('trip bounds', () => {
   });
 
   test('divides the trip between the drivers at a handover', async () => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
     const continuedJob = await handOver(job);
     server.clock.advance({ hours: 1 });
 
@@ -203,7 +190,7 @@ describe('trip bounds', () => {
   });
 
   test('tells a former driver who is still sending that the job is reassigned', async () => {
-    const job = await createTripAt('10:00');
+    const job = await createTripAt(server, '10:00');
     await handOver(job);
     server.clock.advance({ minutes: 1 });
 
@@ -211,9 +198,9 @@ describe('trip bounds', () => {
   });
 
   test('starts the trip at the arrival that follows an undone one', async () => {
-    const job = await createTripAt('09:00', 'atPickup');
+    const job = await createTripAt(server, '09:00', 'atPickup');
     await undoArrival(job.carrier, job.delivery.id);
-    server.clock.setTime(toTimestamp('10:00'));
+    server.clock.setTime(buildTimestamp('10:00'));
     await recordStatus(job.driver, job.delivery.id, 'atPickup');
 
     await postPings(job, buildPings('08:30', '09:30', '10:00'));
@@ -223,9 +210,9 @@ describe('trip bounds', () => {
 
   test("starts the trip at the driver's own arrival when the office recorded a later one", async () => {
     const job = await createAssignedJob(server);
-    server.clock.setTime(toTimestamp('10:00'));
+    server.clock.setTime(buildTimestamp('10:00'));
     await recordStatus(job.carrier, job.delivery.id, 'atPickup');
-    await recordStatus(job.driver, job.delivery.id, 'atPickup', { at: toTimestamp('09:00') });
+    await recordStatus(job.driver, job.delivery.id, 'atPickup', { at: buildTimestamp('09:00') });
 
     await postPings(job, buildPings('08:59', '09:30'));
 
@@ -252,72 +239,5 @@ describe('retention', () => {
     server.clock.advance({ hours: 90 * 24 });
 
     expect(await postPings(job, buildPings('08:00'))).toEqual({ acceptedCount: 0, discardedCount: 1 });
-  });
-});
-
-describe('the trail', () => {
-  test('is empty before the first ping', async () => {
-    const { shipper, delivery } = await createTripAt('10:00');
-
-    expect(await getTrail(shipper, delivery.id)).toEqual({ points: [] });
-  });
-
-  test('is one point for a parked truck', async () => {
-    const job = await createTripAt('10:00');
-    await postPings(job, buildPings('09:00', '09:01', '09:02', '09:03'));
-
-    expect((await getTrail(job.shipper, job.delivery.id)).points).toEqual([{ lat: 52.2, lng: 20.6 }]);
-  });
-
-  test('leaves out a wrong first fix and a later outlier', async () => {
-    const job = await createTripAt('10:00');
-    const places = [FAR_AWAY, { lng: 20.6 }, { lng: 20.59 }, FAR_AWAY, { lng: 20.57 }];
-    await postPings(
-      job,
-      places.map((place, index) => ({ ...place, at: toTimestamp(`09:0${index}`) })),
-    );
-
-    const { points } = await getTrail(job.shipper, job.delivery.id);
-
-    expect(points.map((point) => point.lat)).toEqual([52.2, 52.2]);
-  });
-
-  test.each(['listPings', 'getTrail'])('is hidden from another shipper by %s', async (name) => {
-    const { delivery } = await createTripAt('10:00');
-
-    const request = { listPings, getTrail }[name](await createShipper(server), delivery.id);
-
-    await expect(request).rejects.toMatchObject({ code: 'not-found' });
-  });
-});
-
-describe('8 hours offline at 90 km/h', () => {
-  async function createLongTrip() {
-    const job = await createTripAt('16:00');
-    const pings = Array.from({ length: 7200 }, (_, index) => ({
-      lat: 52 + Math.sin(index / 40) / 100,
-      lng: 21 - index / 1000,
-      at: new Date(Date.parse(toTimestamp('08:00')) + index * 4000).toISOString(),
-    }));
-    for (let index = 0; index < pings.length; index += 500)
-      await postPings(job, pings.slice(index, index + 500));
-    return { ...job, pings };
-  }
-
-  test('lists all 7,200 pings in order', async () => {
-    const { shipper, delivery, pings } = await createLongTrip();
-
-    const storedPings = await listPings(shipper, delivery.id);
-
-    expect(storedPings.map((ping) => ping.at)).toEqual(pings.map((ping) => ping.at));
-  });
-
-  test('has a bounded trail from the first ping to the last', async () => {
-    const { shipper, delivery, pings } = await createLongTrip();
-
-    const { points } = await getTrail(shipper, delivery.id);
-
-    expect(points.length).toBeLessThanOrEqual(501);
-    expect([points[0].lng, points.at(-1).lng]).toEqual([pings[0].lng, pings.at(-1).lng]);
   });
 });

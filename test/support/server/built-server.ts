@@ -31,6 +31,9 @@ export async function startBuiltServer(settings) {
     metricsUrl: `http://127.0.0.1:${metricsPort}/metrics`,
     readLog: () => log,
     isRunning: () => child.exitCode === null && child.signalCode === null,
-    stop: (signal = 'SIGTERM') => (child.kill(signal), exit),
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return exit;
+    },
   };
 }

@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeAppLifecycle } from '@fleetbook/dev/fakes/mobile/fake-app-lifecycle';
+import { createFakeBackgroundTask } from '@fleetbook/dev/fakes/mobile/fake-background-task';
+import { createFakeLocation } from '@fleetbook/dev/fakes/mobile/fake-location';
+import { createFakeNetwork, gateFetch } from '@fleetbook/dev/fakes/mobile/fake-network';
+import { createFakePhotos } from '@fleetbook/dev/fakes/mobile/fake-photos';
+import { createFakeStorage } from '@fleetbook/dev/fakes/mobile/fake-storage';
 import { getProfile } from '@fleetbook/mobile/src/features/companies/companies.api';
 import { getJobIdentity } from '@fleetbook/mobile/src/features/trips/job';
 import { createTripRecorder } from '@fleetbook/mobile/src/features/trips/trip-recorder';
 import { getOwnerId } from '@fleetbook/mobile/src/sync/outbox/outbox-owner';
 import { TOKEN_KEY, writeProfile } from '@fleetbook/mobile/src/sync/session-storage';
 
-import { createFakeAppLifecycle } from '../../../dev/fakes/mobile/fake-app-lifecycle';
-import { createFakeBackgroundTask } from '../../../dev/fakes/mobile/fake-background-task';
-import { createFakeLocation } from '../../../dev/fakes/mobile/fake-location';
-import { createFakeNetwork, gateFetch } from '../../../dev/fakes/mobile/fake-network';
-import { createFakePhotos } from '../../../dev/fakes/mobile/fake-photos';
-import { createFakeStorage } from '../../../dev/fakes/mobile/fake-storage';
+import { moveNorth } from './capacity-factories';
 import { createOutboxFile } from './sqlite-outbox-store';
 
 const NOTE_PROOF = { recipient: 'J. Weber', note: 'All 18 pallets, no damage.' };
-
-const KM_PER_DEGREE_OF_LATITUDE = 111.195;
 
 /**
  * The app's outbox and tracker without screens, on real SQLite, signed in as the driver of `job`.
@@ -83,7 +82,7 @@ export async function createDriverPhone({ driver, delivery }) {
     buildFixes: (count, { intervalSeconds = 30, stepMeters = 0 } = {}) =>
       Array.from({ length: count }, () => {
         server.clock.advance({ seconds: intervalSeconds });
-        position = { ...position, lat: position.lat + stepMeters / 1000 / KM_PER_DEGREE_OF_LATITUDE };
+        position = moveNorth(position, stepMeters / 1000);
         return { ...position, at: server.clock.now().toISOString() };
       }),
     /** Delivers fixes to the location task, and returns their timestamps. */

@@ -4,7 +4,7 @@ import {
   updateInvoice,
 } from '@fleetbook/mobile/src/features/invoices/invoices.api';
 
-import { createJobInStatus } from './factories';
+import { createCarrier, createJobInStatus } from './factories';
 
 export const GERMAN_COMPANY = {
   name: 'Spree Handel GmbH',
@@ -29,4 +29,8 @@ export async function createDraftInvoice(server, given = {}) {
 export async function createIssuedInvoice(server, given = {}) {
   const job = await createDraftInvoice(server, given);
   return { ...job, invoice: await issueInvoice(job.carrier, job.invoice.id) };
+}
+
+export async function createInvoiceFrom(server, carrierInput, invoiceUpdate?) {
+  return createIssuedInvoice(server, { carrier: await createCarrier(server, carrierInput), invoiceUpdate });
 }
