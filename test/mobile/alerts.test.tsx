@@ -51,7 +51,7 @@ describe('estimate and alerts', () => {
 
     await openTrip(job);
 
-    expect(await screen.findByText(new RegExp(`^${cardText} · .* late$`))).toBeVisible();
+    await waitFor(() => expect(screen.getByText(new RegExp(`^${cardText} · .* late$`))).toBeVisible());
   });
 
   test('marks an open card when the sweep raises an alert', async () => {
