@@ -173,8 +173,9 @@ test('a return load from a prompt payer', async ({ page }) => {
   await capture(page, 'requests', 'insights-detail');
 
   await openApp(page, { user: shipper, path: `/deliveries/${draft.id}` });
-  await page.getByText('About the carrier').scrollIntoViewIfNeeded();
-  await capture(page, 'carrier', 'link-in-delivery');
+  await page.getByText('About the carrier').click();
+  await expect(page.getByText('On Fleetbook since')).toBeVisible();
+  await capture(page, 'carrier', 'new');
 });
 
 test('load fit in the forms and for the driver', async ({ page }) => {

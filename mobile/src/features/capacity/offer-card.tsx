@@ -44,7 +44,7 @@ export function OfferCard({
     offer.distanceToPickupKm === 0 ? 'under 1 km' : formatter.formatDistance(offer.distanceToPickupKm, 0);
   const approach = offer.isReturnLoad
     ? `Unloads ${distance} from pickup`
-    : `${offer.baseName}, ${distance} from pickup`;
+    : `${offer.baseName}, ${distance} away`;
 
   return (
     <Card>
@@ -72,7 +72,7 @@ export function OfferCard({
         </Column>
       </SplitRow>
       <SplitRow>
-        <Column gap="xs" style={styles.start}>
+        <Column gap="xs" style={styles.facts}>
           <IconText icon={Truck} text={formatTruckCapacity({ ...offer, type: offer.truckType }, formatter)} />
           <IconText icon={MapPin} text={approach} />
           <WaitingRateText terms={offer} />
@@ -122,6 +122,7 @@ function CarrierLink({ offer: { carrierId, carrierName, carrierRecord } }: { off
 
 const styles = StyleSheet.create({
   start: { flexGrow: 1, flexShrink: 1, minWidth: 150, maxWidth: '100%' },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   name: { flexShrink: 1 },
   end: { marginLeft: 'auto' },
 });
