@@ -21,7 +21,13 @@ export async function startTestServer(configure?) {
   const app = createServer(context);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  beforeEach(() => clock.setTime(START_TIME));
+  beforeEach(async () => {
+    clock.setTime(START_TIME);
+    // Otherwise a test that runs the queue would also send every earlier test's emails, with their PDFs.
+    await context.pool.query(
+      'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
+    );
+  });
   afterAll(async () => {
     await app.close();
     await context.pool.end();
