@@ -3,13 +3,13 @@ import { calculateGreatCircleKm, type Coordinates } from '@fleetbook/domain/plac
 import { listDeliveries } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
 import type { ApiClient } from '@fleetbook/mobile/src/sync/api-client';
 import { geoInterpolate } from 'd3-geo';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { FakeLocation } from '../fakes/mobile/fake-location';
 import { repeatTask } from './repeat-task';
 
 const FIX_INTERVAL_MS = 2000;
 const SPEED_KPH = 90;
-const MS_PER_HOUR = 3_600_000;
 
 /** While tracking is on, waits at the pickup until the job is in transit, then drives to the drop-off. */
 export function startRouteSimulation(client: ApiClient, location: FakeLocation): void {
@@ -35,7 +35,7 @@ export function startRouteSimulation(client: ApiClient, location: FakeLocation):
     trip.position = moveTowards(
       position,
       job.dropoff,
-      (speedKph * (trip.updatedAtMs - updatedAtMs)) / MS_PER_HOUR,
+      (speedKph * (trip.updatedAtMs - updatedAtMs)) / millisecondsInHour,
     );
 
     const heading = speedKph > 0 ? calculateHeading(position, job.dropoff) : null;

@@ -4,6 +4,7 @@ import {
   declineBooking,
   getBooking,
 } from '@fleetbook/mobile/src/features/bookings/bookings.api';
+import { createCounterOffer } from '@fleetbook/mobile/src/features/bookings/counter-offer.api';
 import { linkDriver } from '@fleetbook/mobile/src/features/companies/account.api';
 import { removeMember } from '@fleetbook/mobile/src/features/companies/companies.api';
 import { getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
@@ -135,6 +136,19 @@ describe('Requests', () => {
       state: 'declined',
       reason: 'No driver free',
     });
+  });
+
+  test('a search does not ask the carrier to answer its own counter-offer', async () => {
+    const { carrier, booking, delivery } = await createPendingBooking(server);
+    const { id: driverId } = await addDriverRecord(carrier);
+    await createCounterOffer(carrier, booking.id, { price: '900.00', driverId });
+    await createAssignedJob(server, { carrier });
+    await renderApp({ user: carrier, path: '/jobs' });
+
+    await press('Search');
+    fireEvent.changeText(await screen.findByLabelText('Search jobs'), delivery.reference);
+
+    expect(await screen.findByText('Waiting for their answer')).toBeOnTheScreen();
   });
 
   test('Accept is disabled after the pickup window', async () => {

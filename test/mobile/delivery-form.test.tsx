@@ -2,6 +2,7 @@ import { getDelivery, listDeliveries } from '@fleetbook/mobile/src/features/deli
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PLACES } from '../../dev/fakes/server/fixed-places';
+import { dropFirstResponse } from '../support/mobile/drop-first-response';
 import { renderApp } from '../support/mobile/render-app';
 import { server } from '../support/running-server';
 import { addDraft, createAssignedJob, createShipper } from '../support/server/factories';
@@ -85,16 +86,7 @@ test('names each missing field', async () => {
 });
 
 test('saves the edits that follow a lost response, in one delivery', async () => {
-  let isResponseLost = true;
-  const fetch = async (url, options) => {
-    const response = await server.fetch(url, options);
-    if (isResponseLost && options.method === 'POST' && url.endsWith('/v1/deliveries')) {
-      isResponseLost = false;
-      throw new TypeError('Network request failed');
-    }
-    return response;
-  };
-  const { shipper } = await openNewDelivery({ fetch });
+  const { shipper } = await openNewDelivery({ fetch: dropFirstResponse('/v1/deliveries') });
   await fillRequiredFields();
   await pressButton('Save draft');
   await screen.findByText('No connection');

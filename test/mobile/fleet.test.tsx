@@ -1,8 +1,9 @@
 import { getSlot, listSlots } from '@fleetbook/mobile/src/features/fleet/slots.api';
-import { getTruck } from '@fleetbook/mobile/src/features/fleet/trucks.api';
+import { getTruck, listTrucks } from '@fleetbook/mobile/src/features/fleet/trucks.api';
 import { addCalendarDays } from '@fleetbook/mobile/src/ui/format/wall-clock';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { dropFirstResponse } from '../support/mobile/drop-first-response';
 import { renderApp } from '../support/mobile/render-app';
 import { server } from '../support/running-server';
 import {
@@ -118,4 +119,43 @@ test('shows the invite code of a driver without the app', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Invite to the app', busy: false }));
 
   expect(await screen.findByTestId('invite-code')).toBeOnTheScreen();
+});
+
+test('saves the edits of a new truck that follow a lost response', async () => {
+  const user = await createCarrier(server);
+  await renderApp({ user, path: '/trucks/new', dependencies: { fetch: dropFirstResponse('/v1/trucks') } });
+  await typeText('Number plate', 'WX 4821K');
+  await typeText('Payload', '1200');
+  await pressButton('Save truck');
+  await screen.findByText('No connection');
+
+  await typeText('Payload', '12000');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save truck' })).toBeEnabled());
+  await pressButton('Save truck');
+
+  await screen.findByText('WX 4821K added');
+  expect((await listTrucks(user)).items).toMatchObject([{ payloadKg: 12_000 }]);
+});
+
+test('opens a listed truck offline that was never opened before', async () => {
+  const { user, truck } = await createOfferedTruck();
+  const app = await renderApp({ user, path: '/fleet' });
+  const card = await screen.findByText(truck.plate);
+  act(() => app.dependencies.network.setOnline(false));
+
+  fireEvent.press(card);
+
+  expect(await screen.findByRole('button', { name: 'Edit truck' })).toBeOnTheScreen();
+});
+
+test('opens a listed driver offline that was never opened before', async () => {
+  const user = await createCarrier(server);
+  const driver = await addDriverRecord(user);
+  const app = await renderApp({ user, path: '/fleet?list=drivers' });
+  const card = await screen.findByText(driver.name);
+  act(() => app.dependencies.network.setOnline(false));
+
+  fireEvent.press(card);
+
+  expect(await screen.findByText(driver.licenceNo)).toBeOnTheScreen();
 });

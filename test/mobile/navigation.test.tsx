@@ -1,9 +1,11 @@
 import { deleteCurrentSession } from '@fleetbook/mobile/src/features/auth/auth.api';
+import { acceptBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import { linkDriver } from '@fleetbook/mobile/src/features/companies/account.api';
 import { removeMember } from '@fleetbook/mobile/src/features/companies/companies.api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDialogs } from '../../dev/fakes/mobile/fake-dialogs';
+import { openTrip } from '../support/mobile/driver-app';
 import { renderApp } from '../support/mobile/render-app';
 import { createTestDependencies, storeSession } from '../support/mobile/test-dependencies';
 import { server } from '../support/running-server';
@@ -15,6 +17,7 @@ import {
   createCarrier,
   createPendingBooking,
   createShipper,
+  recordStatus,
 } from '../support/server/factories';
 
 async function findTabLabels() {
@@ -40,6 +43,21 @@ test('adds the Drive tab for an admin who also drives', async () => {
   await renderApp({ user: carrier });
 
   expect(await findTabLabels()).toEqual(['Requests', 'Fleet', 'Jobs', 'Invoices', 'Drive']);
+});
+
+test('opens Drive for an admin who reopens the app during their own trip', async () => {
+  const { carrier, delivery, booking } = await createPendingBooking(server);
+  const { id: driverId } = await addDriverRecord(carrier);
+  await linkDriver(carrier, { driverId });
+  await acceptBooking(carrier, booking.id, { driverId });
+  await recordStatus(carrier, delivery.id, 'atPickup');
+  const { dependencies, unmount } = await openTrip({ driver: carrier, delivery });
+  await screen.findByText('Sharing location');
+  unmount();
+
+  await renderApp({ dependencies });
+
+  expect(await screen.findByRole('tab', { name: 'Drive', selected: true })).toBeOnTheScreen();
 });
 
 test("counts a carrier's pending requests on its tab", async () => {
@@ -96,6 +114,7 @@ test('returns to sign-in with an explanation when the session was revoked', asyn
 
 test('removes the Offline banner when the connection returns', async () => {
   const app = await renderApp({ user: await createShipper(server) });
+  await screen.findByText('No deliveries yet');
   act(() => app.dependencies.network.setOnline(false));
   await screen.findByText('Offline.');
 

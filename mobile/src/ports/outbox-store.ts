@@ -4,7 +4,7 @@ export interface StoredEntry {
   /** Increases with each appended entry. */
   sequence: number;
   entry: OutboxEntry;
-  /** Why the entry was set aside; null while it is pending. */
+  /** Why the entry was refused; null while it is pending. */
   refusal: string | null;
 }
 

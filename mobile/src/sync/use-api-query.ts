@@ -6,10 +6,12 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { ApiClient } from './api-client';
+import { readListedCopies } from './listed-copies';
 import { useApiClient } from './sync-provider';
 
 /** A `changed` event refetches the keys that start with its resource. Places never change. */
@@ -33,6 +35,22 @@ export function useApiQuery<Data>(
     queryKey,
     queryFn: () => fetchData(client),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+/** A record that starts from its copy in the cached lists, so it opens at once, and offline. */
+export function useListedRecord<Item extends { id: string }>(
+  resource: ResourceQueryKey[0],
+  id: string,
+  fetchRecord: (client: ApiClient, id: string) => Promise<Item>,
+): UseQueryResult<Item> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: [resource, 'detail', id],
+    queryFn: () => fetchRecord(client, id),
+    initialData: () => readListedCopies<Item>(queryClient, [resource, 'list'], id)[0],
+    initialDataUpdatedAt: 0,
   });
 }
 

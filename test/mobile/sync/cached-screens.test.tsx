@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeNetwork } from '../../../dev/fakes/mobile/fake-network';
 import { renderApp } from '../../support/mobile/render-app';
 import { server } from '../../support/running-server';
 import { createPendingBooking, createShipper } from '../../support/server/factories';
@@ -27,4 +28,14 @@ test('shows a change that was made while the phone was offline', async () => {
   act(() => dependencies.network.setOnline(true));
 
   expect(await screen.findByText(delivery.reference)).toBeOnTheScreen();
+});
+
+test('does not announce saved data on a list that has none', async () => {
+  const network = createFakeNetwork();
+  network.setOnline(false);
+
+  await renderApp({ user: await createShipper(server), dependencies: { network } });
+
+  await screen.findByText('No connection');
+  expect(screen.queryByText(/Showing saved data/)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { formatTimeAgo } from '@fleetbook/mobile/src/ui/format/durations';
+import { formatAge, formatTimeAgo } from '@fleetbook/mobile/src/ui/format/durations';
 import { createFormatter } from '@fleetbook/mobile/src/ui/format/use-formatter';
 
 import { createFakeClock } from '../../../dev/fakes/mobile/fake-clock';
@@ -56,7 +56,9 @@ test('adds the year to a date in another year', () => {
 });
 
 test('counts days by the calendar of the given zone', () => {
-  expect(createPhoneFormatter().formatRelativeDay('2027-01-11T23:30:00Z', 'Europe/Warsaw')).toBe('Tomorrow');
+  expect(createPhoneFormatter().formatShortDayTime('2027-01-11T23:30:00Z', 'Europe/Warsaw')).toBe(
+    'Tue 00:30',
+  );
 });
 
 test.each([
@@ -84,7 +86,7 @@ test.each([
   ['2027-01-11T05:30:00Z', '3\u00a0h'],
   ['2035-01-01T00:00:00Z', '0\u00a0s'],
 ])('formats the age of %s as %j', (timestamp, expected) => {
-  expect(createPhoneFormatter().formatAge(timestamp, NOW)).toBe(expected);
+  expect(formatAge(timestamp, NOW)).toBe(expected);
 });
 
 test.each([

@@ -3,10 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { QueryScreen } from '../../sync/components/query-screen';
-import { EmptyState } from '../../ui/empty-state';
 import { navigateBack } from '../../ui/screen/back-button';
-import { ScrollContent } from '../../ui/screen/scroll-content';
-import { StackScreen } from '../../ui/screen/stack-screen';
+import { MessageScreen } from '../../ui/screen/message-screen';
 import { useDelivery } from '../deliveries/deliveries.queries';
 import type { Quote } from './booking-labels';
 import { useAssignmentOptions } from './bookings.queries';
@@ -28,16 +26,13 @@ function RequestGate({ delivery }: { delivery: Delivery }): ReactElement {
     return <DriverLoader delivery={delivery} bookingId={booking.id} quote={booking.quote} />;
   }
   return (
-    <StackScreen title={COUNTER_OFFER_TITLE}>
-      <ScrollContent>
-        <EmptyState
-          illustration="gone"
-          title="Already answered"
-          text="This request no longer takes an offer."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      </ScrollContent>
-    </StackScreen>
+    <MessageScreen
+      screenTitle={COUNTER_OFFER_TITLE}
+      illustration="gone"
+      title="Already answered"
+      text="This request no longer takes an offer."
+      action={{ label: 'Go back', onPress: navigateBack }}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Carrier, CarrierPreference } from '@fleetbook/domain/carriers/carriers.schemas';
-import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useApiMutation } from '../../sync/use-api-mutation';
 import { type PagedQuery, useApiQuery, usePagedQuery } from '../../sync/use-api-query';
@@ -21,12 +21,11 @@ export function useCarrier(carrierId: string): UseQueryResult<Carrier> {
 export function useSetCarrierPreference(
   carrierId: string,
 ): UseMutationResult<Carrier, Error, CarrierPreference> {
-  const queryClient = useQueryClient();
   return useApiMutation(
     (client, preference: CarrierPreference) => setCarrierPreference(client, carrierId, preference),
     {
       invalidates: ['deliveries'],
-      onSuccess: (carrier) => queryClient.setQueryData([...DETAIL_KEY, carrierId], carrier),
+      getResultKey: () => [...DETAIL_KEY, carrierId],
     },
   );
 }

@@ -1,4 +1,3 @@
-import type { Page } from '@fleetbook/domain/common/common.schemas';
 import type {
   Delivery,
   DeliveryInput,
@@ -6,8 +5,6 @@ import type {
   DeliveryUpdate,
 } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import {
-  type InfiniteData,
-  type QueryClient,
   type QueryKey,
   type UseMutationResult,
   useQuery,
@@ -16,9 +13,11 @@ import {
 } from '@tanstack/react-query';
 
 import type { ApiClient } from '../../sync/api-client';
+import { readListedCopies } from '../../sync/listed-copies';
 import { useApiClient } from '../../sync/sync-provider';
 import { useApiMutation } from '../../sync/use-api-mutation';
 import { type PagedQuery, usePagedQuery } from '../../sync/use-api-query';
+import { useRetryableCreate } from '../../sync/use-retryable-create';
 import {
   createDelivery,
   deleteDelivery,
@@ -43,20 +42,14 @@ export function useDeliveries(query: Partial<Omit<DeliveryListQuery, 'cursor'>>)
 export function useDelivery(deliveryId: string): UseQueryResult<Delivery> {
   const client = useApiClient();
   const queryClient = useQueryClient();
+  const readCopies = (): Delivery[] => readListedCopies(queryClient, LIST_KEY, deliveryId);
   return useQuery({
     queryKey: getDetailKey(deliveryId),
     queryFn: () => getDelivery(client, deliveryId),
-    initialData: () => findNewest(readListedCopies(queryClient, deliveryId)),
+    initialData: () => findNewest(readCopies()),
     initialDataUpdatedAt: 0,
-    select: (delivery) => findNewest([delivery, ...readListedCopies(queryClient, deliveryId)]) ?? delivery,
+    select: (delivery) => findNewest([delivery, ...readCopies()]) ?? delivery,
   });
-}
-
-function readListedCopies(queryClient: QueryClient, deliveryId: string): Delivery[] {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Delivery>>>({ queryKey: LIST_KEY })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items.filter(({ id }) => id === deliveryId));
 }
 
 function findNewest(copies: Delivery[]): Delivery | undefined {
@@ -67,15 +60,14 @@ function findNewest(copies: Delivery[]): Delivery | undefined {
 export function useDeliveryMutation<Input>(
   send: (client: ApiClient, input: Input) => Promise<Delivery>,
 ): UseMutationResult<Delivery, Error, Input> {
-  const queryClient = useQueryClient();
   return useApiMutation(send, {
     invalidates: ['deliveries'],
-    onSuccess: (delivery) => queryClient.setQueryData(getDetailKey(delivery.id), delivery),
+    getResultKey: (delivery) => getDetailKey(delivery.id),
   });
 }
 
 export function useCreateDelivery(): UseMutationResult<Delivery, Error, DeliveryInput> {
-  return useDeliveryMutation(createDelivery);
+  return useDeliveryMutation(useRetryableCreate(createDelivery, updateDelivery));
 }
 
 export function useUpdateDelivery(deliveryId: string): UseMutationResult<Delivery, Error, DeliveryUpdate> {

@@ -30,7 +30,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactElement
   const { status, booking } = delivery;
 
   const isOnTheRoad = isInGroup(status, 'onTheRoad');
-  const remark = describeRemark(delivery, now, formatter);
+  const remark = describeRemark(delivery, isCarrier, now, formatter);
   const quote = isOnTheRoad || status === 'cancelled' ? null : booking?.quote;
   const times = {
     ...describeStopTimes(delivery, formatter),

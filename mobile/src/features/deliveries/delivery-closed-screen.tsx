@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../ui/empty-state';
-import { ScrollContent } from '../../ui/screen/scroll-content';
-import { StackScreen } from '../../ui/screen/stack-screen';
+import { MessageScreen } from '../../ui/screen/message-screen';
 
 interface DeliveryClosedScreenProps {
   deliveryId: string;
@@ -21,10 +19,6 @@ export function DeliveryClosedScreen({
 }: DeliveryClosedScreenProps): ReactElement {
   const action = { label: 'View delivery', onPress: () => router.dismissTo(`/deliveries/${deliveryId}`) };
   return (
-    <StackScreen title={screenTitle}>
-      <ScrollContent>
-        <EmptyState illustration="truck" title={title} text={text} action={action} />
-      </ScrollContent>
-    </StackScreen>
+    <MessageScreen screenTitle={screenTitle} illustration="truck" title={title} text={text} action={action} />
   );
 }

@@ -60,9 +60,18 @@ function describeReplyDeadline(respondBy: string, now: Date, formatter: Formatte
 }
 
 /** Says why a delivery that is not on the road needs attention, or why it ended. */
-export function describeRemark(delivery: Delivery, now: Date, formatter: Formatter): Remark | undefined {
+export function describeRemark(
+  delivery: Delivery,
+  isCarrier: boolean,
+  now: Date,
+  formatter: Formatter,
+): Remark | undefined {
   const lastEvent = delivery.timeline.at(-1);
-  if (delivery.booking?.quote?.counterPrice) return { text: 'Waiting for your answer', tone: 'warning' };
+  if (delivery.booking?.quote?.counterPrice) {
+    return isCarrier
+      ? { text: 'Waiting for their answer', tone: 'secondary' }
+      : { text: 'Waiting for your answer', tone: 'warning' };
+  }
   if (delivery.status === 'requested' && delivery.booking !== null) {
     return describeReplyDeadline(delivery.booking.respondBy, now, formatter);
   }

@@ -1,15 +1,16 @@
 import type { Driver, DriverInput, DriverUpdate } from '@fleetbook/domain/fleet/drivers.schemas';
 import type { Slot, SlotInput, SlotUpdate } from '@fleetbook/domain/fleet/slots.schemas';
 import type { Truck, TruckInput, TruckUpdate } from '@fleetbook/domain/fleet/trucks.schemas';
-import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useApiMutation } from '../../sync/use-api-mutation';
+import { useRetryableCreate } from '../../sync/use-retryable-create';
 import { createDriver, updateDriver } from './drivers.api';
 import { createSlot, deleteSlot, updateSlot } from './slots.api';
 import { createTruck, updateTruck } from './trucks.api';
 
 export function useCreateTruck(): UseMutationResult<Truck, Error, TruckInput> {
-  return useApiMutation(createTruck, { invalidates: ['trucks'] });
+  return useApiMutation(useRetryableCreate(createTruck, updateTruck), { invalidates: ['trucks'] });
 }
 
 /** Archiving also unpublishes the truck's slots and declines its requests. */
@@ -20,7 +21,7 @@ export function useUpdateTruck(truckId: string): UseMutationResult<Truck, Error,
 }
 
 export function useCreateDriver(): UseMutationResult<Driver, Error, DriverInput> {
-  return useApiMutation(createDriver, { invalidates: ['drivers'] });
+  return useApiMutation(useRetryableCreate(createDriver, updateDriver), { invalidates: ['drivers'] });
 }
 
 /** Archiving also revokes the driver's invite. */
@@ -31,15 +32,14 @@ export function useUpdateDriver(driverId: string): UseMutationResult<Driver, Err
 }
 
 export function useCreateSlot(): UseMutationResult<Slot, Error, SlotInput> {
-  return useApiMutation(createSlot, { invalidates: ['slots'] });
+  return useApiMutation(useRetryableCreate(createSlot, updateSlot), { invalidates: ['slots'] });
 }
 
 export function useUpdateSlot(slotId: string): UseMutationResult<Slot, Error, SlotUpdate> {
-  const queryClient = useQueryClient();
   return useApiMutation((client, update: SlotUpdate) => updateSlot(client, slotId, update), {
     invalidates: ['slots'],
     // The edit form starts from the cached slot.
-    onSuccess: (slot) => queryClient.setQueryData(['slots', 'detail', slotId], slot),
+    getResultKey: () => ['slots', 'detail', slotId],
   });
 }
 

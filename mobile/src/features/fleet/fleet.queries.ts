@@ -1,9 +1,10 @@
 import type { Driver } from '@fleetbook/domain/fleet/drivers.schemas';
 import type { ListedTruck, TruckDetail } from '@fleetbook/domain/fleet/schedule.schemas';
 import type { Slot, SlotListQuery } from '@fleetbook/domain/fleet/slots.schemas';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { type PagedQuery, useApiQuery, usePagedQuery } from '../../sync/use-api-query';
+import { readListedCopies } from '../../sync/listed-copies';
+import { type PagedQuery, useApiQuery, useListedRecord, usePagedQuery } from '../../sync/use-api-query';
 import { getDriver, listDrivers } from './drivers.api';
 import { getSlot, listSlots } from './slots.api';
 import { getTruck, listTrucks } from './trucks.api';
@@ -19,6 +20,11 @@ export function useTruck(truckId: string): UseQueryResult<TruckDetail> {
   return useApiQuery(['trucks', 'detail', truckId], (client) => getTruck(client, truckId));
 }
 
+/** The truck's copy in the cached lists, which lacks its jobs and last slot. */
+export function useListedTruck(truckId: string): ListedTruck | undefined {
+  return readListedCopies<ListedTruck>(useQueryClient(), ['trucks', 'list'], truckId)[0];
+}
+
 export function useDrivers(archived: boolean): PagedQuery<Driver> {
   return usePagedQuery(['drivers', 'list', { archived }], (client, cursor) =>
     listDrivers(client, { archived, cursor }),
@@ -26,7 +32,7 @@ export function useDrivers(archived: boolean): PagedQuery<Driver> {
 }
 
 export function useDriver(driverId: string): UseQueryResult<Driver> {
-  return useApiQuery(['drivers', 'detail', driverId], (client) => getDriver(client, driverId));
+  return useListedRecord('drivers', driverId, getDriver);
 }
 
 /** The slots that have not ended. */

@@ -1,19 +1,10 @@
-import type { Page } from '@fleetbook/domain/common/common.schemas';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import type { Invoice, InvoiceState, InvoiceSummary } from '@fleetbook/domain/invoices/invoices.schemas';
-import {
-  type InfiniteData,
-  type QueryKey,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '../../sync/api-client';
-import { useApiClient } from '../../sync/sync-provider';
 import { useApiMutation } from '../../sync/use-api-mutation';
-import { type PagedQuery, useApiQuery, usePagedQuery } from '../../sync/use-api-query';
+import { type PagedQuery, useApiQuery, useListedRecord, usePagedQuery } from '../../sync/use-api-query';
 import {
   deleteInvoice,
   getInvoice,
@@ -22,14 +13,8 @@ import {
   listUninvoicedJobs,
 } from './invoices.api';
 
-const LIST_KEY = ['invoices', 'list'] as const;
-
-function getDetailKey(invoiceId: string): QueryKey {
-  return ['invoices', 'detail', invoiceId];
-}
-
 export function useInvoices(state: InvoiceState | undefined): PagedQuery<Invoice> {
-  return usePagedQuery([...LIST_KEY, state ?? 'all'], (client, cursor) =>
+  return usePagedQuery(['invoices', 'list', state ?? 'all'], (client, cursor) =>
     listInvoices(client, { state, cursor }),
   );
 }
@@ -44,20 +29,8 @@ export function useUninvoicedJobs(): PagedQuery<Delivery> {
   );
 }
 
-/** Starts from the cached lists, so a listed invoice opens at once, and offline. */
 export function useInvoice(invoiceId: string): UseQueryResult<Invoice> {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: getDetailKey(invoiceId),
-    queryFn: () => getInvoice(client, invoiceId),
-    initialData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<Page<Invoice>>>({ queryKey: LIST_KEY })
-        .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-        .find(({ id }) => id === invoiceId),
-    initialDataUpdatedAt: 0,
-  });
+  return useListedRecord('invoices', invoiceId, getInvoice);
 }
 
 /** The booking's non-void invoice, or null when it has none. */
@@ -72,10 +45,9 @@ export function useBookingInvoice(bookingId: string): UseQueryResult<Invoice | n
 export function useInvoiceMutation<Input>(
   send: (client: ApiClient, input: Input) => Promise<Invoice>,
 ): UseMutationResult<Invoice, Error, Input> {
-  const queryClient = useQueryClient();
   return useApiMutation(send, {
     invalidates: ['invoices'],
-    onSuccess: (invoice) => queryClient.setQueryData(getDetailKey(invoice.id), invoice),
+    getResultKey: (invoice) => ['invoices', 'detail', invoice.id],
   });
 }
 

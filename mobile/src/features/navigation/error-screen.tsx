@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useSync } from '../../sync/sync-provider';
 import { useIsOffline } from '../../sync/use-is-offline';
-import { MessageScreen } from './message-screen';
+import { MessageScreen } from '../../ui/screen/message-screen';
 
 /** Replaces the navigator after a rendering error. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
@@ -12,7 +12,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const isOffline = useIsOffline();
   useEffect(() => hideSplashScreen(), []);
 
-  function restart(): void {
+  function restartNavigator(): void {
     // Cached data can be the cause, but offline it is all that the user has.
     if (!isOffline) queryClient.clear();
     void retry();
@@ -23,7 +23,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       illustration="error"
       title="Something went wrong"
       text="Fleetbook ran into a problem on this screen. Everything you saved is safe."
-      action={{ label: 'Try again', onPress: restart }}
+      action={{ label: 'Try again', onPress: restartNavigator }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { navigateBack } from '../../ui/screen/back-button';
-import { MessageScreen } from './message-screen';
+import { MessageScreen } from '../../ui/screen/message-screen';
 
 export function NotFoundScreen(): ReactNode {
   return (

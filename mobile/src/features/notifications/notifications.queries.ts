@@ -1,5 +1,5 @@
 import type { NotificationPreferences } from '@fleetbook/domain/notifications/notifications.schemas';
-import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useApiMutation } from '../../sync/use-api-mutation';
 import { useApiQuery } from '../../sync/use-api-query';
@@ -16,9 +16,8 @@ export function useUpdateNotificationPreferences(): UseMutationResult<
   Error,
   NotificationPreferences
 > {
-  const queryClient = useQueryClient();
   return useApiMutation(updateNotificationPreferences, {
     invalidates: [],
-    onSuccess: (preferences) => queryClient.setQueryData(PREFERENCES_KEY, preferences),
+    getResultKey: () => PREFERENCES_KEY,
   });
 }

@@ -26,7 +26,7 @@ export function PushRegistration(): null {
       await registerPushToken(client, { token });
       registeredToken = token;
     };
-    const register = async (): Promise<void> => {
+    const registerDevice = async (): Promise<void> => {
       await push.createChannels(listCategories(role));
       // Closing Android's prompt is a return to the app, and the permission can still be undetermined then.
       if ((await push.getPermission()) === 'undetermined' && !hasPromptedRef.current) {
@@ -36,12 +36,12 @@ export function PushRegistration(): null {
       if ((await push.getPermission()) === 'granted') await registerToken(await push.getToken());
     };
     // The lists stay correct without pushes, and the next return to the app tries again.
-    const tryRegister = (): void => void register().catch(() => undefined);
+    const tryRegisterDevice = (): void => void registerDevice().catch(() => undefined);
 
-    tryRegister();
+    tryRegisterDevice();
     const unsubscribes = [
       push.subscribeToTokenChanges((token) => void registerToken(token).catch(() => undefined)),
-      appLifecycle.subscribe((isForeground) => isForeground && tryRegister()),
+      appLifecycle.subscribe((isForeground) => isForeground && tryRegisterDevice()),
     ];
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
   }, [push, appLifecycle, client, role, isOffline]);

@@ -1,5 +1,5 @@
 import type { TrackingLink } from '@fleetbook/domain/tracking-links/tracking-links.schemas';
-import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '../../sync/api-client';
 import { useApiMutation } from '../../sync/use-api-mutation';
@@ -17,9 +17,8 @@ export function useTrackingLink(deliveryId: string): UseQueryResult<TrackingLink
 export function useTrackingLinkMutation(
   send: (client: ApiClient, deliveryId: string) => Promise<TrackingLink>,
 ): UseMutationResult<TrackingLink, Error, string> {
-  const queryClient = useQueryClient();
   return useApiMutation(send, {
     invalidates: ['deliveries'],
-    onSuccess: (link, deliveryId) => queryClient.setQueryData(getLinkKey(deliveryId), link),
+    getResultKey: (_link, deliveryId) => getLinkKey(deliveryId),
   });
 }

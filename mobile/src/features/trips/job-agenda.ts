@@ -26,10 +26,10 @@ export function buildAgenda(jobs: readonly Job[], now: Date, timeZone: string): 
     return toCalendarDate(job.pickup.windowStart, timeZone) > today ? 'Upcoming' : 'Today';
   }
 
-  const placedJobs = jobs.map((job) => ({ job, section: findSection(job) }));
+  const jobsWithSections = jobs.map((job) => ({ job, section: findSection(job) }));
   return SECTIONS.flatMap((section) =>
-    placedJobs
-      .filter((placed) => placed.section === section)
+    jobsWithSections
+      .filter((item) => item.section === section)
       .map(({ job }, index) => ({ job, heading: index === 0 ? section : null })),
   );
 }

@@ -1,20 +1,9 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
-import {
-  type DeliveryStatus,
-  DRIVER_STATUSES,
-  type DriverStatus,
-} from '@fleetbook/domain/deliveries/delivery-status';
+import { type DeliveryStatus, DRIVER_STATUSES } from '@fleetbook/domain/deliveries/delivery-status';
 
 import type { OutboxState } from '../../sync/outbox/outbox';
 import type { JobIdentity, StatusEntry } from '../../sync/outbox/outbox-entry';
 import { formatRoute, type StopKind } from '../deliveries/delivery-labels';
-
-export const STATUS_LABELS: Record<DriverStatus, string> = {
-  atPickup: 'Arrived at pickup',
-  inTransit: 'Loaded',
-  atDropoff: 'Arrived at drop-off',
-  delivered: 'Delivered',
-};
 
 /** A delivery as its driver knows it, which can be ahead of the server's copy. */
 export interface Job extends Delivery {
@@ -26,7 +15,7 @@ export function applyOutbox(delivery: Delivery, { groups, acknowledgements }: Ou
   const acknowledgement = acknowledgements.find(
     ({ id, updatedAt }) => id === delivery.id && Date.parse(updatedAt) > Date.parse(delivery.updatedAt),
   );
-  const known = { ...delivery, ...acknowledgement };
+  const acknowledgedDelivery = { ...delivery, ...acknowledgement };
   const unsentStatus = groups
     .flatMap(({ entry, refusal }) =>
       entry.kind === 'status' && entry.deliveryId === delivery.id && refusal === null ? [entry] : [],
@@ -35,9 +24,11 @@ export function applyOutbox(delivery: Delivery, { groups, acknowledgements }: Ou
 
   const isAhead =
     unsentStatus !== undefined &&
-    known.status !== 'cancelled' &&
-    countCompletedSteps(unsentStatus.status) > countCompletedSteps(known.status);
-  return isAhead ? { ...known, status: unsentStatus.status, unsentStatus } : { ...known, unsentStatus: null };
+    acknowledgedDelivery.status !== 'cancelled' &&
+    countCompletedSteps(unsentStatus.status) > countCompletedSteps(acknowledgedDelivery.status);
+  return isAhead
+    ? { ...acknowledgedDelivery, status: unsentStatus.status, unsentStatus }
+    : { ...acknowledgedDelivery, unsentStatus: null };
 }
 
 export function countCompletedSteps(status: DeliveryStatus): number {

@@ -12,7 +12,8 @@ import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { type Job, STATUS_LABELS } from './job';
+import { TRIP_STEPS } from '../bookings/booking-labels';
+import type { Job } from './job';
 import { useCurrentTrip } from './trips.queries';
 import { useRecordStatus } from './use-record-status';
 import { useOutboxState, useOwnerId, useTripRecorder } from './use-trip-recorder';
@@ -26,14 +27,14 @@ export function StatusAction({ job }: { job: Job }): ReactNode {
   const currentTrip = useCurrentTrip();
   const { recordStatus, confirmedStatus } = useRecordStatus(job);
   const nextStatus = getNextDriverStatus(job.status);
-  useAnnouncement(confirmedStatus === null ? undefined : `${STATUS_LABELS[confirmedStatus]}, saved`);
+  useAnnouncement(confirmedStatus === null ? undefined : `${TRIP_STEPS[confirmedStatus].label}, saved`);
 
   if (confirmedStatus !== null) {
     return (
       <View style={[styles.control, styles.confirmation]}>
         <Icon icon={CircleCheck} tone="success" size={26} />
         <Text variant="heading" tone="success">
-          {STATUS_LABELS[confirmedStatus]}
+          {TRIP_STEPS[confirmedStatus].label}
         </Text>
       </View>
     );
@@ -45,7 +46,7 @@ export function StatusAction({ job }: { job: Job }): ReactNode {
     <Row align="flex-end">
       {heldStatus?.deliveryId === job.id && (
         <Touchable
-          aria-label={`Undo ${STATUS_LABELS[heldStatus.status]}`}
+          aria-label={`Undo ${TRIP_STEPS[heldStatus.status].label}`}
           onPress={() => void undoHeldStatus(ownerId)}
           style={[styles.control, styles.undo]}
         >
@@ -63,7 +64,7 @@ export function StatusAction({ job }: { job: Job }): ReactNode {
         ) : (
           <Button
             variant="driver"
-            label={STATUS_LABELS[nextStatus]}
+            label={TRIP_STEPS[nextStatus].label}
             disabledReason={
               otherTrip ? `Finish your current trip, ${otherTrip.reference}, first.` : undefined
             }

@@ -5,12 +5,13 @@ import { useFormatter } from '../../ui/format/use-formatter';
 import { IconText } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { MapScreen, MapSheetContent } from '../../ui/screen/map-screen';
+import { TRIP_STEPS } from '../bookings/booking-labels';
 import { DriverProblems } from '../problems/driver-problems';
 import { DeliveryMap } from '../tracking/delivery-map';
 import { BackgroundPermissionRow } from './background-permission-row';
 import { CurrentStop } from './current-stop';
 import { DeliveredScreen } from './delivered-screen';
-import { type Job, STATUS_LABELS } from './job';
+import type { Job } from './job';
 import { CargoCard, RouteCard } from './job-details';
 import { JobScreen } from './job-screen';
 import { LocationNotice, LocationPill } from './location-status';
@@ -53,7 +54,7 @@ function UnfinishedTrip({ job }: { job: Job }): ReactElement {
             <IconText
               icon={CloudUpload}
               tone="warning"
-              text={`${STATUS_LABELS[unsentStatus.status]} ${formatter.formatShortDayTime(unsentStatus.at)} · not sent yet`}
+              text={`${TRIP_STEPS[unsentStatus.status].label} ${formatter.formatShortDayTime(unsentStatus.at)} · not sent yet`}
             />
           )}
         </Column>

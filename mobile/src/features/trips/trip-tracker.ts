@@ -28,6 +28,8 @@ export interface TrackerState {
 
 export interface TripTracker {
   store: StoreApi<TrackerState>;
+  /** Reads the stored trip, which `store` holds only after the first update. */
+  readTrip: () => Promise<ActiveTrip | null>;
   /** Starts tracking the job, or continues if it is the stored trip. */
   startTrip: (ownerId: string, job: JobIdentity) => Promise<void>;
   /** Stops tracking. With `deliveryId`, only if that job is the stored trip. */
@@ -71,6 +73,7 @@ export function createTripTracker(dependencies: AppDependencies, append: Outbox[
 
   return {
     store,
+    readTrip: storedTrip.read,
     startTrip: (ownerId, job) =>
       updateTrip((trip) =>
         startSharing(

@@ -18,8 +18,8 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Heading } from '../../ui/text';
+import { TRIP_STEPS } from '../bookings/booking-labels';
 import { PROBLEM_ICONS } from '../problems/problem-icons';
-import { STATUS_LABELS } from './job';
 import { countEntries } from './unsent-updates';
 import { useOwnerId, useTripRecorder } from './use-trip-recorder';
 
@@ -82,11 +82,15 @@ function describeGroup(
     case 'status':
       return {
         icon: Flag,
-        title: STATUS_LABELS[entry.status],
+        title: TRIP_STEPS[entry.status].label,
         detail: formatter.formatShortDayTime(entry.at),
       };
     case 'problem':
-      return { icon: PROBLEM_ICONS[entry.type], title: PROBLEM_LABELS[entry.type], detail: formatter.formatShortDayTime(entry.at) };
+      return {
+        icon: PROBLEM_ICONS[entry.type],
+        title: PROBLEM_LABELS[entry.type],
+        detail: formatter.formatShortDayTime(entry.at),
+      };
     case 'ping':
       return {
         icon: Route,

@@ -5,8 +5,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useDependencies } from '../../ports/dependencies';
 import { useFormatter } from '../../ui/format/use-formatter';
 import { useToast } from '../../ui/toast';
+import { TRIP_STEPS } from '../bookings/booking-labels';
 import { formatAddress } from '../deliveries/delivery-labels';
-import { getCurrentStopKind, getJobIdentity, type Job, STATUS_LABELS, STORAGE_FAILURE } from './job';
+import { getCurrentStopKind, getJobIdentity, type Job, STORAGE_FAILURE } from './job';
 import { useLocationPermission } from './use-location-permission';
 import { useOwnerId, useTripRecorder } from './use-trip-recorder';
 
@@ -40,7 +41,7 @@ export function useRecordStatus(job: Job): StatusRecording {
     return dialogs.confirm({
       title: 'Already there?',
       message: `You are not expected at ${formatAddress(stop)} until ${formatter.formatDayTime(stop.windowStart, stop.timeZone)}.`,
-      confirmLabel: STATUS_LABELS[status],
+      confirmLabel: TRIP_STEPS[status].label,
     });
   }
 

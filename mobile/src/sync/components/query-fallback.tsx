@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { navigateBack } from '../../ui/screen/back-button';
+import { useHiddenAppBanner } from '../../ui/screen/screen-banner';
 import { ConnectionError } from '../api-client';
 import { describeError } from '../describe-error';
 import { isGoneError } from '../error-checks';
 
-type QueryStatus = Pick<UseQueryResult, 'error'> & { refetch: () => Promise<unknown> };
+export type QueryStatus = Pick<UseQueryResult, 'error'> & { refetch: () => Promise<unknown> };
 
 export interface QueryFallbackProps {
   query: QueryStatus;
@@ -22,6 +23,8 @@ export interface QueryFallbackProps {
 /** What a query shows in place of its data: loading, offline with nothing cached, gone, or failed. */
 export function QueryFallback({ query, subject, skeleton, isCompact }: QueryFallbackProps): ReactNode {
   const { error } = query;
+  // The Offline banner announces saved data, which a screen in this state does not have.
+  useHiddenAppBanner(!isCompact);
   if (error === null) return skeleton;
 
   const { title, message } = describeError(error);

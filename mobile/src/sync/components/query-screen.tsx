@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { ScreenBannerProvider } from '../../ui/screen/screen-banner';
@@ -8,10 +7,10 @@ import { DetailSkeleton } from '../../ui/skeleton';
 import { isGoneError } from '../error-checks';
 import { useIsOffline } from '../use-is-offline';
 import { OfflineBanner } from './offline-banner';
-import { hasRefreshError, QueryFallback, RefreshErrorNotice } from './query-fallback';
+import { hasRefreshError, QueryFallback, type QueryStatus, RefreshErrorNotice } from './query-fallback';
 
 interface QueryScreenProps<Data> {
-  query: UseQueryResult<Data>;
+  query: QueryStatus & { data: Data | undefined };
   /** The header's title while there is no data. */
   title: string;
   subject: string;
@@ -32,7 +31,7 @@ export function QueryScreen<Data>({
 
   if (query.data === undefined || isGoneError(query.error)) {
     return (
-      <StackScreen title={title} banner={null}>
+      <StackScreen title={title}>
         <ScrollContent>
           <QueryFallback query={query} subject={subject} skeleton={skeleton} />
         </ScrollContent>

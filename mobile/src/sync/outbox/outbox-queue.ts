@@ -36,7 +36,7 @@ export function createOutboxQueue(dependencies: AppDependencies, options: QueueO
   let backoff = { startMs: 0, durationMs: 0 };
   let rejectedToken: string | undefined;
 
-  async function setAside(ownerId: string, batch: Batch, refusal: string): Promise<void> {
+  async function markRefused(ownerId: string, batch: Batch, refusal: string): Promise<void> {
     const { deliveryId, kind } = batch[0].entry;
     if (isJobLost(refusal)) await options.onTripEnded(deliveryId);
     // After refused pings the job's next status is still sent: it makes the server tell the offices.
@@ -56,7 +56,7 @@ export function createOutboxQueue(dependencies: AppDependencies, options: QueueO
       if (hasErrorCode(error, 'unauthenticated')) rejectedToken = token;
       const refusal = getRefusal(error);
       if (refusal === null) throw error;
-      await setAside(ownerId, batch, refusal);
+      await markRefused(ownerId, batch, refusal);
     }
   }
 

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 
@@ -7,8 +8,6 @@ import { useFormatter } from '../format/use-formatter';
 import { toCalendarDate, toTimestamp, toWallClock } from '../format/wall-clock';
 import { useFieldContext } from './form-context';
 import { PickerField, type PickerOptions } from './picker-field';
-
-const HOUR_MS = 3_600_000;
 
 interface DateFieldProps extends PickerOptions, Pick<DatePickerOptions, 'minimumDate' | 'maximumDate'> {
   /** Where the picker opens while the field is empty, in the format of the field's value. */
@@ -70,7 +69,7 @@ export function DateTimeField({
   const isSkippedTime = value !== '' && timestamp === undefined;
 
   async function pickDateTime(): Promise<void> {
-    const nextHour = `${toWallClock(new Date(clock.now().getTime() + HOUR_MS), timeZone).slice(0, -2)}00`;
+    const nextHour = `${toWallClock(new Date(clock.now().getTime() + millisecondsInHour), timeZone).slice(0, -2)}00`;
     const title = pickerProps.accessibilityLabel ?? pickerProps.label;
     const pickedTime = await datePicker.pickDateTime({
       title: zoneLabel === undefined ? title : `${title} (${zoneLabel})`,

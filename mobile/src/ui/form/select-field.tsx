@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { EmptyState } from '../empty-state';
+import { filterByText } from '../format/filter-by-text';
 import { RadioRow } from '../radio-row';
 import { Sheet } from '../screen/sheet';
 import { SearchField } from '../search-field';
@@ -18,18 +19,8 @@ export interface SelectOption {
   description?: string;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-function filterOptions(options: readonly SelectOption[], query: string): SelectOption[] {
-  const searchText = normalizeText(query.trim());
-  return options.filter((option) =>
-    normalizeText(`${option.label} ${option.description ?? ''}`).includes(searchText),
-  );
+function getSearchText({ label, description = '' }: SelectOption): string {
+  return `${label} ${description}`;
 }
 
 /** Chooses one option in a sheet. A long list is searchable and starts with the current choice. */
@@ -70,7 +61,7 @@ export function SelectField({
         <FlatList
           role="radiogroup"
           aria-label={`${pickerProps.label} options`}
-          data={query === '' ? orderedOptions : filterOptions(orderedOptions, query)}
+          data={query === '' ? orderedOptions : filterByText(orderedOptions, query, getSearchText)}
           keyExtractor={(option) => option.value}
           initialNumToRender={16}
           keyboardShouldPersistTaps="handled"

@@ -13,7 +13,7 @@ import { SelectField } from './select-field';
 import { SubmitButton } from './submit-button';
 import { TextField } from './text-field';
 
-const { useAppForm: useBoundForm } = createFormHook({
+const { useAppForm: useBoundForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {
@@ -29,6 +29,8 @@ const { useAppForm: useBoundForm } = createFormHook({
   },
   formComponents: { DiscardWarning, SubmitButton },
 });
+
+export { withFieldGroup };
 
 /** The result of `useAppForm`. Of TanStack Form's ten validator slots, it uses only `onDynamic`. */
 // prettier-ignore

@@ -3,8 +3,6 @@ import type { Localization } from '../../ports/localization';
 import { getDateTimeFormat } from './intl-cache';
 import { countCalendarDays, toCalendarDate, toWallClock, type Instant } from './wall-clock';
 
-const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
 /**
  * `timeZone` defaults to the phone's. A time in a zone whose clocks differ from the phone's gets a label, such
  * as "08:00 Lisbon time". A date in another year includes the year.
@@ -14,8 +12,6 @@ export interface DateFormatter {
   formatDate: (instant: Instant, timeZone?: string) => string;
   /** Mon 11 Jan */
   formatDay: (instant: Instant, timeZone?: string) => string;
-  /** Today, Tomorrow, Yesterday or Mon 11 Jan */
-  formatRelativeDay: (instant: Instant, timeZone?: string) => string;
   /** For YYYY-MM-DD: 25 Jan (short), Mon 25 Jan (weekday) or 25 Jan 2027 (full) */
   formatCalendarDate: (calendarDate: string, style?: 'short' | 'weekday' | 'full') => string;
   /** 15:20 */
@@ -86,7 +82,7 @@ export function createDateFormatter(
     if (timeZone === phoneZone || toWallClock(instant, timeZone) === toWallClock(instant, phoneZone)) {
       return undefined;
     }
-    return `${timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')} time`;
+    return `${formatTimeZone(timeZone)} time`;
   }
 
   function appendZoneLabel(text: string, instant: Instant, timeZone: string): string {
@@ -113,8 +109,6 @@ export function createDateFormatter(
     getZoneLabel,
     formatDate: (instant, timeZone = phoneZone) =>
       formatCalendarDate(toCalendarDate(instant, timeZone), 'full'),
-    formatRelativeDay: (instant, timeZone = phoneZone) =>
-      RELATIVE_DAY_NAMES[countDaysFromToday(instant, timeZone)] ?? formatDay(instant, timeZone),
     formatDayTime: (instant, timeZone) => `${formatDay(instant, timeZone)}, ${formatTime(instant, timeZone)}`,
     formatShortDayTime: (instant, timeZone = phoneZone) =>
       countDaysFromToday(instant, timeZone) === 0
@@ -128,4 +122,9 @@ export function createDateFormatter(
       return `${day}, ${formatClockTime(`${wallClock}:00Z`, 'UTC')}`;
     },
   };
+}
+
+/** Returns "Los Angeles" for America/Los_Angeles. */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }

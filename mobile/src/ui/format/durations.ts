@@ -1,12 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { attachUnit } from './attach-unit';
 import type { Instant } from './wall-clock';
 
-const MINUTE_MS = 60_000;
 const JUST_NOW_MS = 10_000;
 
 /** Returns "45 min", "2 h 10 min" or "3 d 4 h". A negative `durationMs` counts as zero. */
 export function formatDuration(durationMs: number): string {
-  const minuteCount = Math.max(0, Math.round(durationMs / MINUTE_MS));
+  const minuteCount = Math.max(0, Math.round(durationMs / millisecondsInMinute));
   const hourCount = Math.floor(minuteCount / 60);
   if (hourCount === 0) {
     return attachUnit(minuteCount, 'min');

@@ -4,11 +4,10 @@ import type { Clock } from '../../ports/clock';
 import { useDependencies } from '../../ports/dependencies';
 import type { Localization } from '../../ports/localization';
 import { createDateFormatter, type DateFormatter } from './date-formatter';
-import { formatAge, formatDuration } from './durations';
+import { formatDuration } from './durations';
 import { createNumberFormatter, type NumberFormatter } from './number-formatter';
 
 export interface Formatter extends NumberFormatter, DateFormatter {
-  formatAge: typeof formatAge;
   formatDuration: typeof formatDuration;
 }
 
@@ -16,7 +15,6 @@ export function createFormatter(localization: Localization, clock: Clock): Forma
   return {
     ...createNumberFormatter(localization.locale),
     ...createDateFormatter(localization, clock),
-    formatAge,
     formatDuration,
   };
 }

@@ -1,8 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getDateTimeFormat } from './intl-cache';
 
 // A wall-clock time is YYYY-MM-DDTHH:mm with no offset; a calendar date is YYYY-MM-DD.
-
-const DAY_MS = 86_400_000;
 
 /** A Date or an ISO 8601 timestamp. */
 export type Instant = Date | string;
@@ -35,16 +35,16 @@ export function toTimestamp(wallClock: string, timeZone: string): string | undef
   if (wallClock === '' || Number.isNaN(wallClockMs)) {
     return undefined;
   }
-  return [wallClockMs - DAY_MS, wallClockMs + DAY_MS]
+  return [wallClockMs - millisecondsInDay, wallClockMs + millisecondsInDay]
     .map((nearbyMs) => Date.parse(`${toWallClock(new Date(nearbyMs), timeZone)}:00Z`) - nearbyMs)
     .map((offsetMs) => new Date(wallClockMs - offsetMs).toISOString())
     .find((timestamp) => toWallClock(timestamp, timeZone) === wallClock);
 }
 
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
-  return new Date(Date.parse(calendarDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.parse(calendarDate) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function countCalendarDays(fromDate: string, toDate: string): number {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }

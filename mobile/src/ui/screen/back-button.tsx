@@ -13,9 +13,6 @@ export function navigateBack(): void {
   }
 }
 
-export function BackButton({
-  onPress = navigateBack,
-  variant,
-}: Partial<Pick<IconButtonProps, 'onPress' | 'variant'>>): ReactElement {
-  return <IconButton icon={ChevronLeft} label="Back" variant={variant} onPress={onPress} />;
+export function BackButton({ variant }: Pick<IconButtonProps, 'variant'>): ReactElement {
+  return <IconButton icon={ChevronLeft} label="Back" variant={variant} onPress={navigateBack} />;
 }

@@ -1,9 +1,22 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { spacing } from '../tokens';
 
 const ScreenBannerContext = createContext<ReactNode>(null);
+
+/** Provided by ScreenFrame; null outside one. */
+export const HideAppBannerContext = createContext<((isHidden: boolean) => void) | null>(null);
+
+/** While `isHidden`, the enclosing screen shows no app-wide banner. A banner of its own stays. */
+export function useHiddenAppBanner(isHidden: boolean): void {
+  const setIsHidden = use(HideAppBannerContext);
+  useLayoutEffect(() => {
+    if (!isHidden) return;
+    setIsHidden?.(true);
+    return () => setIsHidden?.(false);
+  }, [isHidden, setIsHidden]);
+}
 
 interface ScreenBannerProviderProps {
   /** Shown by every screen scaffold below. Pass null for no banner. */

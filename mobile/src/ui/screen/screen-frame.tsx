@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme';
-import { ScreenBanner } from './screen-banner';
+import { HideAppBannerContext, ScreenBanner } from './screen-banner';
 import { ScreenFooter } from './screen-footer';
 
 export interface ScreenSlots {
@@ -25,6 +25,7 @@ export function ScreenFrame({
 }: ScreenSlots & { header: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isAppBannerHidden, setIsAppBannerHidden] = useState(false);
   return (
     <View
       style={[
@@ -33,9 +34,11 @@ export function ScreenFrame({
       ]}
     >
       {header}
-      <ScreenBanner banner={banner} />
+      <ScreenBanner banner={isAppBannerHidden ? (banner ?? null) : banner} />
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        <HideAppBannerContext value={setIsAppBannerHidden}>{children}</HideAppBannerContext>
+      </View>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );

@@ -12,8 +12,6 @@ export interface StackScreenProps extends ScreenSlots {
   /** An IconButton at the end of the header. */
   action?: ReactNode;
   hasBackButton?: boolean;
-  /** Replaces going back, for a screen with steps of its own. */
-  onBack?: () => void;
 }
 
 /** A pushed screen with a back button and a centred title. Its child is a PagedList or ScrollContent. */
@@ -21,7 +19,7 @@ export function StackScreen({
   title,
   action,
   hasBackButton = true,
-  onBack,
+
   ...slots
 }: StackScreenProps): ReactElement {
   if (title === undefined && !action && !hasBackButton) {
@@ -31,7 +29,7 @@ export function StackScreen({
     <ScreenFrame
       header={
         <Row style={styles.header}>
-          <View style={styles.side}>{hasBackButton && <BackButton onPress={onBack} />}</View>
+          <View style={styles.side}>{hasBackButton && <BackButton />}</View>
           <View style={styles.title}>
             {title !== undefined && (
               <Heading variant="bodyStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.5}>

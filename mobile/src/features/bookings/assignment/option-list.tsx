@@ -1,24 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
+import { filterByText } from '../../../ui/format/filter-by-text';
 import { Column } from '../../../ui/layout';
 import { RadioGroup } from '../../../ui/radio-row';
 import { SearchField } from '../../../ui/search-field';
 import { Text } from '../../../ui/text';
 
-const MIN_SEARCHABLE_OPTIONS = 8;
-const MAX_LISTED_OPTIONS = 40;
-
-/** Ignores case, accents, spaces and hyphens. Ł has no decomposition in Unicode. */
-function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s-]/g, '')
-    .replaceAll('ł', 'l');
-}
+const MIN_SEARCHABLE_OPTION_COUNT = 8;
+const MAX_LISTED_OPTION_COUNT = 40;
 
 export function isSearchable(options: unknown[]): boolean {
-  return options.length >= MIN_SEARCHABLE_OPTIONS;
+  return options.length >= MIN_SEARCHABLE_OPTION_COUNT;
 }
 
 interface OptionListProps<Option> {
@@ -37,8 +29,7 @@ export function OptionList<Option>({
   renderOption,
 }: OptionListProps<Option>): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const query = normalizeText(searchText);
-  const matches = options.filter((option) => normalizeText(getSearchText(option)).includes(query));
+  const matches = filterByText(options, searchText, getSearchText);
 
   return (
     <Column gap="sm">
@@ -52,13 +43,13 @@ export function OptionList<Option>({
       {matches.length === 0 ? (
         <Text tone="secondary">{`Nothing matches “${searchText.trim()}”.`}</Text>
       ) : (
-        <RadioGroup label={label}>{matches.slice(0, MAX_LISTED_OPTIONS).map(renderOption)}</RadioGroup>
+        <RadioGroup label={label}>{matches.slice(0, MAX_LISTED_OPTION_COUNT).map(renderOption)}</RadioGroup>
       )}
-      {matches.length > MAX_LISTED_OPTIONS && (
+      {matches.length > MAX_LISTED_OPTION_COUNT && (
         <Text
           variant="caption"
           tone="secondary"
-        >{`Search to see ${matches.length - MAX_LISTED_OPTIONS} more.`}</Text>
+        >{`Search to see ${matches.length - MAX_LISTED_OPTION_COUNT} more.`}</Text>
       )}
     </Column>
   );

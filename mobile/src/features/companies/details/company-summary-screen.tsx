@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useCompany } from '../../../sync/use-session';
 import { Avatar } from '../../../ui/avatar';
 import { Card } from '../../../ui/card';
+import { formatTimeZone } from '../../../ui/format/date-formatter';
 import { KeyValueRow } from '../../../ui/key-value-row';
 import { Divider } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
@@ -11,7 +12,7 @@ import { Notice } from '../../../ui/notice';
 import { ScrollContent } from '../../../ui/screen/scroll-content';
 import { StackScreen } from '../../../ui/screen/stack-screen';
 import { COMPANY_TYPE_LABELS } from '../company-labels';
-import { COUNTRY_OPTIONS, CURRENCY_OPTIONS, formatTimeZone, getOptionLabel } from './region-options';
+import { COUNTRY_OPTIONS, CURRENCY_OPTIONS, getOptionLabel } from './region-options';
 
 export function CompanySummaryScreen(): ReactNode {
   const { name, type, taxId, address, iban, currency, timeZone } = useCompany();

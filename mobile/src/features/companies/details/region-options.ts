@@ -4,6 +4,7 @@ import { currencies } from 'countries-list/currencies';
 import countryNames from 'countries-list/minimal/countries.en.min.json';
 
 import type { SelectOption } from '../../../ui/form/select-field';
+import { formatTimeZone } from '../../../ui/format/date-formatter';
 
 // The names come from packages because Hermes has no Intl.DisplayNames or Intl.supportedValuesOf.
 
@@ -21,10 +22,6 @@ export const CURRENCY_OPTIONS: SelectOption[] = CURRENCIES.map((code) => ({
   value: code,
   label: `${code} · ${currencies[code].name}`,
 }));
-
-export function formatTimeZone(name: string): string {
-  return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
 
 const TIME_ZONE_OPTIONS: SelectOption[] = timeZones
   .map((zone) => ({

@@ -9,6 +9,7 @@ import { Card } from '../../../ui/card';
 import { IconBadge } from '../../../ui/icon';
 import { RadioGroup, RadioRow } from '../../../ui/radio-row';
 import { RowListSkeleton } from '../../../ui/skeleton';
+import { DriverFields } from '../../fleet/drivers/driver-fields';
 import type { DriverChoice } from './use-driver-choice';
 
 interface DriverChoiceFieldsProps extends DriverChoice {
@@ -74,27 +75,7 @@ export function DriverChoiceFields({
           onPress={() => void drivers.fetchNextPage()}
         />
       )}
-      {isNewDriver && (
-        <>
-          <form.AppField name="newDriver.name">
-            {(field) => <field.TextField label="Name" autoCapitalize="words" autoCorrect={false} />}
-          </form.AppField>
-          <form.AppField name="newDriver.licenceNo">
-            {(field) => (
-              <field.TextField label="Licence number" autoCapitalize="characters" autoCorrect={false} />
-            )}
-          </form.AppField>
-          <form.AppField name="newDriver.phone">
-            {(field) => (
-              <field.TextField
-                label="Phone"
-                hint="Shippers see it once you accept their job"
-                inputMode="tel"
-              />
-            )}
-          </form.AppField>
-        </>
-      )}
+      {isNewDriver && <DriverFields form={form} fields="newDriver" />}
     </Card>
   );
 }

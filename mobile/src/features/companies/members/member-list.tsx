@@ -5,10 +5,10 @@ import { QueryList } from '../../../sync/components/query-list';
 import { useMember } from '../../../sync/use-session';
 import { Avatar } from '../../../ui/avatar';
 import { ListRow } from '../../../ui/list-row';
+import { RowCard, RowCardSkeleton } from '../../../ui/row-card';
 import { Text } from '../../../ui/text';
 import { useMembers } from '../companies.queries';
 import { describeRole } from '../company-labels';
-import { RowCard, RowCardSkeleton } from '../row-card';
 import { MemberSheet } from './member-sheet';
 
 export function MemberList(): ReactNode {

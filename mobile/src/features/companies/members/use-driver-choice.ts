@@ -4,12 +4,12 @@ import { type Driver, driverInputSchema } from '@fleetbook/domain/fleet/drivers.
 import { z } from 'zod';
 
 import { describeError } from '../../../sync/describe-error';
-import { useApiMutation } from '../../../sync/use-api-mutation';
 import { type PagedQuery, usePagedQuery } from '../../../sync/use-api-query';
 import { useClientId } from '../../../sync/use-client-id';
 import { useMember } from '../../../sync/use-session';
 import { type AppForm, useAppForm } from '../../../ui/form/use-app-form';
-import { createDriver, listDrivers } from '../../fleet/drivers.api';
+import { listDrivers } from '../../fleet/drivers.api';
+import { useCreateDriver } from '../../fleet/fleet.mutations';
 
 const driverChoiceSchema = z.object({
   driverId: z.string().min(1, 'Choose a driver'),
@@ -37,7 +37,7 @@ export function useDriverChoice(
   const { id: newDriverId } = useClientId();
   const drivers = useUnlinkedDrivers();
   const hasNoChoice = drivers.data?.length === 0 && !drivers.hasNextPage;
-  const addDriver = useApiMutation(createDriver, { invalidates: ['drivers'] });
+  const addDriver = useCreateDriver();
   const form = useAppForm({
     defaultValues: {
       driverId: hasNoChoice ? newDriverId : '',

@@ -9,12 +9,12 @@ import { IconBadge } from '../../../ui/icon';
 import { Illustration } from '../../../ui/illustrations/illustration';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { RowCard } from '../../../ui/row-card';
 import { ScreenFrame } from '../../../ui/screen/screen-frame';
 import { ScrollContent } from '../../../ui/screen/scroll-content';
 import { Heading, Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
 import { useSignOut } from '../../auth/use-sign-out';
-import { RowCard } from '../row-card';
 
 export function SetupScreen(): ReactNode {
   const { email } = useProfile();

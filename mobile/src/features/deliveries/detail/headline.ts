@@ -14,36 +14,36 @@ export interface Headline {
   warning?: { title: string; text?: string };
 }
 
-interface Viewpoint {
+interface HeadlineContext {
   isCarrier: boolean;
   now: Date;
   formatter: Formatter;
 }
 
 /** The answer that the screen leads with. Undefined while the arrival estimate is that answer. */
-export function describeHeadline(delivery: Delivery, viewpoint: Viewpoint): Headline | undefined {
+export function describeHeadline(delivery: Delivery, context: HeadlineContext): Headline | undefined {
   const { status, booking } = delivery;
-  if (status === 'cancelled') return describeCancellation(delivery, viewpoint);
-  if (booking === null) return describeDraft(delivery, viewpoint);
+  if (status === 'cancelled') return describeCancellation(delivery, context);
+  if (booking === null) return describeDraft(delivery, context);
 
   switch (status) {
     case 'requested':
-      return viewpoint.isCarrier
-        ? describeIncomingRequest(delivery, booking, viewpoint)
-        : describeSentRequest(delivery, booking, viewpoint);
+      return context.isCarrier
+        ? describeIncomingRequest(delivery, booking, context)
+        : describeSentRequest(delivery, booking, context);
     case 'booked':
     case 'assigned':
-      return describeUpcomingPickup(delivery, booking, viewpoint);
+      return describeUpcomingPickup(delivery, booking, context);
     case 'atDropoff':
-      return describeDropoff(delivery, status, 'Arrived', viewpoint);
+      return describeDropoff(delivery, status, 'Arrived', context);
     case 'delivered':
-      return describeDropoff(delivery, status, 'Delivered', viewpoint);
+      return describeDropoff(delivery, status, 'Delivered', context);
     default:
       return undefined;
   }
 }
 
-function describeDraft(delivery: Delivery, { now, formatter }: Viewpoint): Headline {
+function describeDraft(delivery: Delivery, { now, formatter }: HeadlineContext): Headline {
   const headline = {
     title: formatRoute(delivery),
     detail: `No truck yet · ${formatter.formatDistance(delivery.distanceKm)} · ${formatLoad(delivery, formatter)}`,
@@ -78,7 +78,7 @@ function describeDraft(delivery: Delivery, { now, formatter }: Viewpoint): Headl
 function describeIncomingRequest(
   delivery: Delivery,
   { quote }: CurrentBooking,
-  { formatter }: Viewpoint,
+  { formatter }: HeadlineContext,
 ): Headline | undefined {
   if (quote === null) return undefined;
   return {
@@ -90,7 +90,7 @@ function describeIncomingRequest(
 function describeSentRequest(
   delivery: Delivery,
   { carrierName, respondBy, quote }: CurrentBooking,
-  { now, formatter }: Viewpoint,
+  { now, formatter }: HeadlineContext,
 ): Headline {
   if (quote?.counterPrice) {
     const note = quote.counterNote === null ? '' : `\n“${quote.counterNote}”`;
@@ -122,7 +122,7 @@ function describeSentRequest(
 function describeUpcomingPickup(
   delivery: Delivery,
   booking: CurrentBooking,
-  { isCarrier, now, formatter }: Viewpoint,
+  { isCarrier, now, formatter }: HeadlineContext,
 ): Headline {
   const { pickup } = delivery;
   const headline = {
@@ -152,7 +152,7 @@ function describeDropoff(
   { dropoff, timeline }: Delivery,
   status: DriverStatus,
   verb: string,
-  { formatter }: Viewpoint,
+  { formatter }: HeadlineContext,
 ): Headline {
   const at = getStatusTime(timeline, status);
   return {
@@ -161,7 +161,7 @@ function describeDropoff(
   };
 }
 
-function describeCancellation(delivery: Delivery, { isCarrier, formatter }: Viewpoint): Headline {
+function describeCancellation(delivery: Delivery, { isCarrier, formatter }: HeadlineContext): Headline {
   const ending = delivery.timeline.find(({ type }) => type === 'cancelled' || type === 'notDelivered');
   const detail = `${formatRoute(delivery)} · ${formatter.formatDayTime(ending?.at ?? delivery.updatedAt)}`;
 

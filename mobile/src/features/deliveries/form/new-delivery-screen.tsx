@@ -7,7 +7,7 @@ import { useClientId } from '../../../sync/use-client-id';
 import type { SubmitIntent } from '../../../ui/form/form-context';
 import { toCalendarDate } from '../../../ui/format/wall-clock';
 import { useToast } from '../../../ui/toast';
-import { useCreateDelivery, useUpdateDelivery } from '../deliveries.queries';
+import { useCreateDelivery } from '../deliveries.queries';
 import { createNewValues } from './delivery-values';
 import { DraftForm } from './draft-form';
 
@@ -16,14 +16,10 @@ export function NewDeliveryScreen(): ReactElement {
   const toast = useToast();
   const { id } = useClientId();
   const creation = useCreateDelivery();
-  const update = useUpdateDelivery(id);
   const [defaultValues] = useState(() => createNewValues(toCalendarDate(clock.now(), localization.timeZone)));
 
   async function saveDraft(input: DeliveryInput, intent: SubmitIntent): Promise<void> {
-    const isRetry = !creation.isIdle;
     const { reference } = await creation.mutateAsync({ ...input, id });
-    // If only the first response was lost, the create is a replay that ignores the edits made since.
-    if (isRetry) await update.mutateAsync(input);
 
     if (intent === 'primary') {
       router.replace(`/deliveries/${id}/capacity`);

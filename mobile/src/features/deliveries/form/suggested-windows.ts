@@ -2,12 +2,12 @@ import type { TruckType } from '@fleetbook/domain/fleet/trucks.schemas';
 import { calculateRoadDistanceKm } from '@fleetbook/domain/places/distance';
 import type { Place } from '@fleetbook/domain/places/places.schemas';
 import { calculateTravelHours } from '@fleetbook/domain/tracking/driving-time';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { addCalendarDays } from '../../../ui/format/wall-clock';
 
 // All times here are wall-clock times. A suggestion is rough, so it ignores time zone differences.
 
-const HOUR_MS = 3_600_000;
 const WINDOW_HOURS = 4;
 const LOADING_HOURS = 2;
 const OPENING_TIME = '08:00';
@@ -41,5 +41,5 @@ export function suggestDropoffStart(
 }
 
 function addHours(wallClock: string, hourCount: number): string {
-  return new Date(Date.parse(`${wallClock}:00Z`) + hourCount * HOUR_MS).toISOString().slice(0, 16);
+  return new Date(Date.parse(`${wallClock}:00Z`) + hourCount * millisecondsInHour).toISOString().slice(0, 16);
 }

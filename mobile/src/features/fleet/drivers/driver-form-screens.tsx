@@ -13,6 +13,7 @@ import { FormScreen } from '../../../ui/screen/form-screen';
 import { useToast } from '../../../ui/toast';
 import { useCreateDriver, useUpdateDriver } from '../fleet.mutations';
 import { useDriver } from '../fleet.queries';
+import { DriverFields } from './driver-fields';
 
 export function NewDriverScreen(): ReactNode {
   const { id } = useClientId();
@@ -62,28 +63,7 @@ function DriverForm({
         footer={<form.SubmitButton label="Save driver" disabledReason={offlineReason} />}
       >
         <Card>
-          <form.AppField name="name">
-            {(field) => <field.TextField label="Name" autoCapitalize="words" autoCorrect={false} />}
-          </form.AppField>
-          <form.AppField name="licenceNo">
-            {(field) => (
-              <field.TextField
-                label="Licence number"
-                hint="Shippers never see it"
-                autoCapitalize="characters"
-                autoCorrect={false}
-              />
-            )}
-          </form.AppField>
-          <form.AppField name="phone">
-            {(field) => (
-              <field.TextField
-                label="Phone"
-                hint="Shippers see it once you accept their job"
-                inputMode="tel"
-              />
-            )}
-          </form.AppField>
+          <DriverFields form={form} fields={{ name: 'name', licenceNo: 'licenceNo', phone: 'phone' }} />
         </Card>
       </FormScreen>
     </form.AppForm>

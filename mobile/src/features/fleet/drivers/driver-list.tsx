@@ -10,7 +10,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { IconBadge } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { RowCard, RowCardSkeleton } from '../../companies/row-card';
+import { RowCard, RowCardSkeleton } from '../../../ui/row-card';
 import { useDrivers } from '../fleet.queries';
 import { DriverStatusPill } from './driver-status-pill';
 

@@ -1,4 +1,4 @@
-import type { TruckDetail } from '@fleetbook/domain/fleet/schedule.schemas';
+import type { ListedTruck, TruckDetail } from '@fleetbook/domain/fleet/schedule.schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -13,21 +13,23 @@ import { ScrollContent } from '../../../ui/screen/scroll-content';
 import { StackScreen } from '../../../ui/screen/stack-screen';
 import { ArchiveButton, RestoreButton } from '../archive-button';
 import { useUpdateTruck } from '../fleet.mutations';
-import { useTruck } from '../fleet.queries';
+import { useListedTruck, useTruck } from '../fleet.queries';
 import { SlotList } from '../slots/slot-list';
 import { TruckJobs, TruckCalendar } from './truck-schedule';
 import { TruckSummary } from './truck-summary';
 
 export function TruckScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { data, error, refetch } = useTruck(id);
+  const listedTruck = useListedTruck(id);
   return (
-    <QueryScreen query={useTruck(id)} title="Truck" subject="this truck">
+    <QueryScreen query={{ data: data ?? listedTruck, error, refetch }} title="Truck" subject="this truck">
       {(truck) => <TruckOverview truck={truck} />}
     </QueryScreen>
   );
 }
 
-function TruckOverview({ truck }: { truck: TruckDetail }): ReactNode {
+function TruckOverview({ truck }: { truck: TruckDetail | ListedTruck }): ReactNode {
   const { refetchResources } = useSync();
   const archiveProps = { record: 'truck', name: truck.plate, update: useUpdateTruck(truck.id) } as const;
 
@@ -62,7 +64,7 @@ function TruckOverview({ truck }: { truck: TruckDetail }): ReactNode {
           />
         ) : (
           <>
-            <TruckJobs jobs={truck.jobs} />
+            {'jobs' in truck && <TruckJobs jobs={truck.jobs} />}
             <SlotList truckId={truck.id} />
             <ArchiveButton
               {...archiveProps}

@@ -11,13 +11,11 @@ import { QueryScreen } from '../../../sync/components/query-screen';
 import { describeError } from '../../../sync/describe-error';
 import { useOfflineReason } from '../../../sync/use-is-offline';
 import { Card } from '../../../ui/card';
-import { EmptyState } from '../../../ui/empty-state';
 import { type AppForm, useAppForm } from '../../../ui/form/use-app-form';
 import { useFormatter } from '../../../ui/format/use-formatter';
 import { navigateBack } from '../../../ui/screen/back-button';
 import { FormScreen } from '../../../ui/screen/form-screen';
-import { ScrollContent } from '../../../ui/screen/scroll-content';
-import { StackScreen } from '../../../ui/screen/stack-screen';
+import { MessageScreen } from '../../../ui/screen/message-screen';
 import { CardListSkeleton } from '../../../ui/skeleton';
 import { useToast } from '../../../ui/toast';
 import { InvoiceSums } from '../invoice-sums';
@@ -45,16 +43,13 @@ export function EditInvoiceScreen(): ReactElement {
 
 function AlreadySent(): ReactElement {
   return (
-    <StackScreen title={TITLE}>
-      <ScrollContent>
-        <EmptyState
-          illustration="invoice"
-          title="This invoice has been sent"
-          text="A sent invoice cannot be edited. While it is unpaid, you can void it and create a new one."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      </ScrollContent>
-    </StackScreen>
+    <MessageScreen
+      screenTitle={TITLE}
+      illustration="invoice"
+      title="This invoice has been sent"
+      text="A sent invoice cannot be edited. While it is unpaid, you can void it and create a new one."
+      action={{ label: 'Go back', onPress: navigateBack }}
+    />
   );
 }
 

@@ -34,7 +34,7 @@ export function PhotoPicker({ photoIds, maxCount, hint, onChange }: PhotoPickerP
       if (result.status === 'stored') onChange((current) => [...current, result.photoId]);
     },
   });
-  const hasRoom = photoIds.length < maxCount;
+  const canAddPhoto = photoIds.length < maxCount;
   const isEmpty = photoIds.length === 0;
   const hasHint = isEmpty && hint !== undefined;
 
@@ -76,7 +76,7 @@ export function PhotoPicker({ photoIds, maxCount, hint, onChange }: PhotoPickerP
             </Touchable>
           </View>
         ))}
-        {hasRoom && (
+        {canAddPhoto && (
           <Touchable
             aria-label="Take a photo"
             disabled={addition.isPending}
@@ -99,7 +99,7 @@ export function PhotoPicker({ photoIds, maxCount, hint, onChange }: PhotoPickerP
           </Touchable>
         )}
       </View>
-      {hasRoom && (
+      {canAddPhoto && (
         <Button
           variant="text"
           size="small"
@@ -109,7 +109,7 @@ export function PhotoPicker({ photoIds, maxCount, hint, onChange }: PhotoPickerP
           onPress={() => addition.mutate('library')}
         />
       )}
-      {!hasRoom && maxCount > 1 && (
+      {!canAddPhoto && maxCount > 1 && (
         <Text variant="caption" tone="secondary">{`You can add up to ${maxCount} photos.`}</Text>
       )}
     </Column>

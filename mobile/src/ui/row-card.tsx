@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
-import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
-import { spacing } from '../../ui/tokens';
+import { Card } from './card';
+import { Column, Row } from './layout';
+import { Skeleton, SkeletonBlock } from './skeleton';
+import { spacing } from './tokens';
 
 /** A card around a single ListRow, which brings part of the vertical padding itself. */
 export function RowCard({ children }: { children: ReactNode }): ReactNode {
