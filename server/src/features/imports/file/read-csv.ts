@@ -1,3 +1,4 @@
+import type { detect } from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
@@ -11,7 +12,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LINE_COUNT = 100_000;
 
 export async function readCsv(bytes: Buffer, chosenEncoding?: string): Promise<Sheet[]> {
-  const encoding = chosenEncoding ?? (await callInChildProcess<string>('chardet', 'detect', bytes));
+  const encoding =
+    chosenEncoding ??
+    (await callInChildProcess<ReturnType<typeof detect>>('chardet', 'detect', bytes)) ??
+    'UTF-8';
   const text = iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
 
   // Papa's own guess compares the first rows, so a title misleads it. The right delimiter reveals the header.
