@@ -56,3 +56,7 @@ export const stopSchema = z.object({
   notes: z.string().nullable(),
 });
 export type Stop = z.infer<typeof stopSchema>;
+
+export const stopKindSchema = z.enum(['pickup', 'dropoff']);
+
+export type StopKind = z.infer<typeof stopKindSchema>;

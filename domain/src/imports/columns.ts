@@ -1,3 +1,5 @@
+import { type StopKind, stopKindSchema } from '../deliveries/stops.schemas';
+
 // The first name of each list is the header that the template and the export use.
 
 const STOP_NAMES = {
@@ -27,19 +29,15 @@ const CARGO_COLUMN_NAMES = {
   minTemperatureC: ['Min temperature (°C)', 'Min temperature', 'Minimum temperature', 'Min temp'],
   maxTemperatureC: ['Max temperature (°C)', 'Max temperature', 'Maximum temperature', 'Max temp'],
 } as const;
-
-export type StopKind = keyof typeof STOP_NAMES;
 export type Column = keyof typeof CARGO_COLUMN_NAMES | `${StopKind}.${keyof typeof STOP_COLUMN_NAMES}`;
 
 /** Only a workbook's numeric cells are numbers. Empty cells are absent. */
 export type RowCells = Partial<Record<Column, string | number>>;
 
-export const STOP_KINDS = ['pickup', 'dropoff'] as const;
-
 // The cast restores the key type, which Object.entries widens to string.
 const NAMES_BY_COLUMN = new Map([
   ...Object.entries(CARGO_COLUMN_NAMES),
-  ...STOP_KINDS.flatMap((kind) =>
+  ...stopKindSchema.options.flatMap((kind) =>
     Object.entries(STOP_COLUMN_NAMES).map(([key, suffixes]) => [
       `${kind}.${key}`,
       STOP_NAMES[kind].flatMap((prefix) => suffixes.map((suffix) => `${prefix} ${suffix}`)),

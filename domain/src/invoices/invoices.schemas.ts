@@ -9,9 +9,8 @@ import {
   shortTextSchema,
 } from '../common/common.schemas';
 import { amountSchema, currencySchema } from '../common/money';
-import { stopSchema } from '../deliveries/stops.schemas';
+import { stopKindSchema, stopSchema } from '../deliveries/stops.schemas';
 import { proofSchema } from '../tracking/tracking.schemas';
-import { stopKindSchema } from '../waiting/waiting.schemas';
 
 export const MAX_INVOICE_LINE_COUNT = 100;
 

@@ -3,7 +3,7 @@ import { DRIVER_STATUSES, isInGroup } from '../deliveries/delivery-status';
 import type { TimelineEvent } from '../deliveries/timeline.schemas';
 import type { Problem, ProblemType } from './problems.schemas';
 
-/** The trip's next status shows that these are over. The others concern the cargo, and outlast it. */
+/** The trip's next status closes these. The others concern the cargo, and stay open. */
 const TRANSIENT_TYPES: readonly ProblemType[] = ['delay', 'breakdown', 'siteClosed'];
 
 export interface ProblemEvent extends TimelineEvent {

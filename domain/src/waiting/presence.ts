@@ -16,7 +16,7 @@ export interface PresencePing extends Coordinates {
 type Visit = Pick<StopVisit, 'arrivedAt' | 'countedFrom' | 'leftAt'>;
 
 /**
- * Judges whether the truck stayed at `stop` while its waiting time counted. A pin at the town centre
+ * Determines whether the truck stayed at `stop` while its waiting time counted. A pin at the town centre
  * does not locate the site, so the pings can then show only that the truck stood still in that town.
  */
 export function assessPresence(

@@ -1,9 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Stop } from '../deliveries/stops.schemas';
+import { type Stop, type StopKind, stopKindSchema } from '../deliveries/stops.schemas';
 import type { TimelineEvent } from '../deliveries/timeline.schemas';
 import { getStatusTime } from '../tracking/trip-history';
-import { type StopKind, stopKindSchema, type StopVisit } from './waiting.schemas';
+import type { StopVisit } from './waiting.schemas';
 
 export const FREE_WAITING_HOURS = 2;
 export const BILLING_INTERVAL_MS = millisecondsInHour / 4;

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-export const stopKindSchema = z.enum(['pickup', 'dropoff']);
-export type StopKind = z.infer<typeof stopKindSchema>;
+import { stopKindSchema } from '../deliveries/stops.schemas';
 
-/** What the pings say about a stop; see presence.ts. */
+/** The result of `assessPresence`. */
 const presenceSchema = z.enum(['confirmed', 'townOnly', 'elsewhere', 'incomplete', 'noLocation']);
 export type Presence = z.infer<typeof presenceSchema>;
 

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { createFakeAppLifecycle } from '@fleetbook/dev/fakes/mobile/fake-app-lifecycle';
-import { createFakeBackgroundTask } from '@fleetbook/dev/fakes/mobile/fake-background-task';
-import { createFakeLocation } from '@fleetbook/dev/fakes/mobile/fake-location';
-import { createFakeNetwork, gateFetch } from '@fleetbook/dev/fakes/mobile/fake-network';
-import { createFakePhotos } from '@fleetbook/dev/fakes/mobile/fake-photos';
-import { createFakeStorage } from '@fleetbook/dev/fakes/mobile/fake-storage';
 import { getProfile } from '@fleetbook/mobile/src/features/companies/companies.api';
 import { getJobIdentity } from '@fleetbook/mobile/src/features/trips/job';
 import { createTripRecorder } from '@fleetbook/mobile/src/features/trips/trip-recorder';
 import { getOwnerId } from '@fleetbook/mobile/src/sync/outbox/outbox-owner';
 import { TOKEN_KEY, writeProfile } from '@fleetbook/mobile/src/sync/session-storage';
 
+import { createFakeAppLifecycle } from '../../../dev/fakes/mobile/fake-app-lifecycle';
+import { createFakeBackgroundTask } from '../../../dev/fakes/mobile/fake-background-task';
+import { createFakeLocation } from '../../../dev/fakes/mobile/fake-location';
+import { createFakeNetwork, gateFetch } from '../../../dev/fakes/mobile/fake-network';
+import { createFakePhotos } from '../../../dev/fakes/mobile/fake-photos';
+import { createFakeStorage } from '../../../dev/fakes/mobile/fake-storage';
 import { moveNorth } from './capacity-factories';
 import { createOutboxFile } from './sqlite-outbox-store';
 

@@ -1,11 +1,12 @@
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import type { StopKind } from '@fleetbook/domain/deliveries/stops.schemas';
 import type { TimelineEventType } from '@fleetbook/domain/deliveries/timeline.schemas';
 import {
   calculateVisit,
   FREE_WAITING_HOURS,
   getCompletedVisits,
 } from '@fleetbook/domain/waiting/waiting-time';
-import type { StopKind, StopVisit } from '@fleetbook/domain/waiting/waiting.schemas';
+import type { StopVisit } from '@fleetbook/domain/waiting/waiting.schemas';
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 

@@ -5,6 +5,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../database/database';
 import type { DeliveryRow } from '../deliveries/deliveries.queries';
 import { readTimelineEvents } from '../deliveries/timeline.queries';
+import { readLastPositions } from '../tracking/positions.queries';
 
 export type MonitoredRow = DeliveryRow & MonitoredDelivery;
 
@@ -20,7 +21,9 @@ export function readMonitoredJobs(
       .selectAll()
       // The predicate of the partial index deliveries_monitored.
       .where(sql<SqlBool>`status in ('booked', 'assigned', 'atPickup', 'inTransit')`)
-      .where(({ eb }) => eb('status', 'in', ['atPickup', 'inTransit']).or('pickupStart', '<=', now.toISOString()))
+      .where(({ eb }) =>
+        eb('status', 'in', ['atPickup', 'inTransit']).or('pickupStart', '<=', now.toISOString()),
+      )
       .where(afterId === undefined ? sql<SqlBool>`true` : sql<SqlBool>`id > ${afterId}`)
       .orderBy('id')
       .limit(limit)
@@ -35,11 +38,7 @@ export async function addAlertInputs(database: Database, rows: DeliveryRow[]): P
   const deliveryIds = rows.map((row) => row.id);
   const driverIds = rows.flatMap((row) => row.driverId ?? []);
   const events = await readTimelineEvents(database, deliveryIds);
-  const positions = await database
-    .selectFrom('lastPositions')
-    .selectAll()
-    .where('deliveryId', 'in', deliveryIds)
-    .execute();
+  const positions = await readLastPositions(database, deliveryIds);
   const driversWithApp = await database
     .selectFrom('drivers')
     .select('id')
@@ -50,7 +49,7 @@ export async function addAlertInputs(database: Database, rows: DeliveryRow[]): P
   return rows.map((row) => ({
     ...row,
     timeline: events.filter(({ deliveryId }) => deliveryId === row.id),
-    lastPos: positions.find(({ deliveryId }) => deliveryId === row.id) ?? null,
+    lastPos: positions.get(row.id) ?? null,
     hasDriverApp: driversWithApp.some(({ id }) => id === row.driverId),
   }));
 }

@@ -13,7 +13,7 @@ import type { DeliveryRow } from '../deliveries/deliveries.queries';
 type SlotTerms = Pick<Offer, 'slotId' | 'carrierId' | 'truckId' | 'ratePerKm' | 'minCharge' | 'currency'>;
 
 /**
- * What pricing and ranking need, with the point that the truck sets off from.
+ * What pricing and ranking need, with the truck's starting point.
  * A dense region has thousands of candidates, so it is kept narrow.
  */
 export interface Candidate extends SlotTerms, Coordinates {

@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import { assertPickupWindowOpen, hasWindowEnded } from '@fleetbook/domain/bookings/booking-rules';
 import {
   type CapacityHint,
@@ -6,13 +5,12 @@ import {
   MAX_HINT_TRUCK_COUNT,
 } from '@fleetbook/domain/capacity/hints.schemas';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
-import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
 import type { TruckType } from '@fleetbook/domain/fleet/trucks.schemas';
-import { addDays } from 'date-fns/addDays';
 
 import type { RequestContext } from '../../context';
 import type { Database } from '../../database/database';
 import { type DeliveryRow, readDeliveryRow } from '../deliveries/deliveries.queries';
+import { shiftWindows } from '../deliveries/shift-windows';
 import { findOffers } from './find-offers';
 
 /** In order of preference. The first day with a truck is suggested. */
@@ -50,7 +48,7 @@ export async function getCapacityHints(
 
 async function findDayHints(database: Database, delivery: DeliveryRow, now: Date): Promise<CapacityHint[]> {
   for (const dayOffset of DAY_OFFSETS) {
-    const [pickup, dropoff] = [shiftStop(delivery.pickup, dayOffset), shiftStop(delivery.dropoff, dayOffset)];
+    const { pickup, dropoff } = shiftWindows(delivery, dayOffset);
     if (hasWindowEnded(pickup, now)) continue;
 
     const offers = await findOffers(database, { ...delivery, pickup, dropoff }, SEARCH_OPTIONS);
@@ -58,13 +56,6 @@ async function findDayHints(database: Database, delivery: DeliveryRow, now: Date
       return [{ type: 'otherDay', truckCount: offers.length, dayOffset, pickup, dropoff }];
   }
   return [];
-}
-
-/** Keeps the window's local times across a change of the clocks. */
-function shiftStop(stop: Stop, dayOffset: number): Stop {
-  const shiftTime = (time: string): string =>
-    new Date(addDays(time, dayOffset, { in: tz(stop.timeZone) })).toISOString();
-  return { ...stop, windowStart: shiftTime(stop.windowStart), windowEnd: shiftTime(stop.windowEnd) };
 }
 
 async function findTruckTypeHints(database: Database, delivery: DeliveryRow): Promise<CapacityHint[]> {

@@ -2,11 +2,12 @@ import { requireFound } from '@fleetbook/domain/common/errors';
 import type { Member } from '@fleetbook/domain/companies/companies.schemas';
 import { hasPermission } from '@fleetbook/domain/companies/permissions';
 import type { CurrentBooking, Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
-import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { sql } from 'kysely';
+import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
 import { readRequestInsights } from '../bookings/request-insights.queries';
+import { readLastPositions } from '../tracking/positions.queries';
 import { type DeliveryRow, readDeliveryRow } from './deliveries.queries';
 import { readTimelineEvents } from './timeline.queries';
 
@@ -40,7 +41,7 @@ export async function addDetails(
         rows.map((row) => row.shipperId),
       )
       .execute(),
-    database.selectFrom('lastPositions').selectAll().where('deliveryId', 'in', deliveryIds).execute(),
+    readLastPositions(database, deliveryIds),
     readCurrentBookings(database, member, bookingIds),
     readTimelineEvents(database, deliveryIds),
     readRequestInsights(database, member, rows),
@@ -56,7 +57,7 @@ export async function addDetails(
     booking: bookings.find(({ id }) => id === row.bookingId) ?? null,
     requestInsights: insights.get(row.id) ?? null,
     hasCapacityAlert: row.capacityAlertBy !== null,
-    lastPos: positions.find(({ deliveryId }) => deliveryId === row.id) ?? null,
+    lastPos: positions.get(row.id) ?? null,
     timeline: events.filter((event) =>
       member.companyType === 'shipper'
         ? event.deliveryId === row.id

@@ -8,7 +8,7 @@ import type { DeliveryRow } from './deliveries.queries';
 
 const TOWN_CENTRE_RADIUS_KM = 0.01;
 
-type DeliveryFields = Pick<
+export type DeliveryFields = Pick<
   DeliveryRow,
   Exclude<keyof DeliveryInput, 'id'> | 'pickupStart' | 'distanceKm' | 'dropoffTownLat' | 'dropoffTownLng'
 >;

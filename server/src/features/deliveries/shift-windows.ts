@@ -1,9 +1,9 @@
 import { tz } from '@date-fns/tz';
-import type { Stop } from '@fleetbook/domain/deliveries/stops.schemas';
+import type { Stop, StopKind } from '@fleetbook/domain/deliveries/stops.schemas';
 import { addDays } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
-type Schedule = Record<'pickup' | 'dropoff', Stop>;
+type Schedule = Record<StopKind, Stop>;
 
 /** Moves both windows by `dayCount`, keeping their local times across a daylight saving change. */
 export function shiftWindows({ pickup, dropoff }: Schedule, dayCount: number): Schedule {

@@ -1,10 +1,10 @@
-import { TZDate } from '@date-fns/tz';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import type { DeliveryStatus } from '@fleetbook/domain/deliveries/delivery-status';
-import { getHeader, type StopKind } from '@fleetbook/domain/imports/columns';
+import type { StopKind } from '@fleetbook/domain/deliveries/stops.schemas';
+import { getHeader } from '@fleetbook/domain/imports/columns';
 import { getStatusTime } from '@fleetbook/domain/tracking/trip-history';
-import { format } from 'date-fns/format';
 
+import { formatInZone } from '../../formats/times';
 import type { CsvColumn } from './csv';
 
 const STATUS_NAMES: Record<DeliveryStatus, string> = {
@@ -20,7 +20,7 @@ const STATUS_NAMES: Record<DeliveryStatus, string> = {
 };
 
 function formatLocalTime(timestamp: string | undefined, timeZone: string): string | undefined {
-  return timestamp && format(new TZDate(timestamp, timeZone), 'yyyy-MM-dd HH:mm');
+  return timestamp && formatInZone(timestamp, timeZone, 'yyyy-MM-dd HH:mm');
 }
 
 /** The headers are the import's, so an export can be edited and imported. */

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@fleetbook/domain/common/time-zones';
+import { convertToPercent } from '@fleetbook/domain/invoices/invoice-totals';
 import type { Invoice, InvoiceState } from '@fleetbook/domain/invoices/invoices.schemas';
-import Big from 'big.js';
 
 import type { CsvColumn } from './csv';
 
@@ -28,7 +28,7 @@ export const INVOICE_COLUMNS: CsvColumn<Invoice>[] = [
   ['Pickup town', ({ delivery }) => delivery.pickup.city],
   ['Drop-off town', ({ delivery }) => delivery.dropoff.city],
   ['Subtotal', ({ subtotal }) => ({ decimal: subtotal })],
-  ['Tax rate (%)', ({ taxRate }) => ({ decimal: new Big(taxRate).times(100).toFixed() })],
+  ['Tax rate (%)', ({ taxRate }) => ({ decimal: convertToPercent(taxRate) })],
   ['Tax', ({ tax }) => ({ decimal: tax })],
   ['Total', ({ total }) => ({ decimal: total })],
   ['Currency', ({ currency }) => currency],

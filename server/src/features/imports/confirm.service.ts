@@ -7,8 +7,9 @@ import type { Transaction } from '../../database/database';
 import { insertDeliveryIfAbsent } from '../deliveries/deliveries.queries';
 import { publishDeliveryChange } from '../deliveries/delivery-events';
 import { allocateDeliveryNumbers, formatReference } from '../deliveries/references';
+import { markNewDuplicates } from './duplicates.queries';
 import { lockImport, readImport, readImportRecord, saveImport } from './imports.queries';
-import { markNewDuplicates, readRows, ROW_BATCH_SIZE } from './rows.queries';
+import { readRows, ROW_BATCH_SIZE } from './rows.queries';
 
 /** Creates a draft for each ready row, in one transaction. A repeated call returns the first result. */
 export async function confirmImport(context: RequestContext, importId: string): Promise<Import> {
@@ -25,7 +26,7 @@ export async function confirmImport(context: RequestContext, importId: string): 
       `Import ${importId} has unchecked rows or an unconfirmed encoding`,
     );
   }
-  // Inside the transaction, the counter's lock would hold up every other new delivery of the company.
+  // Inside the transaction, the counter's lock would block every other new delivery of the company.
   const firstNumber = await allocateDeliveryNumbers(database, member.companyId, ready);
 
   return database.transaction().execute(async (transaction) => {

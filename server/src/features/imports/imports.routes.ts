@@ -20,7 +20,7 @@ import { createTemplate } from './template';
 
 const IMPORT_SCHEMAS = { params: idParamsSchema, response: { 200: importSchema } };
 
-const uploadRoute: FastifyPluginAsyncZod = async (app) => {
+const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
   // Phones label the same CSV file with many media types.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
@@ -44,7 +44,7 @@ const uploadRoute: FastifyPluginAsyncZod = async (app) => {
 };
 
 export const importRoutes: FastifyPluginAsyncZod = async (app) => {
-  app.register(uploadRoute);
+  app.register(uploadRoutes);
 
   app.get('/v1/import-template', { schema: { querystring: csvQuerySchema } }, (request, reply) => {
     const { member, clock } = getRequestContext(request);

@@ -14,6 +14,7 @@ import {
 
 import type { RequestContext } from '../../context';
 import { changeEncoding } from './change-encoding';
+import { markDuplicates } from './duplicates.queries';
 import { createEncodingQuestion } from './file/encoding-question';
 import { detectLayout } from './file/layout';
 import { readTable } from './file/read-table';
@@ -26,19 +27,18 @@ import {
   saveImport,
 } from './imports.queries';
 import { insertQuestions, readAnswers, saveAnswer } from './questions.queries';
-import { cacheGeocoder } from './rows/cache-geocoder';
-import { type CheckedRow, checkRow } from './rows/check-row';
-import { quoteCell } from './rows/row-reader';
 import {
   countRowsByState,
   insertRows,
-  markDuplicates,
   readRows,
   resetRowsWithQuestion,
   ROW_BATCH_SIZE,
   saveCheckedRows,
   type StoredRow,
 } from './rows.queries';
+import { cacheGeocoder } from './rows/cache-geocoder';
+import { type CheckedRow, checkRow } from './rows/check-row';
+import { quoteCell } from './rows/row-reader';
 
 /** Stores the file's rows unchecked. */
 export async function uploadImport(

@@ -1,5 +1,3 @@
-import type { Position } from '@fleetbook/domain/tracking/tracking.schemas';
-
 import type { Database, Transaction } from '../../database/database';
 import type { DeliveryRow } from '../deliveries/deliveries.queries';
 
@@ -38,13 +36,5 @@ export function findLinkedDelivery(
     .selectAll('deliveries')
     .select('companies.name as shipperName')
     .where('token', '=', token)
-    .executeTakeFirst();
-}
-
-export function findLastPosition(database: Database, deliveryId: string): Promise<Position | undefined> {
-  return database
-    .selectFrom('lastPositions')
-    .select(['lat', 'lng', 'speedKph', 'heading', 'at'])
-    .where('deliveryId', '=', deliveryId)
     .executeTakeFirst();
 }

@@ -9,7 +9,7 @@ import { createPageContent } from './page/page-content';
 import { renderEndedPage, renderTrackingPage } from './page/render-page';
 import {
   createTrackingLink,
-  findTrackedDelivery,
+  findSharedDelivery,
   getTrackingLink,
   revokeTrackingLink,
 } from './tracking-links.service';
@@ -30,7 +30,7 @@ export const trackingLinkRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: { hide: true, params: z.object({ token: z.string() }) },
     },
     async (request, reply) => {
-      const delivery = await findTrackedDelivery(app.context, request.params.token);
+      const delivery = await findSharedDelivery(app.context, request.params.token);
       const content = delivery && createPageContent(delivery, app.context.clock.now());
       return reply
         .status(content ? 200 : 404)

@@ -8,15 +8,10 @@ import type { TrackingLink } from '@fleetbook/domain/tracking-links/tracking-lin
 import type { RequestContext, ServerContext } from '../../context';
 import { lockDelivery, readDeliveryRow } from '../deliveries/deliveries.queries';
 import { publishChange } from '../events/publish';
+import { readLastPositions } from '../tracking/positions.queries';
 import { readEventRows } from '../tracking/trips.queries';
-import type { TrackedDelivery } from './page/page-content';
-import {
-  deleteLink,
-  findLastPosition,
-  findLinkedDelivery,
-  findLinkToken,
-  insertLinkIfAbsent,
-} from './tracking-links.queries';
+import type { SharedDelivery } from './page/page-content';
+import { deleteLink, findLinkedDelivery, findLinkToken, insertLinkIfAbsent } from './tracking-links.queries';
 
 // Hexadecimal, because messengers cut a trailing "-" or "_" off a link.
 const TOKEN_PATTERN = /^[0-9a-f]{32}$/;
@@ -71,17 +66,18 @@ export function revokeTrackingLink(
 }
 
 /** Returns undefined alike for an unknown, a revoked and an ended link. */
-export async function findTrackedDelivery(
+export async function findSharedDelivery(
   { database, clock, geocoder }: ServerContext,
   token: string,
-): Promise<TrackedDelivery | undefined> {
+): Promise<SharedDelivery | undefined> {
   const row = TOKEN_PATTERN.test(token) ? await findLinkedDelivery(database, token) : undefined;
   if (row === undefined) return undefined;
 
   const delivery = { ...row, timeline: await readEventRows(database, row.id) };
   if (hasLinkEnded(delivery, clock.now())) return undefined;
 
-  const lastPos = row.status === 'inTransit' ? await findLastPosition(database, row.id) : undefined;
+  const positions = await readLastPositions(database, [row.id]);
+  const lastPos = row.status === 'inTransit' ? positions.get(row.id) : undefined;
   const nearestTown = lastPos && (await geocoder.findNearestTown(lastPos));
   return { ...delivery, lastPos: lastPos ?? null, nearestTownName: nearestTown?.name };
 }

@@ -27,7 +27,7 @@ export async function archivePresences(transaction: Transaction, deliveryId: str
   }
 }
 
-/** Until the pings are deleted, presence is judged on each request, because a phone can send them days late. */
+/** Until the pings are deleted, presence is assessed on each request, because a phone can send them days late. */
 async function readStopEvidence(database: Database, deliveryId: string): Promise<StopEvidence[]> {
   const delivery = await readStops(database, deliveryId);
   const timeline = await readEventRows(database, deliveryId);

@@ -1,16 +1,19 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { stopKindSchema } from '@fleetbook/domain/deliveries/stops.schemas';
 import { readDate, splitDateTime } from '@fleetbook/domain/imports/cell-dates';
 import { readWeight } from '@fleetbook/domain/imports/cell-numbers';
-import { type Column, STOP_KINDS } from '@fleetbook/domain/imports/columns';
+import type { Column } from '@fleetbook/domain/imports/columns';
 
 import type { Table, TableRow } from './read-table';
 
-const DATE_COLUMNS = STOP_KINDS.flatMap((kind) => [`${kind}.date`, `${kind}.from`, `${kind}.until`] as const);
+const DATE_COLUMNS = stopKindSchema.options.flatMap(
+  (kind) => [`${kind}.date`, `${kind}.from`, `${kind}.until`] as const,
+);
 
-/** What the file as a whole says about its rows. */
+/** The properties of a file that apply to all of its rows. */
 export interface Layout extends Omit<Table, 'rows'> {
-  /** The answers that the file gives itself: 25/04/2027 in one row settles 03/04/2027 in another. */
+  /** Inferred from the file: 25/04/2027 in one row disambiguates 03/04/2027 in another. */
   conventions: { dateOrder?: string; decimalSeparator?: string };
 }
 

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 
 import { deliveryInputSchema } from '@fleetbook/domain/deliveries/deliveries.schemas';
-import type { Column, StopKind } from '@fleetbook/domain/imports/columns';
+import type { StopKind } from '@fleetbook/domain/deliveries/stops.schemas';
+import type { Column } from '@fleetbook/domain/imports/columns';
 import type { ImportProblem } from '@fleetbook/domain/imports/imports.schemas';
 
 import type { Geocoder } from '../../../ports/geocoder';
-import { resolveDeliveryFields } from '../../deliveries/delivery-fields';
+import { type DeliveryFields, resolveDeliveryFields } from '../../deliveries/delivery-fields';
 import type { Layout } from '../file/layout';
 import type { TableRow } from '../file/read-table';
 import { readCargo } from './read-cargo';
@@ -20,8 +21,6 @@ const COLUMN_SUFFIX_BY_FIELD: Record<string, string> = {
   windowEnd: 'until',
 };
 
-export type DeliveryFields = Awaited<ReturnType<typeof resolveDeliveryFields>>;
-
 export interface CheckedRow extends TableRow {
   problems: ImportProblem[];
   questions: Question[];
@@ -35,7 +34,7 @@ interface CheckContext {
   answerByQuestionId: RowReader['answerByQuestionId'];
 }
 
-/** Reads a row into the form's input, and from there takes the form's path: its schema, then its stored fields. */
+/** Reads a row into the form's input, and validates and resolves it as a submitted form. */
 export async function checkRow({ geocoder, ...context }: CheckContext, row: TableRow): Promise<CheckedRow> {
   const { cells } = row;
   if (cells.surplus !== undefined)

@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
 
-import type { StopKind } from '@fleetbook/domain/imports/columns';
+import type { StopKind } from '@fleetbook/domain/deliveries/stops.schemas';
 import type { Place } from '@fleetbook/domain/places/places.schemas';
 
+import { formatCountry } from '../../../formats/countries';
 import type { Geocoder } from '../../../ports/geocoder';
 import { addProblem, askQuestion, getText, quoteCell, type RowReader } from './row-reader';
-
-const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
 const LEADING_POSTCODE = /^\d[\d -]*\d(?= )/;
 
 /** The cell holds a name, and optionally a postcode before it and a region or country after a comma. */
@@ -54,5 +53,5 @@ function getTownKey({ lat, lng }: Place): string {
 }
 
 function describeTown({ name, region, country }: Place): string {
-  return [...new Set([name, region, COUNTRY_NAMES.of(country)])].filter(Boolean).join(', ');
+  return [...new Set([name, region, formatCountry(country)])].filter(Boolean).join(', ');
 }

@@ -1,15 +1,15 @@
 import { TZDate } from '@date-fns/tz';
+import type { StopKind } from '@fleetbook/domain/deliveries/stops.schemas';
 import { readDate, splitDateTime } from '@fleetbook/domain/imports/cell-dates';
-import type { Column, StopKind } from '@fleetbook/domain/imports/columns';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import type { Column } from '@fleetbook/domain/imports/columns';
 
+import { formatDate } from '../../../formats/times';
 import { addProblem, chooseReading, getText, type RowReader } from './row-reader';
 
 const DATE_ORDER = {
   id: 'dateOrder',
   invalidMessage: 'Write a date as 2027-01-25 and a time as 08:00',
-  formatValue: (date: string) => format(parseISO(date), 'd MMMM yyyy'),
+  formatValue: formatDate,
   getTitle: (text: string) => `Which date is ${text}?`,
   nameByReading: { dayFirst: 'day first', monthFirst: 'month first' },
 } as const;

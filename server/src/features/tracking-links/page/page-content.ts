@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
 import { type DeliveryStatus, DRIVER_STATUSES } from '@fleetbook/domain/deliveries/delivery-status';
 import { calculateRoadDistanceKm } from '@fleetbook/domain/places/distance';
@@ -6,11 +5,11 @@ import { calculateLinkExpiry } from '@fleetbook/domain/tracking-links/link-expir
 import { estimateArrival, type EstimatedDelivery } from '@fleetbook/domain/tracking/arrival-estimate';
 import { getSignalState } from '@fleetbook/domain/tracking/signal-state';
 import { getStatusTime } from '@fleetbook/domain/tracking/trip-history';
-import { format, isSameDay } from 'date-fns';
 
-import { formatWindow } from '../../../formats/times';
+import { formatNumber } from '../../../formats/numbers';
+import { formatInZone, formatRelativeTime, formatWindow } from '../../../formats/times';
 
-export type TrackedDelivery = EstimatedDelivery &
+export type SharedDelivery = EstimatedDelivery &
   Pick<Delivery, 'reference' | 'orderNumber' | 'shipperName' | 'pickup' | 'dropoff' | 'locationSharing'> & {
     nearestTownName: string | undefined;
   };
@@ -55,12 +54,9 @@ const STEP_TITLES = {
   delivered: 'Delivered',
 };
 
-export function createPageContent(delivery: TrackedDelivery, now: Date): PageContent {
+export function createPageContent(delivery: SharedDelivery, now: Date): PageContent {
   const { status, pickup, dropoff, orderNumber } = delivery;
-  const formatTime: TimeFormatter = (instant) => {
-    const time = new TZDate(new Date(instant), dropoff.timeZone);
-    return format(time, isSameDay(time, now) ? 'HH:mm' : 'EEE d MMM, HH:mm');
-  };
+  const formatTime: TimeFormatter = (instant) => formatRelativeTime(instant, now, dropoff.timeZone);
   const expiry = calculateLinkExpiry(delivery);
   const facts: PageContent['facts'] = [
     ['Sent by', delivery.shipperName],
@@ -82,7 +78,7 @@ export function createPageContent(delivery: TrackedDelivery, now: Date): PageCon
 }
 
 function describeArrival(
-  delivery: TrackedDelivery,
+  delivery: SharedDelivery,
   now: Date,
   formatTime: TimeFormatter,
 ): Pick<PageContent, 'headline' | 'punctuality' | 'explanation'> {
@@ -101,7 +97,7 @@ function describeArrival(
   const estimate = estimateArrival(delivery, now);
   if (estimate === null) {
     return {
-      headline: `Due ${format(new TZDate(dropoff.windowStart, dropoff.timeZone), 'EEE d MMM')}`,
+      headline: `Due ${formatInZone(dropoff.windowStart, dropoff.timeZone, 'EEE d MMM')}`,
       explanation:
         status === 'inTransit'
           ? "There is no estimate without the truck's current position."
@@ -112,7 +108,7 @@ function describeArrival(
   return {
     headline: `Arrives about ${formatTime(at)}`,
     punctuality: describePunctuality(lateMinutes),
-    explanation: `${Math.round(remainingKm).toLocaleString('en-GB')} km to go · estimate`,
+    explanation: `${formatNumber(Math.round(remainingKm))} km to go · estimate`,
   };
 }
 
@@ -123,7 +119,7 @@ function describePunctuality(lateMinutes: number): TonedText {
   return { text: parts.filter(Boolean).join(' '), tone: 'warning' };
 }
 
-function calculateProgressPercent({ status, lastPos, dropoff, distanceKm }: TrackedDelivery): number {
+function calculateProgressPercent({ status, lastPos, dropoff, distanceKm }: SharedDelivery): number {
   if (status === 'atDropoff' || status === 'delivered') return 100;
   if (lastPos === null) return 0;
   const coveredKm = distanceKm - calculateRoadDistanceKm(lastPos, dropoff);
@@ -131,7 +127,7 @@ function calculateProgressPercent({ status, lastPos, dropoff, distanceKm }: Trac
 }
 
 function describeTruck(
-  delivery: TrackedDelivery,
+  delivery: SharedDelivery,
   now: Date,
   formatTime: TimeFormatter,
 ): Pick<PageContent, 'truck' | 'position'> {
@@ -148,7 +144,7 @@ function describeTruck(
       };
 }
 
-function listSteps({ status, timeline }: TrackedDelivery, formatTime: TimeFormatter): PageContent['steps'] {
+function listSteps({ status, timeline }: SharedDelivery, formatTime: TimeFormatter): PageContent['steps'] {
   return DRIVER_STATUSES.map((step) => {
     const at = getStatusTime(timeline, step);
     const reachedState = step === status && step !== 'delivered' ? 'current' : 'done';
