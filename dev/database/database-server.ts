@@ -52,9 +52,10 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   if (rowCount === 0) await runOnServer(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
 }
 
-export async function dropDatabase(databaseUrl: string): Promise<void> {
+/** With `isForced`, open connections are terminated instead of making the statement fail. */
+export async function dropDatabase(databaseUrl: string, { isForced = false } = {}): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await runOnServer(databaseUrl, `DROP DATABASE IF EXISTS ${name}`);
+  await runOnServer(databaseUrl, `DROP DATABASE IF EXISTS ${name}${isForced ? ' WITH (FORCE)' : ''}`);
 }
 
 /** Creates a migrated database with a random name, as a copy of `templateUrl` if given, and returns its URL. */

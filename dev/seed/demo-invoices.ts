@@ -6,12 +6,12 @@ import {
   voidInvoice,
 } from '@fleetbook/mobile/src/features/invoices/invoices.api';
 import { payByCard, recordTransfer } from '@fleetbook/mobile/src/features/payments/payments.api';
-import { addDays } from 'date-fns/addDays';
 
 import type { FakeClock } from '../fakes/server/fake-clock';
 import { TEST_CARDS } from '../fakes/server/test-cards';
 import type { DemoCompanies } from './demo-companies';
 import { type Site, SITES } from './demo-sites';
+import { getDateAfter } from './seed-dates';
 import { type DeliveryPlan, type DemoJob, seedDeliveredJob } from './seed-delivery';
 
 const PAYMENT_TERM_DAYS = 14;
@@ -21,7 +21,7 @@ type Load = DeliveryPlan['load'];
 async function seedDraftInvoice(clock: FakeClock, { carrier, booking }: DemoJob): Promise<Invoice> {
   clock.advance({ hours: 2 });
   const { id, isReverseCharge } = await createInvoice(carrier, { bookingId: booking.id });
-  const dueDate = addDays(clock.now(), PAYMENT_TERM_DAYS).toISOString().slice(0, 10);
+  const dueDate = getDateAfter(clock.now(), PAYMENT_TERM_DAYS);
   return updateInvoice(carrier, id, { dueDate, taxRate: isReverseCharge ? '0' : '0.23' });
 }
 
@@ -67,7 +67,7 @@ export async function seedHistory(
     await deliverFromWarsaw(16, SITES.lodz, ['Breakfast cereal', 3900, 18]),
   );
   clock.advance({ days: 3 });
-  const receivedDate = addDays(clock.now(), -1).toISOString().slice(0, 10);
+  const receivedDate = getDateAfter(clock.now(), -1);
   await recordTransfer(nordtrans, transferInvoice.id, { receivedDate });
 
   const correctedJob = await deliverFromWarsaw(9, SITES.poznan, ['Tinned fruit', 10_400, 13]);

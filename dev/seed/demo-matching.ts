@@ -5,13 +5,13 @@ import { updateTruck } from '@fleetbook/mobile/src/features/fleet/trucks.api';
 import { createInvoice, issueInvoice } from '@fleetbook/mobile/src/features/invoices/invoices.api';
 import { recordTransfer } from '@fleetbook/mobile/src/features/payments/payments.api';
 import { addCalendarDays } from '@fleetbook/mobile/src/ui/format/wall-clock';
-import { addDays } from 'date-fns/addDays';
 
 import type { FakeClock } from '../fakes/server/fake-clock';
 import { PLACES } from '../fakes/server/fixed-places';
 import type { DemoCompanies } from './demo-companies';
 import { SITES } from './demo-sites';
 import { seedCompany, seedDriverRecord, seedTruck } from './seed-companies';
+import { getDateAfter } from './seed-dates';
 import { type DeliveryPlan, seedDeliveredJob, seedDraft, seedJob, seedRequest } from './seed-delivery';
 
 /** Five paid jobs, one of them late, give Vistula Cargo an on-time score and both shippers a payment record. */
@@ -32,7 +32,7 @@ export async function seedRecords(
     const invoice = await issueInvoice(carrier, (await createInvoice(carrier, { bookingId: booking.id })).id);
     clock.advance({ days: 9 + index });
     await recordTransfer(carrier, invoice.id, {
-      receivedDate: addDays(clock.now(), -1).toISOString().slice(0, 10),
+      receivedDate: getDateAfter(clock.now(), -1),
     });
   }
 }

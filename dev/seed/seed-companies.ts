@@ -13,9 +13,9 @@ import { createDriver } from '@fleetbook/mobile/src/features/fleet/drivers.api';
 import { createSlot } from '@fleetbook/mobile/src/features/fleet/slots.api';
 import { createTruck } from '@fleetbook/mobile/src/features/fleet/trucks.api';
 import type { ApiClient } from '@fleetbook/mobile/src/sync/api-client';
-import { addDays } from 'date-fns/addDays';
 
 import { type ServerAddress, signIn } from '../sign-in';
+import { getDateAfter } from './seed-dates';
 
 export interface DemoDriver {
   id: string;
@@ -73,8 +73,8 @@ export async function seedTruck(
   const truck = await createTruck(carrier, { plate, type, payloadKg });
   const slot = await createSlot(carrier, {
     truckId: truck.id,
-    from: addDays(new Date(), -60).toISOString().slice(0, 10),
-    to: addDays(new Date(), 30).toISOString().slice(0, 10),
+    from: getDateAfter(new Date(), -60),
+    to: getDateAfter(new Date(), 30),
     baseLat: base.lat,
     baseLng: base.lng,
     baseName: base.name,

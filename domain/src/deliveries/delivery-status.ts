@@ -83,3 +83,9 @@ export function assertCancellable(delivery: DeliveryState): void {
     );
   }
 }
+
+export function assertDraftStatus({ id, status }: DeliveryState): void {
+  if (status !== 'draft') {
+    throw new ApiError('invalid-transition', `Expected delivery ${id} in status "draft", found "${status}"`);
+  }
+}

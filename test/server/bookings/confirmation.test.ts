@@ -4,14 +4,13 @@ import { expect, test } from 'vitest';
 
 import { createCounteredBooking } from '../../support/server/counter-offer-factories';
 import { createPendingBooking } from '../../support/server/factories';
+import { fetchAsUser } from '../../support/server/fetch-as-user';
 import { startTestServer } from '../../support/server/test-server';
 
 const server = await startTestServer();
 
 function fetchConfirmation(user, bookingId) {
-  return fetch(`${server.url}/v1/bookings/${bookingId}/confirmation`, {
-    headers: { Authorization: `Bearer ${user.token}` },
-  });
+  return fetchAsUser(user, `/v1/bookings/${bookingId}/confirmation`);
 }
 
 test('prints the agreed terms on the confirmation', async () => {

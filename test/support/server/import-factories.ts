@@ -6,6 +6,8 @@ import {
 } from '@fleetbook/mobile/src/features/imports/imports.api';
 import { stringify } from 'csv-stringify/sync';
 
+import { fetchAsUser } from './fetch-as-user';
+
 /** A valid row, keyed by header. */
 export function buildRow(overrides = {}) {
   return {
@@ -62,8 +64,6 @@ export async function importRows(shipper, rows) {
 }
 
 export async function downloadCsv(user, path, query = {}) {
-  const response = await fetch(`${user.baseUrl}${path}?${new URLSearchParams(query)}`, {
-    headers: { Authorization: `Bearer ${await user.getToken()}` },
-  });
+  const response = await fetchAsUser(user, `${path}?${new URLSearchParams(query)}`);
   return { response, text: Buffer.from(await response.arrayBuffer()).toString() };
 }

@@ -1,6 +1,8 @@
 import { getInvoicePdfUrl } from '@fleetbook/mobile/src/features/invoices/invoices.api';
 import { extractText, getDocumentProxy } from 'unpdf';
 
+import { fetchAsUser } from './fetch-as-user';
+
 export const ROUNDING_EXAMPLE = {
   lines: [
     { label: 'Loading', qty: 1.5, unitPrice: '10.01' },
@@ -10,7 +12,7 @@ export const ROUNDING_EXAMPLE = {
 };
 
 export function requestPdf(user, invoice) {
-  return fetch(getInvoicePdfUrl(user, invoice.id), { headers: { Authorization: `Bearer ${user.token}` } });
+  return fetchAsUser(user, getInvoicePdfUrl(user, invoice.id));
 }
 
 export async function readPdf({ carrier, invoice }) {

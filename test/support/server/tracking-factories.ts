@@ -4,6 +4,7 @@ import { reassignBooking } from '@fleetbook/mobile/src/features/bookings/booking
 import { getPhotoPath, sendPings } from '@fleetbook/mobile/src/features/tracking/tracking.api';
 
 import { addDriver, createAssignedJob, getTimeAfter, recordStatus } from './factories';
+import { fetchAsUser } from './fetch-as-user';
 
 /** A ping west of Warsaw, recorded now. */
 export function buildPing(server, overrides = {}) {
@@ -31,17 +32,15 @@ export async function listPings(user, deliveryId, query = {}) {
 }
 
 export function putPhoto(user, deliveryId, photoId, body, contentType = 'image/jpeg') {
-  return user.fetch(user.baseUrl + getPhotoPath(deliveryId, photoId), {
+  return fetchAsUser(user, getPhotoPath(deliveryId, photoId), {
     method: 'PUT',
-    headers: { Authorization: `Bearer ${user.token}`, 'Content-Type': contentType },
+    headers: { 'Content-Type': contentType },
     body,
   });
 }
 
 export function fetchPhoto(user, deliveryId, photoId) {
-  return user.fetch(user.baseUrl + getPhotoPath(deliveryId, photoId), {
-    headers: { Authorization: `Bearer ${user.token}` },
-  });
+  return fetchAsUser(user, getPhotoPath(deliveryId, photoId));
 }
 
 /** Gives `job` to a new driver of its carrier, and returns the job as that driver has it. */

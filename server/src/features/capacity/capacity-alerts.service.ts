@@ -1,8 +1,8 @@
 import { assertPickupWindowOpen } from '@fleetbook/domain/bookings/booking-rules';
 import type { CapacityAlert } from '@fleetbook/domain/capacity/hints.schemas';
-import { ApiError } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
+import { assertDraftStatus } from '@fleetbook/domain/deliveries/delivery-status';
 
 import type { RequestContext } from '../../context';
 import { lockDelivery, saveDelivery } from '../deliveries/deliveries.queries';
@@ -18,12 +18,7 @@ export function setCapacityAlert(
 
   return database.transaction().execute(async (transaction) => {
     const delivery = await lockDelivery(transaction, member, deliveryId);
-    if (delivery.status !== 'draft') {
-      throw new ApiError(
-        'invalid-transition',
-        `Cannot set the capacity alert of delivery ${deliveryId} in status "${delivery.status}"`,
-      );
-    }
+    assertDraftStatus(delivery);
     if (isOn) assertPickupWindowOpen(delivery.pickup, clock.now());
 
     await saveDelivery(transaction, deliveryId, { capacityAlertBy: isOn ? member.uid : null }, clock.now());

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Page } from '@fleetbook/domain/common/common.schemas';
-import { ApiError } from '@fleetbook/domain/common/errors';
 import { requirePermission } from '@fleetbook/domain/companies/permissions';
 import {
   type Delivery,
@@ -16,6 +15,7 @@ import {
 import { applyDeliveryUpdate } from '@fleetbook/domain/deliveries/delivery-editing';
 import {
   assertCancellable,
+  assertDraftStatus,
   deliveryGroupSchema,
   isInGroup,
 } from '@fleetbook/domain/deliveries/delivery-status';
@@ -111,12 +111,7 @@ export function deleteDelivery({ database, member }: RequestContext, deliveryId:
 
   return database.transaction().execute(async (transaction) => {
     const delivery = await lockDelivery(transaction, member, deliveryId);
-    if (delivery.status !== 'draft') {
-      throw new ApiError(
-        'invalid-transition',
-        `Cannot delete delivery ${deliveryId} in status "${delivery.status}"`,
-      );
-    }
+    assertDraftStatus(delivery);
     await deleteDeliveryRow(transaction, deliveryId);
     await publishDeliveryChange(transaction, delivery);
   });

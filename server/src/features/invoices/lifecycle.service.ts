@@ -16,13 +16,13 @@ import { lockDeliveryAndBooking, lockOwnBooking, saveBooking } from '../bookings
 import { enqueueNotification } from '../notifications/enqueue-notification';
 import { applyInvoiceChange, publishInvoiceChange } from './invoice-changes';
 import {
-  allocateSequenceNumber,
   deleteInvoiceRow,
   findNonVoidInvoiceId,
   insertInvoice,
   lockInvoice,
   readInvoice,
 } from './invoices.queries';
+import { allocateSequenceNumber } from './numbering.queries';
 import { prefillDraft } from './prefill-draft';
 
 export function createInvoice(

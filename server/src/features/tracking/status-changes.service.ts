@@ -1,4 +1,3 @@
-import { isOnTime } from '@fleetbook/domain/carriers/carrier-record';
 import { ApiError } from '@fleetbook/domain/common/errors';
 import { hasPermission, requirePermission } from '@fleetbook/domain/companies/permissions';
 import type { Delivery } from '@fleetbook/domain/deliveries/deliveries.schemas';
@@ -10,9 +9,7 @@ import { max } from 'date-fns';
 
 import type { RequestContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { saveBooking } from '../bookings/bookings.queries';
 import { assertNoTripInProgress } from '../bookings/holds.queries';
-import { incrementCarrierRecord } from '../carriers/records.queries';
 import {
   type DeliveryRow,
   lockDeliveryById,
@@ -22,13 +19,12 @@ import {
 import { readDelivery } from '../deliveries/delivery-details';
 import { applyDeliveryEvent, publishDeliveryChange } from '../deliveries/delivery-events';
 import { insertTimelineEvent } from '../deliveries/timeline.queries';
-import { publishChange } from '../events/publish';
 import { enqueueNotification } from '../notifications/enqueue-notification';
+import { completeJob } from './complete-job';
 import { findFormerJob, type FormerJob } from './former-driver';
 import {
   type EventRow,
   findEventRow,
-  insertEndedTrip,
   insertLateDriverReport,
   lockAssignedDriver,
   readEventRows,
@@ -109,18 +105,12 @@ async function advanceStatus(
   if (status === 'atPickup' && delivery.driverId !== null) {
     await assertNoTripInProgress(transaction, delivery.driverId);
   }
-  if (status === 'delivered' && delivery.bookingId !== null) {
-    await saveBooking(transaction, delivery.bookingId, { isDelivered: true, endsAt: at.toISOString() });
+  if (status === 'delivered') {
     // The entry before Delivered is the arrival at the drop-off.
-    await incrementCarrierRecord(transaction, context.member.companyId, {
-      deliveredCount: 1,
-      onTimeCount: Number(isOnTime(delivery.dropoff, new Date(previousEntry?.at ?? at))),
+    await completeJob(transaction, delivery, {
+      arrivedAt: new Date(previousEntry?.at ?? at),
+      deliveredAt: at,
     });
-    // The job joins the carrier's jobs to invoice.
-    await publishChange(transaction, 'invoices', delivery.bookingId, {
-      companyIds: [context.member.companyId],
-    });
-    await insertEndedTrip(transaction, delivery.id, at);
   }
   const update = { status, proof: createProofEntry(change, at) };
   await applyDeliveryEvent(context, transaction, delivery, {

@@ -18,7 +18,7 @@ export async function readCsv(bytes: Buffer, chosenEncoding?: string): Promise<S
     'UTF-8';
   const text = iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
 
-  // Papa's own guess compares the first rows, so a title misleads it. The right delimiter reveals the header.
+  // Papa's own guess compares the first rows, so it fails on a title row. Only the right delimiter yields a header.
   const delimiter = DELIMITERS.find(
     (candidate) => findHeaderIndex(parseRows(text, candidate, MAX_HEADER_ROW_NUMBER).data) >= 0,
   );
