@@ -7,16 +7,17 @@ import { createFakeAuthService } from '../../dev/fakes/mobile/fake-auth-service'
 import { createFakeNetwork } from '../../dev/fakes/mobile/fake-network';
 import { FIXED_SIGN_IN_CODE } from '../../dev/fakes/server/fixed-code-generator';
 import { renderApp } from '../support/mobile/render-app';
+import { fillField, goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { createShipper } from '../support/server/factories';
 
 async function submitEmail(email = `${randomUUID()}@example.com`) {
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  await fillField('Email', email);
   fireEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
 }
 
 async function enterCode(code) {
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
+  await fillField('Sign-in code', code);
 }
 
 test('takes a new user to company setup on the last digit of the code', async () => {
@@ -67,7 +68,7 @@ test('empties the boxes and explains a wrong code', async () => {
 
 test('reports that sign-in is unavailable while offline', async () => {
   const app = await renderApp();
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
 
   await submitEmail();
 
@@ -78,7 +79,7 @@ test('retries the entered code after a lost connection', async () => {
   const app = await renderApp();
   await submitEmail();
   await screen.findByLabelText('Sign-in code');
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
   await enterCode(FIXED_SIGN_IN_CODE);
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   act(() => app.dependencies.network.setOnline(true));
@@ -110,7 +111,7 @@ test('sends a new code after 30 seconds', async () => {
   await screen.findByRole('button', { name: 'Send a new code in 30 s', disabled: true });
   app.dependencies.clock.advance(30_000);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   await screen.findByText('New code sent');
   expect(authService.requestedEmails).toEqual(['ewa@example.com', 'ewa@example.com']);

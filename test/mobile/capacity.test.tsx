@@ -1,8 +1,9 @@
 import { listBookings } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import { updateSlot } from '@fleetbook/mobile/src/features/fleet/slots.api';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../support/mobile/render-app';
+import { goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { addIsolatedDraft, addOffer, buildWindows } from '../support/server/capacity-factories';
 import { addDraft, createCarrier, createShipper, requestBooking } from '../support/server/factories';
@@ -39,11 +40,11 @@ test('returns to the list from a delivery that was booked from its own screen', 
   const { shipper, draft } = await createSearch();
   const app = await renderApp({ user: shipper, path: '/deliveries?group=draft' });
   fireEvent.press(await screen.findByText(draft.reference));
-  fireEvent.press(await screen.findByRole('button', { name: 'Find capacity' }));
+  await pressButton('Find capacity');
   fireEvent.press(await findBookButton());
   await app.waitForPathname(`/deliveries/${draft.id}`);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   await app.waitForPathname('/deliveries');
 });
@@ -89,7 +90,7 @@ test('disables Book offline', async () => {
   const app = await openSearch(await createSearch());
   await findBookButton();
 
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
 
   expect(await screen.findByText('Connect to the internet to book a truck.')).toBeOnTheScreen();
   expect(await findBookButton()).toBeDisabled();

@@ -3,23 +3,16 @@ import {
   getProfile,
   listInvites,
 } from '@fleetbook/mobile/src/features/companies/companies.api';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../support/mobile/render-app';
+import { chooseOption, fillField, pressButton, pressDialogButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { addDriver, addMember, createCarrier, createShipper, createUser } from '../support/server/factories';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function answerDialog(name: string) {
-  fireEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
-}
-
 async function openInvite(admin, title) {
   const app = await renderApp({ user: admin, path: '/account/members' });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Open invites' }));
+  await chooseOption('Open invites');
   await pressButton(title);
   return app;
 }
@@ -42,7 +35,7 @@ test('lets a colleague join by pasting the whole shared invitation', async () =>
   const [invitation] = adminApp.dependencies.sharing.sharedItems;
   adminApp.unmount();
   const app = await renderApp({ user: await createUser(server), path: '/setup/join' });
-  fireEvent.changeText(await screen.findByLabelText('Invite code'), invitation.text);
+  await fillField('Invite code', invitation.text);
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Jan Mazur');
 
   await pressButton('Join company');
@@ -53,7 +46,7 @@ test('lets a colleague join by pasting the whole shared invitation', async () =>
 test("copies the code of a new driver's invite", async () => {
   const admin = await createCarrier(server);
   const app = await renderApp({ user: admin, path: '/account/members/invite' });
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Piotr Zając');
+  await fillField('Name', 'Piotr Zając');
   fireEvent.changeText(screen.getByLabelText('Licence number'), '01234/18/1465');
   fireEvent.changeText(screen.getByLabelText('Phone'), '+48 601 234 567');
   await pressButton('Create invite code');
@@ -71,7 +64,7 @@ test('removes a revoked invite from the list', async () => {
   await openInvite(admin, /Dispatcher invite/);
 
   await pressButton('Revoke invite');
-  await answerDialog('Revoke');
+  await pressDialogButton('Revoke');
 
   expect(await screen.findByText('No open invites')).toBeOnTheScreen();
 });
@@ -94,7 +87,7 @@ test('takes a removed member off the list', async () => {
   await pressButton(/Jan Mazur/);
 
   await pressButton('Remove from company');
-  await answerDialog('Remove');
+  await pressDialogButton('Remove');
 
   await screen.findByText('Jan Mazur removed');
   await waitFor(() => expect(screen.queryByText('Jan Mazur')).not.toBeOnTheScreen());
@@ -111,10 +104,10 @@ test('sends a dispatcher home from a link to Members', async () => {
 test('saves a changed IBAN once it is confirmed', async () => {
   const admin = await createCarrier(server);
   await renderApp({ user: admin, path: '/account/company' });
-  fireEvent.changeText(await screen.findByLabelText('IBAN (optional)'), 'DE89 3704 0044 0532 0130 00');
+  await fillField('IBAN (optional)', 'DE89 3704 0044 0532 0130 00');
 
   await pressButton('Save details');
-  await answerDialog('Change IBAN');
+  await pressDialogButton('Change IBAN');
 
   await screen.findByText('Details saved');
   expect((await getProfile(admin)).company.iban).toBe('DE89370400440532013000');
@@ -124,7 +117,7 @@ test('returns to company setup after leaving', async () => {
   const app = await renderApp({ user: await createShipper(server), path: '/account/leave' });
 
   await pressButton('Leave company');
-  await answerDialog('Leave company');
+  await pressDialogButton('Leave company');
 
   await app.waitForPathname('/setup');
 });
@@ -133,7 +126,7 @@ test('returns to sign-in after deleting the account', async () => {
   const app = await renderApp({ user: await createShipper(server), path: '/account/delete' });
 
   await pressButton('Delete account');
-  await answerDialog('Delete account');
+  await pressDialogButton('Delete account');
 
   await app.waitForPathname('/sign-in');
 });
@@ -144,7 +137,7 @@ test("ends another phone's session on signing out on all devices", async () => {
   const app = await renderApp({ user, path: '/account' });
 
   await pressButton('Sign out on all devices');
-  await answerDialog('Sign out');
+  await pressDialogButton('Sign out');
 
   await app.waitForPathname('/sign-in');
   await expect(getProfile(otherPhone)).rejects.toMatchObject({ code: 'unauthenticated' });

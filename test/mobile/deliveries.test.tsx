@@ -1,11 +1,12 @@
 import { acceptBooking, declineBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import { sendPings } from '@fleetbook/mobile/src/features/tracking/tracking.api';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
 import { router } from 'expo-router';
 
 import { createFakeClock } from '../../dev/fakes/mobile/fake-clock';
 import { renderApp } from '../support/mobile/render-app';
+import { chooseOption, fillField, goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import {
   addDraft,
@@ -17,8 +18,8 @@ import {
 } from '../support/server/factories';
 
 async function searchDeliveries(text) {
-  fireEvent.press(await screen.findByRole('button', { name: 'Search' }));
-  fireEvent.changeText(await screen.findByLabelText('Search deliveries'), text);
+  await pressButton('Search');
+  await fillField('Search deliveries', text);
 }
 
 test('tells an empty filter from an empty account', async () => {
@@ -74,7 +75,7 @@ test("shows the carrier's reason on a declined draft", async () => {
   await declineBooking(carrier, booking.id, { reason: 'No driver' });
   await renderApp({ user: shipper });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Drafts 1' }));
+  await chooseOption('Drafts 1');
 
   expect(await screen.findByText('Nordtrans declined: No driver')).toBeOnTheScreen();
 });
@@ -96,7 +97,7 @@ test('opens a listed delivery offline that was never opened before', async () =>
   const draft = await addDraft(shipper);
   const app = await renderApp({ user: shipper, path: '/deliveries?group=draft' });
   await screen.findByText(draft.reference);
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
 
   act(() => router.push(`/deliveries/${draft.id}/edit`));
 

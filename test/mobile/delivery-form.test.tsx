@@ -1,23 +1,16 @@
 import { getDelivery, listDeliveries } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PLACES } from '../../dev/fakes/server/fixed-places';
 import { dropFirstResponse } from '../support/mobile/drop-first-response';
 import { renderApp } from '../support/mobile/render-app';
+import { fillField, goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { addDraft, createAssignedJob, createShipper } from '../support/server/factories';
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function selectTown(stopLabel, query, town) {
   await pressButton(`${stopLabel}, Town or address`);
-  await typeText('Town or address', query);
+  await fillField('Town or address', query);
   fireEvent.press(await screen.findByText(town));
   await screen.findByLabelText('Street and number');
 }
@@ -39,8 +32,8 @@ async function fillRequiredFields() {
   await pressButton('Done');
   await selectTown('Drop-off', 'wars', 'Warsaw');
   await pressButton('Done');
-  await typeText('Cargo', 'Steel coils');
-  await typeText('Weight', '8000');
+  await fillField('Cargo', 'Steel coils');
+  await fillField('Weight', '8000');
 }
 
 async function openDraft(overrides?) {
@@ -90,8 +83,7 @@ test('saves the edits that follow a lost response, in one delivery', async () =>
   await fillRequiredFields();
   await pressButton('Save draft');
   await screen.findByText('No connection');
-  await typeText('Cargo', 'Timber');
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save draft' })).toBeEnabled());
+  await fillField('Cargo', 'Timber');
 
   expect(await saveDraft(shipper)).toMatchObject([{ cargo: 'Timber' }]);
 });
@@ -123,7 +115,7 @@ test('keeps the street line of a whole address', async () => {
       : server.fetch(url, options);
   await openNewDelivery({ fetch });
   await pressButton('Pickup, Town or address');
-  await typeText('Town or address', 'Annopol 17, 03-236 Warszawa');
+  await fillField('Town or address', 'Annopol 17, 03-236 Warszawa');
 
   fireEvent.press(await screen.findByText('Annopol 17, Warsaw'));
 
@@ -134,16 +126,16 @@ test('says when no place matches', async () => {
   await openNewDelivery();
   await pressButton('Pickup, Town or address');
 
-  await typeText('Town or address', 'Atlantis');
+  await fillField('Town or address', 'Atlantis');
 
   expect(await screen.findByText('No place found')).toBeOnTheScreen();
 });
 
 test('keeps the input and says why it cannot be saved offline', async () => {
   const { app } = await openNewDelivery();
-  await typeText('Cargo', 'Steel coils');
+  await fillField('Cargo', 'Steel coils');
 
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
 
   expect(await screen.findByText('Connect to the internet to save this delivery.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Cargo')).toHaveDisplayValue('Steel coils');
@@ -151,7 +143,7 @@ test('keeps the input and says why it cannot be saved offline', async () => {
 
 test('asks before discarding the input', async () => {
   await openNewDelivery();
-  await typeText('Cargo', 'Steel coils');
+  await fillField('Cargo', 'Steel coils');
 
   await pressButton('Back');
 
@@ -161,7 +153,7 @@ test('asks before discarding the input', async () => {
 test.each(['8 000', '8,000', '8.000'])('saves the weight %j as 8,000 kg', async (text) => {
   const { shipper } = await openDraft({ weightKg: 500 });
 
-  await typeText('Weight', text);
+  await fillField('Weight', text);
 
   expect(await saveDraft(shipper)).toMatchObject([{ weightKg: 8000 }]);
 });
@@ -187,7 +179,7 @@ test('saves the street line and the moved pin', async () => {
   const { shipper } = await openDraft();
   await pressButton('Pickup, Annopol 17, Warsaw');
 
-  await typeText('Street and number', 'Marywilska 26');
+  await fillField('Street and number', 'Marywilska 26');
   fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 52.31, lng: 21.01 });
   await pressButton('Done');
 
@@ -208,7 +200,7 @@ test('refuses a pin in another town', async () => {
 
 test('deletes an edited draft after one question', async () => {
   const { app } = await openDraft();
-  await typeText('Cargo', 'Timber');
+  await fillField('Cargo', 'Timber');
   await pressButton('Delete draft');
 
   act(() => app.dependencies.dialogs.pressButton('Delete draft'));
@@ -219,7 +211,7 @@ test('deletes an edited draft after one question', async () => {
 test('offers only contacts and notes after booking, and saves them', async () => {
   const { shipper, delivery } = await createAssignedJob(server);
   await renderApp({ user: shipper, path: `/deliveries/${delivery.id}/edit` });
-  await typeText('Drop-off notes for the driver', 'Dock 4');
+  await fillField('Drop-off notes for the driver', 'Dock 4');
   expect(screen.queryByLabelText('Weight')).toBeNull();
 
   await pressButton('Save changes');

@@ -1,10 +1,11 @@
 import { getSlot, listSlots } from '@fleetbook/mobile/src/features/fleet/slots.api';
 import { getTruck, listTrucks } from '@fleetbook/mobile/src/features/fleet/trucks.api';
 import { addCalendarDays } from '@fleetbook/mobile/src/ui/format/wall-clock';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { dropFirstResponse } from '../support/mobile/drop-first-response';
 import { renderApp } from '../support/mobile/render-app';
+import { fillField, goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import {
   addDriverRecord,
@@ -13,14 +14,6 @@ import {
   createAssignedJob,
   createCarrier,
 } from '../support/server/factories';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function createOfferedTruck() {
   const user = await createCarrier(server);
@@ -31,8 +24,8 @@ async function createOfferedTruck() {
 test('leads a new carrier from the first truck to a driver', async () => {
   await renderApp({ user: await createCarrier(server), path: '/fleet' });
   await pressButton('Add truck');
-  await typeText('Number plate', 'wx 4821k');
-  await typeText('Payload', '12 000');
+  await fillField('Number plate', 'wx 4821k');
+  await fillField('Payload', '12 000');
 
   await pressButton('Save truck');
 
@@ -54,7 +47,7 @@ test("updates a truck's days when another member publishes a slot", async () => 
 test('publishes a slot that continues the last one, at a rate typed as 1,50', async () => {
   const { user, truck, slot } = await createOfferedTruck();
   await renderApp({ user, path: `/trucks/${truck.id}/new-slot` });
-  await typeText('Rate per km', '1,50');
+  await fillField('Rate per km', '1,50');
 
   await pressButton('Publish slot');
 
@@ -71,7 +64,7 @@ test('publishes a slot that continues the last one, at a rate typed as 1,50', as
 test('keeps an edited slot published', async () => {
   const { user, slot } = await createOfferedTruck();
   await renderApp({ user, path: `/slots/${slot.id}` });
-  await typeText('Minimum charge', '250');
+  await fillField('Minimum charge', '250');
 
   await pressButton('Save slot');
 
@@ -92,7 +85,7 @@ test('deletes a slot with unsaved edits and returns to the truck', async () => {
   const { user, truck } = await createOfferedTruck();
   const app = await renderApp({ user, path: `/trucks/${truck.id}` });
   fireEvent.press(await screen.findByText(/^Warsaw ·/));
-  await typeText('Minimum charge', '250');
+  await fillField('Minimum charge', '250');
   await pressButton('Delete slot');
 
   await pressButton('Delete');
@@ -124,13 +117,12 @@ test('shows the invite code of a driver without the app', async () => {
 test('saves the edits of a new truck that follow a lost response', async () => {
   const user = await createCarrier(server);
   await renderApp({ user, path: '/trucks/new', dependencies: { fetch: dropFirstResponse('/v1/trucks') } });
-  await typeText('Number plate', 'WX 4821K');
-  await typeText('Payload', '1200');
+  await fillField('Number plate', 'WX 4821K');
+  await fillField('Payload', '1200');
   await pressButton('Save truck');
   await screen.findByText('No connection');
 
-  await typeText('Payload', '12000');
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save truck' })).toBeEnabled());
+  await fillField('Payload', '12000');
   await pressButton('Save truck');
 
   await screen.findByText('WX 4821K added');
@@ -141,7 +133,7 @@ test('opens a listed truck offline that was never opened before', async () => {
   const { user, truck } = await createOfferedTruck();
   const app = await renderApp({ user, path: '/fleet' });
   const card = await screen.findByText(truck.plate);
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
 
   fireEvent.press(card);
 
@@ -153,7 +145,7 @@ test('opens a listed driver offline that was never opened before', async () => {
   const driver = await addDriverRecord(user);
   const app = await renderApp({ user, path: '/fleet?list=drivers' });
   const card = await screen.findByText(driver.name);
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
 
   fireEvent.press(card);
 

@@ -1,22 +1,11 @@
 import { getInvoice, issueInvoice } from '@fleetbook/mobile/src/features/invoices/invoices.api';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../support/mobile/render-app';
+import { fillField, pressButton, pressDialogButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { createJobInStatus, recordStatus } from '../support/server/factories';
 import { createDraftInvoice, createIssuedInvoice } from '../support/server/invoice-factories';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function confirmDialog(name) {
-  fireEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** Opens the editor from the draft's screen. */
 async function openEditor(invoiceUpdate?) {
@@ -64,7 +53,7 @@ describe('detail', () => {
     await renderApp({ user: carrier, path: `/invoices/${invoice.id}` });
     await pressButton('Send invoice');
 
-    await confirmDialog('Send');
+    await pressDialogButton('Send');
 
     await screen.findByText(/^Invoice \d{4}-0001 sent$/);
     expect((await getInvoice(shipper, invoice.id)).state).toBe('issued');
@@ -75,7 +64,7 @@ describe('detail', () => {
     await renderApp({ user: carrier, path: `/invoices/${invoice.id}` });
     await pressButton('Void invoice');
 
-    await confirmDialog('Void');
+    await pressDialogButton('Void');
 
     expect(await screen.findByText(/This invoice is void/)).toBeOnTheScreen();
   });
@@ -86,7 +75,7 @@ describe('detail', () => {
     await pressButton(/Mazovia Foods/);
     await pressButton('Delete draft');
 
-    await confirmDialog('Delete');
+    await pressDialogButton('Delete');
 
     expect(await screen.findByText('1 job to invoice')).toBeOnTheScreen();
   });

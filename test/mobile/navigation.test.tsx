@@ -8,6 +8,7 @@ import { createFakeDialogs } from '../../dev/fakes/mobile/fake-dialogs';
 import { openTrip } from '../support/mobile/driver-app';
 import { renderApp } from '../support/mobile/render-app';
 import { createTestDependencies, storeSession } from '../support/mobile/test-dependencies';
+import { goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import {
   addDraft,
@@ -88,7 +89,7 @@ test('goes back to the tabs from a screen that a link opened', async () => {
   const draft = await addDraft(shipper);
   const app = await renderApp({ user: shipper, path: `/deliveries/${draft.id}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   await app.waitForPathname('/deliveries');
 });
@@ -96,7 +97,7 @@ test('goes back to the tabs from a screen that a link opened', async () => {
 test('offers the way home from an unknown link', async () => {
   const app = await renderApp({ user: await createShipper(server), path: '/no/such/screen' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back to Fleetbook' }));
+  await pressButton('Back to Fleetbook');
 
   await app.waitForPathname('/deliveries');
 });
@@ -115,7 +116,7 @@ test('returns to sign-in with an explanation when the session was revoked', asyn
 test('removes the Offline banner when the connection returns', async () => {
   const app = await renderApp({ user: await createShipper(server) });
   await screen.findByText('No deliveries yet');
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
   await screen.findByText('Offline.');
 
   act(() => app.dependencies.network.setOnline(true));

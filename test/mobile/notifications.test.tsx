@@ -1,8 +1,9 @@
 import { getNotificationPreferences } from '@fleetbook/mobile/src/features/notifications/notifications.api';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePush } from '../../dev/fakes/mobile/fake-push';
 import { renderApp } from '../support/mobile/render-app';
+import { pressButton, pressDialogButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { createShipper } from '../support/server/factories';
 import { createIssuedInvoice } from '../support/server/invoice-factories';
@@ -40,9 +41,9 @@ test('does not ask for the permission again on the return from its prompt', asyn
 test('removes the displayed notifications at sign-out', async () => {
   const push = Object.assign(createFakePush(), { displayedTitles: ['D-1042 delivered'] });
   await renderApp({ user: await createShipper(server), path: '/account', dependencies: { push } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
-  fireEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name: 'Sign out' }));
+  await pressDialogButton('Sign out');
 
   await waitFor(() => expect(push.displayedTitles).toEqual([]));
 });

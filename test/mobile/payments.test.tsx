@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeLinks } from '../../dev/fakes/mobile/fake-links';
 import { TEST_CARDS } from '../../dev/fakes/server/test-cards';
 import { payWithCard } from '../support/mobile/checkout';
 import { renderApp } from '../support/mobile/render-app';
+import { goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { createIssuedInvoice } from '../support/server/invoice-factories';
 import { createRecordedTransfer } from '../support/server/payment-factories';
@@ -25,7 +26,7 @@ async function openCheckoutThatDisconnects(cardNumber = TEST_CARDS.accepted.numb
       const response = await server.fetch(url, init);
       if (init.body?.includes(cardNumber) && !hasDisconnected) {
         hasDisconnected = true;
-        act(() => app.dependencies.network.setOnline(false));
+        goOffline(app);
       }
       return response;
     },
@@ -117,7 +118,7 @@ test('copies the IBAN without spaces', async () => {
   const { shipper, invoice } = await createIssuedInvoice(server);
   const app = await renderApp({ user: shipper, path: `/invoices/${invoice.id}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Copy IBAN/ }));
+  await pressButton(/^Copy IBAN/);
 
   await screen.findByText('IBAN copied');
   expect(app.dependencies.clipboard.copiedTexts).toEqual(['PL61109010140000071219812874']);
@@ -126,9 +127,9 @@ test('copies the IBAN without spaces', async () => {
 test('lists a transfer that the carrier records', async () => {
   const { carrier, invoice } = await createIssuedInvoice(server);
   await renderApp({ user: carrier, path: `/invoices/${invoice.id}` });
-  fireEvent.press(await screen.findByRole('button', { name: 'Record a transfer' }));
+  await pressButton('Record a transfer');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark as paid' }));
+  await pressButton('Mark as paid');
 
   expect(await screen.findByText('Bank transfer')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Reverse transfer' })).toBeOnTheScreen();
@@ -137,7 +138,7 @@ test('lists a transfer that the carrier records', async () => {
 test('shows both entries after the carrier reverses a transfer', async () => {
   const { carrier, invoice } = await createRecordedTransfer(server);
   const app = await renderApp({ user: carrier, path: `/invoices/${invoice.id}` });
-  fireEvent.press(await screen.findByRole('button', { name: 'Reverse transfer' }));
+  await pressButton('Reverse transfer');
 
   await act(async () => app.dependencies.dialogs.pressButton('Reverse'));
 

@@ -1,8 +1,9 @@
 import { getPhotoPath, sendLocationSharing } from '@fleetbook/mobile/src/features/tracking/tracking.api';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePhotos } from '../../dev/fakes/mobile/fake-photos';
 import { renderApp } from '../support/mobile/render-app';
+import { goOffline, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { createJobInStatus, createShipper, getTimeAfter, recordStatus } from '../support/server/factories';
 import { createJobLoadedAgo, postPings } from '../support/server/tracking-factories';
@@ -65,7 +66,7 @@ test('opens the delivery from its marker', async () => {
 test('keeps the markers offline, under a banner', async () => {
   const { app } = await openMapWithMarker();
 
-  act(() => app.dependencies.network.setOnline(false));
+  goOffline(app);
 
   expect(await screen.findByText(/Showing the last known positions/)).toBeOnTheScreen();
   expect(screen.getByTestId('vehicle-marker-live')).toBeOnTheScreen();
@@ -114,9 +115,9 @@ describe('the proof of delivery', () => {
     const { photoIds, uploadPhoto, openDelivery } = await deliverWithPhotos(2);
     await Promise.all(photoIds.map(uploadPhoto));
     await openDelivery();
-    fireEvent.press(await screen.findByRole('button', { name: 'Photo 1 of 2' }));
+    await pressButton('Photo 1 of 2');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Next photo' }));
+    await pressButton('Next photo');
 
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });

@@ -1,42 +1,11 @@
-import { reassignBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
-import { cancelDelivery, getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { cancelDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeClock } from '../../dev/fakes/mobile/fake-clock';
-import { emitNextFix, openTrip } from '../support/mobile/driver-app';
-import { renderApp } from '../support/mobile/render-app';
+import { openTrip, restartApp, waitForCache, waitForServer } from '../support/mobile/driver-app';
+import { goOffline, pressButton, pressDialogButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
-import { addDriver, createAssignedJob, createJobInStatus, getTimeAfter } from '../support/server/factories';
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function pressInDialog(name) {
-  fireEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
-}
-
-function waitForServer({ shipper, delivery }, expected) {
-  return waitFor(async () => expect(await getDelivery(shipper, delivery.id)).toMatchObject(expected));
-}
-
-function waitForTracking({ dependencies }, isTracking) {
-  return waitFor(async () => expect(await dependencies.location.isTracking()).toBe(isTracking));
-}
-
-function goOffline({ dependencies }) {
-  act(() => dependencies.network.setOnline(false));
-}
-
-/** The cache is written at most once a second. */
-function waitForCache({ dependencies }, text) {
-  return waitFor(() => expect(dependencies.keyValueStorage.entries.get('query-cache')).toContain(text));
-}
-
-function restartApp(app, path = '/') {
-  app.unmount();
-  return renderApp({ dependencies: app.dependencies, path });
-}
+import { createAssignedJob, createJobInStatus, getTimeAfter } from '../support/server/factories';
 
 function buildWindows(startHours) {
   const buildWindow = (hours) => ({
@@ -94,16 +63,16 @@ describe('the status button', () => {
     fireEvent.press(button);
 
     expect(await screen.findByRole('button', { name: 'Arrived at drop-off' })).toBeOnTheScreen();
-    await press(/saved to send later/);
+    await pressButton(/saved to send later/);
     await screen.findByText('Unsent updates');
     expect(screen.getAllByText('Loaded')).toHaveLength(1);
   });
 
   test('takes back a stray tap with Undo', async () => {
     await openTrip(await createJobInStatus(server, 'atPickup'));
-    await press('Loaded');
+    await pressButton('Loaded');
 
-    await press('Undo Loaded');
+    await pressButton('Undo Loaded');
 
     expect(await screen.findByRole('button', { name: 'Loaded' })).toBeOnTheScreen();
   });
@@ -112,7 +81,7 @@ describe('the status button', () => {
     const job = await createJobInStatus(server, 'atPickup');
     await openTrip(job);
 
-    await press('Loaded');
+    await pressButton('Loaded');
 
     await waitForServer(job, { status: 'inTransit' });
     expect(screen.queryByRole('button', { name: 'Undo Loaded' })).toBeNull();
@@ -121,7 +90,7 @@ describe('the status button', () => {
   test('asks before an arrival more than 12 hours early', async () => {
     await openTrip(await createAssignedJob(server, { deliveryInput: buildWindows(13) }));
 
-    await press('Arrived at pickup');
+    await pressButton('Arrived at pickup');
 
     expect(await screen.findByText('Already there?')).toBeOnTheScreen();
   });
@@ -139,7 +108,7 @@ describe('the status button', () => {
     const fetch = (url, init) =>
       url.endsWith('/status-changes') ? Promise.reject(new Error('Aborted')) : server.fetch(url, init);
     const app = await openTrip(await createJobInStatus(server, 'atPickup'), { dependencies: { fetch } });
-    await press('Loaded');
+    await pressButton('Loaded');
     await screen.findByRole('button', { name: 'Undo Loaded' });
 
     act(() => app.dependencies.appLifecycle.setForeground(false));
@@ -155,7 +124,7 @@ describe('the stop', () => {
   ])('navigates to %s', async (_name, pickup, destination) => {
     const app = await openTrip(await createAssignedJob(server, { deliveryInput: { pickup } }));
 
-    await press('Navigate');
+    await pressButton('Navigate');
 
     expect(app.dependencies.links.openedLinks).toEqual([{ type: 'route', destination }]);
   });
@@ -167,180 +136,9 @@ describe('the stop', () => {
     };
     const app = await openTrip(await createJobInStatus(server, 'inTransit', { deliveryInput }));
 
-    await press('Call site');
+    await pressButton('Call site');
 
     expect(app.dependencies.links.openedLinks).toEqual([{ type: 'phone', phoneNumber: '+49 30 300 400' }]);
-  });
-});
-
-describe('location', () => {
-  test('explains before the permission prompt, then tracks with the screen awake', async () => {
-    const app = await openTrip(await createAssignedJob(server), { access: { foreground: 'undetermined' } });
-    await press('Arrived at pickup');
-    await screen.findByText('Share your location during trips');
-    expect(app.dependencies.location.access.foreground).toBe('undetermined');
-
-    await pressInDialog('Continue');
-
-    await screen.findByText('Sharing location');
-    await waitFor(() => expect(app.dependencies.keepAwake.isActive()).toBe(true));
-  });
-
-  test('offers Settings when the permission is denied', async () => {
-    const app = await openTrip(await createJobInStatus(server, 'inTransit'), {
-      access: { foreground: 'denied' },
-    });
-
-    await press('Open Settings');
-
-    expect(app.dependencies.links.openedLinks).toEqual([{ type: 'settings' }]);
-  });
-
-  test('starts sharing when the driver returns from Settings', async () => {
-    const job = await createJobInStatus(server, 'inTransit');
-    const app = await openTrip(job, { access: { areServicesEnabled: false } });
-    await waitForServer(job, { locationSharing: 'off' });
-    app.dependencies.location.access.areServicesEnabled = true;
-
-    act(() => app.dependencies.appLifecycle.setForeground(true));
-
-    await waitForServer(job, { locationSharing: 'on' });
-  });
-
-  test('resumes after an offline restart, from a status that is still unsent', async () => {
-    const job = await createAssignedJob(server);
-    const app = await openTrip(job, { path: '/today' });
-    await waitForCache(app, job.delivery.id);
-    goOffline(app);
-    fireEvent.press(screen.getByText(job.delivery.reference));
-    await press('Arrived at pickup');
-    await waitForTracking(app, true);
-    await app.dependencies.location.stopTracking();
-
-    await restartApp(app);
-
-    await screen.findByText('Current trip');
-    await waitForTracking(app, true);
-  });
-
-  test('tells the driver when no fix has arrived after a restart', async () => {
-    const app = await openTrip(await createJobInStatus(server, 'inTransit'));
-    await screen.findByText('Sharing location');
-    await emitNextFix(app.dependencies, 1);
-    app.dependencies.clock.advance(3 * 60_000);
-
-    await restartApp(app);
-
-    expect(await screen.findByText('No GPS signal')).toBeOnTheScreen();
-  });
-
-  test('stops, and tells the driver, when the trip is handed to another driver', async () => {
-    const job = await createJobInStatus(server, 'inTransit');
-    const otherDriver = await addDriver(job.carrier, { name: 'Olena Shevchuk' });
-    const app = await openTrip(job);
-    await waitForServer(job, { locationSharing: 'on' });
-
-    await reassignBooking(job.carrier, job.booking.id, { driverId: otherDriver.member.driverId });
-
-    expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
-    await waitForTracking(app, false);
-  });
-});
-
-describe('sign-out', () => {
-  async function openSignOutDialog() {
-    const job = await createJobInStatus(server, 'inTransit');
-    const app = await openTrip(job, { path: '/account/overview' });
-    await waitForServer(job, { locationSharing: 'on' });
-    await waitForTracking(app, true);
-    return app;
-  }
-
-  test('warns with the count of unsent updates', async () => {
-    const app = await openSignOutDialog();
-    await emitNextFix(app.dependencies, 1);
-    goOffline(app);
-    await emitNextFix(app.dependencies, 2);
-    await emitNextFix(app.dependencies, 3);
-
-    await press('Sign out');
-
-    expect(await screen.findByText(/This phone has 2 unsent updates/)).toBeOnTheScreen();
-  });
-
-  test('stops tracking', async () => {
-    const app = await openSignOutDialog();
-    await press('Sign out');
-
-    await pressInDialog('Sign out');
-
-    await waitForTracking(app, false);
-  });
-});
-
-describe('proof of delivery', () => {
-  async function openProof() {
-    const job = await createJobInStatus(server, 'atDropoff');
-    const app = await openTrip(job);
-    await press('Add proof of delivery');
-    fireEvent.changeText(await screen.findByLabelText('Received by'), 'J. Weber');
-    return { job, app };
-  }
-
-  async function takePhoto(number) {
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Take a photo' })).toBeEnabled());
-    await press('Take a photo');
-    await screen.findByRole('button', { name: `Remove photo ${number}` });
-  }
-
-  test('needs a photo or a note', async () => {
-    await openProof();
-
-    await press('Delivered');
-
-    expect(await screen.findByText('Take a photo or write a note')).toBeOnTheScreen();
-  });
-
-  test('delivers with a photo, and ends tracking', async () => {
-    const { job, app } = await openProof();
-    await takePhoto(1);
-
-    await press('Delivered');
-
-    await screen.findByText('Proof sent');
-    await waitForServer(job, {
-      status: 'delivered',
-      proof: { recipient: 'J. Weber', photoIds: [expect.any(String)] },
-    });
-    await waitForTracking(app, false);
-  });
-
-  test('offers no sixth photo', async () => {
-    await openProof();
-
-    for (const number of [1, 2, 3, 4, 5]) await takePhoto(number);
-
-    expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
-  });
-
-  test('keeps the typed text and the photo when the app is killed', async () => {
-    const { job, app } = await openProof();
-    await takePhoto(1);
-
-    await restartApp(app, `/trips/${job.delivery.id}/proof`);
-
-    expect(await screen.findByLabelText('Received by')).toHaveDisplayValue('J. Weber');
-    expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
-  });
-
-  test('tells the driver when a queued photo’s file is missing', async () => {
-    const { app } = await openProof();
-    await takePhoto(1);
-    app.dependencies.photos.files.clear();
-
-    await press('Delivered');
-
-    expect(await screen.findByText('A photo is no longer on this phone')).toBeOnTheScreen();
   });
 });
 
@@ -350,7 +148,7 @@ describe('a job that was cancelled while the driver was offline', () => {
     const app = await openTrip(job);
     await screen.findByRole('button', { name: 'Arrived at pickup' });
     goOffline(app);
-    await press('Arrived at pickup');
+    await pressButton('Arrived at pickup');
     await screen.findByText('Sharing location');
     await cancelDelivery(job.shipper, job.delivery.id);
     act(() => app.dependencies.network.setOnline(true));
@@ -367,10 +165,10 @@ describe('a job that was cancelled while the driver was offline', () => {
     await reconnectAfterCancellation();
     // The trip screen has a button of the same name until the refetch replaces that screen.
     await screen.findByRole('button', { name: 'Back to today’s jobs' });
-    await press('See what was not sent');
-    await press('Delete');
+    await pressButton('See what was not sent');
+    await pressButton('Delete');
 
-    await pressInDialog('Delete updates');
+    await pressDialogButton('Delete updates');
 
     expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
   });

@@ -1,7 +1,6 @@
 import type { Clock } from '@fleetbook/mobile/src/ports/clock';
 
 export interface FakeClock extends Clock {
-  setTime: (time: Date | string) => void;
   advance: (durationMs: number) => void;
 }
 
@@ -9,9 +8,6 @@ export function createFakeClock(initialTime: Date | string = '2027-01-11T09:00:0
   let timeMs = new Date(initialTime).getTime();
   return {
     now: () => new Date(timeMs),
-    setTime(time) {
-      timeMs = new Date(time).getTime();
-    },
     advance(durationMs) {
       timeMs += durationMs;
     },

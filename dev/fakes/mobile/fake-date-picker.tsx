@@ -1,5 +1,5 @@
 import type { DatePicker } from '@fleetbook/mobile/src/ports/date-picker';
-import { createDatePrompts, type DatePrompt } from '@fleetbook/mobile/src/ui/prompts/date-prompts';
+import { createDatePrompts } from '@fleetbook/mobile/src/ui/prompts/date-prompts';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,7 +7,6 @@ import { DatePickerView } from './date-picker-view';
 
 /** `Host` renders a calendar with a "Date" field (YYYY-MM-DD), a "Time" field (HH:mm) and a "Done" button. */
 export interface FakeDatePicker extends DatePicker {
-  getOpenRequest: () => DatePrompt['options'] | null;
   /** Closes the open picker with YYYY-MM-DD or YYYY-MM-DDTHH:mm, or cancels it with null. */
   pickValue: (value: string | null) => void;
 }
@@ -24,7 +23,6 @@ export function createFakeDatePicker(): FakeDatePicker {
     Host,
     pickDate,
     pickDateTime,
-    getOpenRequest: () => store.getState()?.options ?? null,
     pickValue(value) {
       const prompt = store.getState();
       if (prompt === null) throw new Error(`Cannot pick ${value}: no date picker is open`);

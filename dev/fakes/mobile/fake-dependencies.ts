@@ -8,7 +8,6 @@ import { createFakeClock } from './fake-clock';
 import { createFakeDatePicker, type FakeDatePicker } from './fake-date-picker';
 import { createFakeDialogs, type FakeDialogs } from './fake-dialogs';
 import { createFakeDocumentPicker } from './fake-document-picker';
-import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeepAwake, type FakeKeepAwake } from './fake-keep-awake';
 import { createFakeLinks, type FakeLinks } from './fake-links';
 import { createFakeLocation, type FakeLocation } from './fake-location';
@@ -26,7 +25,6 @@ export interface FakeDependencies extends AppDependencies {
   clipboard: FakeClipboard;
   datePicker: FakeDatePicker;
   dialogs: FakeDialogs;
-  haptics: FakeHaptics;
   keepAwake: FakeKeepAwake;
   keyValueStorage: FakeStorage;
   links: FakeLinks;
@@ -53,7 +51,7 @@ export function createFakeDependencies(overrides: Partial<FakeDependencies> = {}
     datePicker: createFakeDatePicker(),
     dialogs: createFakeDialogs(),
     documentPicker: createFakeDocumentPicker(),
-    haptics: createFakeHaptics(),
+    haptics: { play: () => undefined },
     idGenerator: { generateId: () => crypto.randomUUID() },
     keepAwake: createFakeKeepAwake(),
     keyValueStorage: createFakeStorage(),

@@ -11,7 +11,6 @@ export interface FakePush extends Push {
   token: string;
   /** The notifications in the notification centre. */
   displayedTitles: string[];
-  changeToken: (token: string) => void;
   /** Called before the app is rendered, this is a cold start from a notification. */
   tapNotification: (data: unknown) => void;
 }
@@ -47,10 +46,6 @@ export function createFakePush(initialToken = `ExponentPushToken[${crypto.random
     subscribeToTaps(listener) {
       undeliveredTaps.splice(0).forEach((data) => listener(data));
       return tapListeners.subscribe(listener);
-    },
-    changeToken(token) {
-      push.token = token;
-      tokenListeners.emit(token);
     },
     tapNotification(data) {
       if (tapListeners.isEmpty()) undeliveredTaps.push(data);

@@ -38,7 +38,7 @@ export function PreviewMapView(props: MapProps): ReactElement {
       role="group"
       aria-label={props.accessibilityLabel}
       testID="map"
-      style={[styles.container, props.isInteractive === false && styles.inert, props.style]}
+      style={[styles.container, props.style]}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden tab has no size, and must keep its camera.
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
@@ -126,5 +126,4 @@ function MapContent(props: MapProps & { size: Size }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  inert: { pointerEvents: 'none' },
 });

@@ -43,8 +43,6 @@ export interface MapProps {
   edgePadding?: Partial<EdgePadding>;
   /** Enables pin picking: street-level zoom, a pin fixed at the centre, and a call after each user gesture. */
   onCenterChange?: (center: Coordinates) => void;
-  /** Defaults to true. Set to false for a preview inside a scroll view. */
-  isInteractive?: boolean;
   /** Defaults to `flex: 1`. */
   style?: StyleProp<ViewStyle>;
 }

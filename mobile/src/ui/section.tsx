@@ -7,18 +7,15 @@ import { createStyles } from './theme';
 
 interface SectionTitleProps {
   title: string;
-  /** A text button or caption at the end of the line. */
-  action?: ReactNode;
 }
 
-export function SectionTitle({ title, action }: SectionTitleProps): ReactElement {
+export function SectionTitle({ title }: SectionTitleProps): ReactElement {
   const styles = useStyles();
   return (
     <SplitRow style={styles.title}>
       <Heading variant="captionStrong" tone="secondary">
         {title}
       </Heading>
-      {action}
     </SplitRow>
   );
 }
@@ -30,12 +27,12 @@ interface SectionProps extends Partial<SectionTitleProps> {
 }
 
 /** A card of rows with a divider between each two. */
-export function Section({ title, action, footnote, children }: SectionProps): ReactElement {
+export function Section({ title, footnote, children }: SectionProps): ReactElement {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Column gap="sm">
-      {title !== undefined && <SectionTitle title={title} action={action} />}
+      {title !== undefined && <SectionTitle title={title} />}
       <Card style={styles.card}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>

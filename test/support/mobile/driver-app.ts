@@ -1,3 +1,6 @@
+import { getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
+import { waitFor } from '@testing-library/react-native';
+
 import { createFakeLocation } from '../../../dev/fakes/mobile/fake-location';
 import { renderApp } from './render-app';
 
@@ -17,4 +20,22 @@ export async function emitNextFix({ clock, location }, index) {
   const fix = { lat: 52.2, lng: (20_900 - index * 2) / 1000, at: clock.now().toISOString() };
   await location.emitFixes([fix]);
   return fix;
+}
+
+export function waitForServer({ shipper, delivery }, expected) {
+  return waitFor(async () => expect(await getDelivery(shipper, delivery.id)).toMatchObject(expected));
+}
+
+export function waitForTracking({ dependencies }, isTracking) {
+  return waitFor(async () => expect(await dependencies.location.isTracking()).toBe(isTracking));
+}
+
+/** The cache is written at most once a second. */
+export function waitForCache({ dependencies }, text) {
+  return waitFor(() => expect(dependencies.keyValueStorage.entries.get('query-cache')).toContain(text));
+}
+
+export function restartApp(app, path = '/') {
+  app.unmount();
+  return renderApp({ dependencies: app.dependencies, path });
 }

@@ -27,7 +27,7 @@ const HIDDEN_VEHICLE: MapVehicle = {
 };
 
 export function NativeMapView(props: MapProps): ReactElement {
-  const { stops = [], vehicles = [], trail = [], remainingRoute = [], isInteractive = true } = props;
+  const { stops = [], vehicles = [], trail = [], remainingRoute = [] } = props;
   const { fitKey, onCenterChange } = props;
   const { colors, scheme } = useTheme();
   const mapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
@@ -52,7 +52,7 @@ export function NativeMapView(props: MapProps): ReactElement {
 
   return (
     <View
-      style={[styles.container, { pointerEvents: isInteractive ? 'auto' : 'none' }, props.style]}
+      style={[styles.container, props.style]}
       onTouchStart={() => {
         isMovedByUser.current = true;
       }}

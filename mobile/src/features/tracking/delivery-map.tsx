@@ -9,7 +9,7 @@ import { useTrail } from './tracking.queries';
 import { useSignal } from './use-signal';
 import { createVehicleMarker } from './vehicle-marker';
 
-interface DeliveryMapProps extends Pick<MapProps, 'edgePadding' | 'isInteractive' | 'style'> {
+interface DeliveryMapProps extends Pick<MapProps, 'edgePadding' | 'style'> {
   delivery: Delivery;
 }
 

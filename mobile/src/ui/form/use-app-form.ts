@@ -89,7 +89,7 @@ export function useAppForm<Values, Input>({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validateValues },
-    // TanStack Form infers the type of the submit argument from this default.
+    // TanStack Form infers the type of the submit argument from this default, so it is widened from the literal.
     onSubmitMeta: 'primary' as SubmitIntent,
     onSubmit: async ({ value, formApi, meta: intent }) => {
       try {

@@ -130,7 +130,6 @@ interface MapSheetListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   empty: ReactElement;
-  onEndReached?: () => void;
 }
 
 export function MapSheetList<Item>(props: MapSheetListProps<Item>): ReactElement {
@@ -143,7 +142,6 @@ export function MapSheetList<Item>(props: MapSheetListProps<Item>): ReactElement
       renderItem={({ item }: { item: Item }) => props.renderItem(item)}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.empty}
-      onEndReached={props.onEndReached}
       contentContainerStyle={[styles.sheetContent, { paddingBottom }]}
     />
   );
