@@ -19,7 +19,8 @@ function createProject(displayName, { watchPlugins, ...preset }, testDirectories
 export default {
   globalSetup: '<rootDir>/test/support/mobile/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/mobile/global-teardown.ts',
-  testTimeout: 60_000,
+  // With a cold cache, a project's first test also transforms every screen.
+  testTimeout: 240_000,
   // One project per platform, because each project transforms React Native again.
   projects: [
     createProject('ios', iosPreset, ['mobile', 'acceptance']),

@@ -13,6 +13,8 @@ const app = createDevServer(context);
 // The worker sweeps once a minute, which is too long for a test to wait.
 app.post('/test/alert-sweeps', { config: { access: 'public' } }, () => sweepAlerts(context));
 const worker = startWorker(context);
+// A Jest worker that is busy transforming files would miss the close of an idle connection, and reuse it.
+app.server.keepAliveTimeout = 0;
 const url = await app.listen({ host: '127.0.0.1', port: Number(process.env.PORT ?? 0) });
 context.settings.publicUrl = url;
 console.log(url);
