@@ -2,8 +2,13 @@ import { toWallClock } from '@fleetbook/mobile/src/ui/format/wall-clock';
 import { expect, test } from '@playwright/test';
 import { addHours } from 'date-fns';
 
-import { pressButton } from '../support/browser/capture-steps';
-import { chooseTime, chooseTown, fillFields, signInAsNewUser } from '../support/browser/user-steps';
+import {
+  chooseTime,
+  chooseTown,
+  fillFields,
+  pressButton,
+  signInAsNewUser,
+} from '../support/browser/user-steps';
 
 const CARRIER_NAME = 'Morava Trans';
 const DRIVER_NAME = 'Karel Novák';

@@ -1,9 +1,10 @@
 import { getBooking, handBackBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
 import { getDelivery } from '@fleetbook/mobile/src/features/deliveries/deliveries.api';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTrip } from '../support/mobile/driver-app';
 import { renderApp } from '../support/mobile/render-app';
+import { chooseOption, pressButton, pressDialogButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { createLateTrip, reportProblem, runAlertSweep } from '../support/server/alert-factories';
 import {
@@ -15,10 +16,6 @@ import {
 } from '../support/server/factories';
 
 const FEASIBILITY_WARNING = 'One driver cannot make these times';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 function openDelivery(user, { delivery }) {
   return renderApp({ user, path: `/deliveries/${delivery.id}` });
@@ -128,9 +125,7 @@ describe('problems', () => {
     await openDelivery(job.carrier, job);
 
     await pressButton('Mark as resolved');
-    fireEvent.press(
-      within(await screen.findByTestId('dialog')).getByRole('button', { name: 'Mark as resolved' }),
-    );
+    await pressDialogButton('Mark as resolved');
 
     expect(await screen.findByText('Problem resolved')).toBeVisible();
     expect(screen.queryByText(/^Breakdown · reported/)).toBeNull();
@@ -143,7 +138,7 @@ describe('hand-back', () => {
     await openDelivery(job.carrier, job);
 
     await pressButton('Hand back job');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Truck broke down' }));
+    await chooseOption('Truck broke down');
     await pressButton('Hand back');
 
     await screen.findByText(`${job.delivery.reference} handed back`);

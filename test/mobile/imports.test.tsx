@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDocumentPicker } from '../../dev/fakes/mobile/fake-document-picker';
 import { renderApp } from '../support/mobile/render-app';
+import { chooseOption, pressButton } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { createShipper } from '../support/server/factories';
 import { buildCsv, buildRow, buildRows, importRows } from '../support/server/import-factories';
@@ -14,22 +15,22 @@ async function chooseFile(rows) {
     path: '/imports/new',
     dependencies: { documentPicker: createFakeDocumentPicker(document) },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose file' }));
+  await pressButton('Choose file');
 }
 
 test('creates the drafts of a file that takes several batches', async () => {
   await chooseFile(buildRows(510));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create 510 drafts' }));
+  await pressButton('Create 510 drafts');
 
   expect(await screen.findByText('510 drafts created')).toBeOnTheScreen();
 });
 
 test('shows the date that the user chose for an ambiguous one', async () => {
   await chooseFile([buildRow({ 'Pickup date': '03/04/2027' })]);
-  fireEvent.press(await screen.findByRole('button', { name: /Which date is/ }));
+  await pressButton(/Which date is/);
 
-  fireEvent.press(await screen.findByRole('radio', { name: /4 March 2027/ }));
+  await chooseOption(/4 March 2027/);
 
   expect(await screen.findByText(/^4 Mar 2027, 06:00/)).toBeOnTheScreen();
 });
@@ -39,7 +40,7 @@ test("shares last month's deliveries", async () => {
   const lastMonthDate = new Date(new Date().setUTCDate(-10)).toISOString().slice(0, 10);
   await importRows(shipper, [buildRow({ 'Pickup date': lastMonthDate, 'Drop-off date': '2099-01-01' })]);
   const { dependencies } = await renderApp({ user: shipper, path: '/export' });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Last month' }));
+  await chooseOption('Last month');
 
   fireEvent.press(screen.getByRole('button', { name: 'Share CSV file' }));
 

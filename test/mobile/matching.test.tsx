@@ -3,6 +3,7 @@ import { getSlot } from '@fleetbook/mobile/src/features/fleet/slots.api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../support/mobile/render-app';
+import { chooseOption, fillField } from '../support/mobile/user-steps';
 import { server } from '../support/running-server';
 import { addOffer } from '../support/server/capacity-factories';
 import { addDraft, addSlot, addTruck, createCarrier, createShipper } from '../support/server/factories';
@@ -39,7 +40,7 @@ test('removes the offer of a carrier that is blocked from its details', async ()
   await openSearch(search);
   fireEvent.press(await screen.findByText('Nordtrans'));
 
-  fireEvent.press(await screen.findByRole('radio', { name: /^Blocked/ }));
+  await chooseOption(/^Blocked/);
   await screen.findByText('Marked as blocked');
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
@@ -50,7 +51,7 @@ test('saves a temperature range that is typed with signs', async () => {
   const shipper = await createShipper(server);
   const draft = await addDraft(shipper, { truckType: 'reefer' });
   const app = await renderApp({ user: shipper, path: `/deliveries/${draft.id}/edit` });
-  fireEvent.changeText(await screen.findByLabelText('Lowest temperature'), '–2');
+  await fillField('Lowest temperature', '–2');
   fireEvent.changeText(screen.getByLabelText('Highest temperature'), '+4');
 
   fireEvent.press(screen.getByRole('button', { name: 'Find capacity' }));

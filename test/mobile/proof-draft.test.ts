@@ -37,6 +37,17 @@ test("keeps an earlier draft's photo that the outbox has yet to send", async () 
   expect(await dependencies.photos.hasPhoto(photoId)).toBe(true);
 });
 
+test("deletes an abandoned draft's photo while a problem's photo of that job is unsent", async () => {
+  const { dependencies, photoId } = await createDraftWithPhoto();
+  await dependencies.outboxStore.append('marek', [
+    { kind: 'photo', deliveryId: 'first-job', jobName: 'D-1042', photoId: 'problem-photo' },
+  ]);
+
+  await openProofDraft(dependencies, 'marek', 'second-job');
+
+  expect(await dependencies.photos.hasPhoto(photoId)).toBe(false);
+});
+
 test("does not show one driver's draft to the next driver on the phone", async () => {
   const { dependencies } = await createDraftWithPhoto();
 

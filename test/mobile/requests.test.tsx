@@ -128,6 +128,19 @@ test('a search does not ask the carrier to answer its own counter-offer', async 
   expect(await screen.findByText('Waiting for their answer')).toBeOnTheScreen();
 });
 
+test('a driver who is added from the counter-offer form can be chosen in it', async () => {
+  const { carrier, delivery } = await createPendingBooking(server);
+  await renderApp({ user: carrier, path: `/jobs/${delivery.id}/counter-offer` });
+  await pressButton('Add a driver');
+  await fillField('Name', 'Piotr Zając');
+  await fillField('Licence number', '01234/18/1465');
+  await fillField('Phone', '+48 601 234 567');
+
+  await pressButton('Save driver');
+
+  expect(await screen.findByRole('radio', { name: /Piotr Zając/ })).toBeOnTheScreen();
+});
+
 test('Accept is disabled after the pickup window', async () => {
   const { carrier } = await createPendingBooking(server);
 

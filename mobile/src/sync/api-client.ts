@@ -87,7 +87,7 @@ async function fetchJson(
   }
 }
 
-function formatQuery(query: NonNullable<ApiRequest<unknown>['query']>): string {
+export function formatQuery(query: NonNullable<ApiRequest<unknown>['query']>): string {
   const parameters = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
     if (value !== undefined) parameters.set(name, String(value));

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import { PLACES } from '../../../dev/fakes/server/fixed-places';
 import { capture } from '../../support/browser/capture';
-import { captureWith, pressButton } from '../../support/browser/capture-steps';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import {
   doubleTextSize,
@@ -14,6 +14,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressButton, pressDialogButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import { createLateTrip, reportProblem, runAlertSweep } from '../../support/server/alert-factories';
 import {
@@ -66,26 +67,26 @@ test('alerts on the list and the detail', async ({ page }) => {
   await runAlertSweep(server);
 
   await openApp(page, { user: parties.shipper });
-  await captureWith(page, 'Running late', 'alerts', 'deliveries');
+  await captureWithText(page, 'Running late', 'alerts', 'deliveries');
   await openApp(page, { user: parties.carrier, path: '/jobs' });
   await setNarrowViewport(page);
-  await captureWith(page, 'Pickup missed', 'alerts', 'jobs-narrow');
+  await captureWithText(page, 'Pickup missed', 'alerts', 'jobs-narrow');
   await doubleTextSize(page);
   await capture(page, 'alerts', 'jobs-large-text');
 
   await page.setViewportSize(test.info().project.use.viewport);
   await openDelivery(page, parties.shipper, silent);
-  await captureWith(page, 'No signal for over 30 minutes', 'alerts', 'silent');
+  await captureWithText(page, 'No signal for over 30 minutes', 'alerts', 'silent');
   await openDelivery(page, parties.carrier, missed);
-  await captureWith(page, 'Pickup missed', 'alerts', 'pickup-missed');
+  await captureWithText(page, 'Pickup missed', 'alerts', 'pickup-missed');
   await openDelivery(page, parties.shipper, late);
-  await captureWith(page, 'Running late', 'alerts', 'late-with-problem');
+  await captureWithText(page, 'Running late', 'alerts', 'late-with-problem');
 
   await pressButton(page, 'Mark as resolved');
-  await captureWith(page, 'Mark as resolved?', 'alerts', 'resolve-question');
-  await page.getByTestId('dialog').getByRole('button', { name: 'Mark as resolved' }).click();
+  await captureWithText(page, 'Mark as resolved?', 'alerts', 'resolve-question');
+  await pressDialogButton(page, 'Mark as resolved');
   await page.getByText('Problem resolved', { exact: true }).scrollIntoViewIfNeeded();
-  await captureWith(page, 'Problem: Breakdown', 'alerts', 'resolved-timeline');
+  await captureWithText(page, 'Problem: Breakdown', 'alerts', 'resolved-timeline');
 });
 
 test('reporting a problem', async ({ page }) => {
@@ -94,10 +95,10 @@ test('reporting a problem', async ({ page }) => {
   await page.waitForFunction(() => 'fleetbookPreview' in window);
   await page.evaluate(() => window.fleetbookPreview.setSwitch('denyLocation', false));
   await expect(page.getByText('Sharing location')).toBeVisible();
-  await captureWith(page, /^ETA/, 'problems', 'trip');
+  await captureWithText(page, /^ETA/, 'problems', 'trip');
 
   await pressButton(page, 'Report a problem');
-  await captureWith(page, 'Goods refused', 'problems', 'sheet');
+  await captureWithText(page, 'Goods refused', 'problems', 'sheet');
 
   await pressButton(page, 'Add a note or photo first');
   await page.getByRole('textbox', { name: 'Note' }).fill('Flat tyre on the A2.');
@@ -107,16 +108,16 @@ test('reporting a problem', async ({ page }) => {
   await capture(page, 'problems', 'details-filled');
 
   await pressButton(page, 'Report: Breakdown');
-  await captureWith(page, /sent to both offices/, 'problems', 'sent');
+  await captureWithText(page, /sent to both offices/, 'problems', 'sent');
 
   await setOffline(page);
   await pressButton(page, 'Report a problem');
   await pressButton(page, 'Report: Delay');
-  await captureWith(page, /not sent yet/, 'problems', 'offline');
+  await captureWithText(page, /not sent yet/, 'problems', 'offline');
 
   await setNarrowViewport(page);
   await pressButton(page, 'Report a problem');
-  await captureWith(page, /back online/, 'problems', 'offline-narrow');
+  await captureWithText(page, /back online/, 'problems', 'offline-narrow');
   await doubleTextSize(page);
   await capture(page, 'problems', 'large-text');
 });
@@ -131,33 +132,33 @@ test('feasibility warning', async ({ page }) => {
   await page.getByText(/Earliest arrival/).scrollIntoViewIfNeeded();
   await capture(page, 'feasibility', 'form');
   await openApp(page, { user: carrier, path: '/requests' });
-  await captureWith(page, /Earliest arrival/, 'feasibility', 'request');
+  await captureWithText(page, /Earliest arrival/, 'feasibility', 'request');
   await openDelivery(page, carrier, { delivery });
-  await captureWith(page, /Earliest arrival/, 'feasibility', 'request-detail');
+  await captureWithText(page, /Earliest arrival/, 'feasibility', 'request-detail');
 });
 
 test('handing a job back', async ({ page }) => {
   const job = await createAssignedJob(server);
   await openDelivery(page, job.carrier, job);
   await pressButton(page, 'Hand back job');
-  await captureWith(page, 'Hand this job back?', 'hand-back', 'default');
+  await captureWithText(page, 'Hand this job back?', 'hand-back', 'default');
 
   const submitButton = page.getByRole('dialog').getByRole('button', { name: 'Hand back' });
   await submitButton.click();
-  await captureWith(page, 'Tell the shipper why', 'hand-back', 'invalid');
+  await captureWithText(page, 'Tell the shipper why', 'hand-back', 'invalid');
 
   await failRequests(page, 'POST /v1/bookings/*/hand-back', 'hand-back-too-late');
   await page.getByRole('radio', { name: 'Truck broke down' }).click();
   await submitButton.click();
-  await captureWith(page, 'Too late to hand back', 'hand-back', 'refused');
+  await captureWithText(page, 'Too late to hand back', 'hand-back', 'refused');
 
   await setOffline(page);
-  await captureWith(page, /Connect to the internet to hand/, 'hand-back', 'offline');
+  await captureWithText(page, /Connect to the internet to hand/, 'hand-back', 'offline');
   await setOffline(page, false);
 
   await handBackBooking(job.carrier, job.booking.id, { reason: 'The truck failed its inspection.' });
   await openDelivery(page, job.shipper, job);
-  await captureWith(page, 'Nordtrans handed it back', 'hand-back', 'shipper-detail');
+  await captureWithText(page, 'Nordtrans handed it back', 'hand-back', 'shipper-detail');
   await openApp(page, { user: job.shipper, path: '/deliveries?group=draft' });
-  await captureWith(page, /handed it back/, 'hand-back', 'shipper-list');
+  await captureWithText(page, /handed it back/, 'hand-back', 'shipper-list');
 });

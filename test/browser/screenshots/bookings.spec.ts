@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 
 import { PLACES } from '../../../dev/fakes/server/fixed-places';
 import { capture } from '../../support/browser/capture';
-import { captureWith, pressButton } from '../../support/browser/capture-steps';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import {
   doubleTextSize,
@@ -12,6 +12,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import { createConflictingRequest, createJobWithoutApp } from '../../support/server/booking-factories';
 import {
@@ -25,8 +26,6 @@ import {
   createShipper,
   getTimeAfter,
 } from '../../support/server/factories';
-
-const HOUR_MS = 3_600_000;
 
 test('requests', async ({ page }) => {
   const { carrier } = await createPendingBooking(server, {
@@ -48,10 +47,10 @@ test('requests', async ({ page }) => {
     },
   });
   await openApp(page, { user: carrier, path: '/requests' });
-  await captureWith(page, 'Odra Paper', 'requests', 'default');
+  await captureWithText(page, 'Odra Paper', 'requests', 'default');
 
   await pressButton(page, /^Accept/);
-  await captureWith(page, 'No drivers yet', 'requests', 'no-drivers');
+  await captureWithText(page, 'No drivers yet', 'requests', 'no-drivers');
   await pressButton(page, 'Close');
 
   await pressButton(page, /^Decline/);
@@ -60,28 +59,28 @@ test('requests', async ({ page }) => {
   await pressButton(page, 'Close');
 
   await setOffline(page);
-  await captureWith(page, 'Connect to the internet to reply.', 'requests', 'offline');
+  await captureWithText(page, 'Connect to the internet to reply.', 'requests', 'offline');
   await setOffline(page, false);
 
-  await page.clock.setSystemTime(Date.now() + 7 * HOUR_MS);
+  await page.clock.setSystemTime(getTimeAfter(server, 7));
   await openApp(page, { user: carrier, path: '/requests' });
-  await captureWith(page, 'Reply overdue', 'requests', 'overdue');
+  await captureWithText(page, 'Reply overdue', 'requests', 'overdue');
 });
 
 test('requests without data', async ({ page }) => {
   const user = await createCarrier(server);
   await openApp(page, { user, path: '/requests' });
-  await captureWith(page, 'No requests yet', 'requests', 'empty');
+  await captureWithText(page, 'No requests yet', 'requests', 'empty');
   await openApp(page, { user, path: '/jobs' });
-  await captureWith(page, 'No jobs yet', 'jobs', 'empty');
+  await captureWithText(page, 'No jobs yet', 'jobs', 'empty');
 
   await holdRequests(page, 'GET /v1/deliveries');
   await openApp(page, { user, path: '/requests' });
-  await captureWith(page, 'Requests', 'requests', 'loading');
+  await captureWithText(page, 'Requests', 'requests', 'loading');
 
   await failRequests(page, 'GET /v1/deliveries');
   await openApp(page, { user, path: '/requests' });
-  await captureWith(page, 'Could not load', 'requests', 'error');
+  await captureWithText(page, 'Could not load', 'requests', 'error');
 });
 
 test('requests at the extremes', async ({ page }) => {
@@ -91,7 +90,7 @@ test('requests at the extremes', async ({ page }) => {
   const { carrier } = await createPendingBooking(server, { shipper });
   await setNarrowViewport(page);
   await openApp(page, { user: carrier, path: '/requests' });
-  await captureWith(page, /Przetwory/, 'requests', 'narrow');
+  await captureWithText(page, /Przetwory/, 'requests', 'narrow');
   await doubleTextSize(page);
   await capture(page, 'requests', 'large-text');
 });
@@ -107,10 +106,10 @@ test('driver picker', async ({ page }) => {
   await capture(page, 'driver-picker', 'default');
 
   await pressButton(page, /^Accept for/);
-  await captureWith(page, 'Truck already booked', 'driver-picker', 'refused');
+  await captureWithText(page, 'Truck already booked', 'driver-picker', 'refused');
 
   await pressButton(page, 'Choose another truck');
-  await captureWith(page, 'Choose a truck', 'driver-picker', 'trucks');
+  await captureWithText(page, 'Choose a truck', 'driver-picker', 'trucks');
   await page.getByRole('radio', { name: /14,000 kg/ }).click();
   await holdRequests(page, 'POST /v1/bookings/*/accept');
   await pressButton(page, /^Accept for/);
@@ -121,7 +120,7 @@ test('driver picker', async ({ page }) => {
   }
   await openApp(page, { user: carrier, path: '/requests' });
   await pressButton(page, /^Accept/);
-  await captureWith(page, 'Adam Bąk', 'driver-picker', 'searchable');
+  await captureWithText(page, 'Adam Bąk', 'driver-picker', 'searchable');
 });
 
 test('jobs', async ({ page }) => {
@@ -130,17 +129,17 @@ test('jobs', async ({ page }) => {
   await removeMember(carrier, driver.member.uid);
   await createJobWithoutApp(server, { carrier, shipper });
   await openApp(page, { user: carrier, path: '/jobs' });
-  await captureWith(page, 'Needs a driver', 'jobs', 'default');
+  await captureWithText(page, 'Needs a driver', 'jobs', 'default');
 
   await page.getByRole('radio', { name: 'Cancelled' }).click();
-  await captureWith(page, 'Nothing cancelled', 'jobs', 'empty-filter');
+  await captureWithText(page, 'Nothing cancelled', 'jobs', 'empty-filter');
 });
 
 test('record status', async ({ page }) => {
   const { carrier, delivery } = await createJobInStatus(server, 'atDropoff');
   await openApp(page, { user: carrier, path: `/jobs/${delivery.id}/status` });
-  await captureWith(page, 'When it happened', 'record-status', 'default');
+  await captureWithText(page, 'When it happened', 'record-status', 'default');
 
   await pressButton(page, 'Record “Delivered”');
-  await captureWith(page, 'Enter the recipient’s name', 'record-status', 'invalid');
+  await captureWithText(page, 'Enter the recipient’s name', 'record-status', 'invalid');
 });

@@ -1,7 +1,8 @@
 import { createInvite } from '@fleetbook/mobile/src/features/companies/companies.api';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { capture } from '../../support/browser/capture';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import {
   doubleTextSize,
@@ -10,6 +11,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressDialogButton, pressLastButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import {
   addDriver,
@@ -26,19 +28,6 @@ const LONG_NAMES = {
   displayName: 'Aleksandra Katarzyna Brzęczyszczykiewicz-Wojciechowska',
 };
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-function confirmDialog(page: Page, name: string) {
-  return page.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
-}
-
-async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await capture(page, screen, state);
-}
-
 async function createTeam() {
   const carrier = await createCarrier(server);
   await addMember(carrier, { role: 'carrierManager', displayName: 'Tomasz Wójcik' });
@@ -50,13 +39,13 @@ async function createTeam() {
 test('company setup', async ({ page }) => {
   await openApp(page, { user: await createUser(server), path: '/setup' });
   await captureWithText(page, 'Welcome to Fleetbook', 'setup', 'default');
-  await pressButton(page, 'Delete account');
+  await pressLastButton(page, 'Delete account');
   await captureWithText(page, 'What happens', 'setup', 'delete-account');
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
 
-  await pressButton(page, 'Create a company');
+  await pressLastButton(page, 'Create a company');
   await captureWithText(page, 'What does your company do?', 'setup-company', 'empty');
-  await pressButton(page, 'Create company');
+  await pressLastButton(page, 'Create company');
   await captureWithText(page, 'Choose what your company does', 'setup-company', 'invalid');
   await page.getByRole('radio', { name: 'Carrier' }).click();
   await page.getByLabel('Company name').fill('Nordtrans');
@@ -65,11 +54,11 @@ test('company setup', async ({ page }) => {
   await page.getByLabel('Postal code').fill('02-822');
   await page.getByLabel('Town').fill('Warsaw');
   await page.getByLabel('Your name').fill('Anna Nowak');
-  await pressButton(page, /^Time zone/);
+  await pressLastButton(page, /^Time zone/);
   await captureWithText(page, 'Abidjan', 'setup-company', 'time-zones');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
   await holdRequests(page, 'POST /v1/companies');
-  await pressButton(page, 'Create company');
+  await pressLastButton(page, 'Create company');
   await capture(page, 'setup-company', 'submitting');
 });
 
@@ -77,7 +66,7 @@ test('company setup with large text', async ({ page }) => {
   await setNarrowViewport(page);
   await openApp(page, { user: await createUser(server), path: '/setup' });
   await captureWithText(page, 'Welcome to Fleetbook', 'setup', 'narrow');
-  await pressButton(page, 'Create a company');
+  await pressLastButton(page, 'Create a company');
   await expect(page.getByText('What does your company do?')).toBeVisible();
   await doubleTextSize(page);
   await capture(page, 'setup-company', 'large-text');
@@ -85,11 +74,11 @@ test('company setup with large text', async ({ page }) => {
 
 test('joining a company', async ({ page }) => {
   await openApp(page, { user: await createUser(server), path: '/setup' });
-  await pressButton(page, 'Join with an invite code');
+  await pressLastButton(page, 'Join with an invite code');
   await captureWithText(page, 'Join your company', 'setup-join', 'empty');
   await page.getByLabel('Invite code').fill('k7mq4xht');
   await page.getByLabel('Your name').fill('Marek Kowal');
-  await pressButton(page, 'Join company');
+  await pressLastButton(page, 'Join company');
   await captureWithText(page, 'This invite code does not work', 'setup-join', 'refused');
   await setOffline(page);
   await captureWithText(page, 'Connect to the internet', 'setup-join', 'offline');
@@ -132,25 +121,25 @@ test('company and billing', async ({ page }) => {
   await openApp(page, { user: carrier, path: '/account/company' });
   await captureWithText(page, 'Billing address', 'company', 'default');
   await page.getByLabel('IBAN').fill('PL61 1090 1014 0000 0712 1981 2875');
-  await pressButton(page, 'Save details');
+  await pressLastButton(page, 'Save details');
   await captureWithText(page, 'Check the IBAN', 'company', 'invalid-iban');
   await page.getByLabel('IBAN').fill('DE89 3704 0044 0532 0130 00');
-  await pressButton(page, 'Save details');
+  await pressLastButton(page, 'Save details');
   await captureWithText(page, 'Change the IBAN?', 'company', 'iban-change');
 });
 
 test('members', async ({ page }) => {
   await openApp(page, { user: await createTeam(), path: '/account/members' });
   await captureWithText(page, 'Tomasz Wójcik', 'members', 'default');
-  await pressButton(page, 'Marek Kowal');
+  await pressLastButton(page, 'Marek Kowal');
   await captureWithText(page, 'Remove from company', 'members', 'member');
-  await pressButton(page, 'Remove from company');
+  await pressLastButton(page, 'Remove from company');
   await captureWithText(page, 'Remove Marek Kowal?', 'members', 'removal');
-  await confirmDialog(page, 'Remove');
+  await pressDialogButton(page, 'Remove');
   await captureWithText(page, 'Marek Kowal removed', 'members', 'removed');
-  await pressButton(page, 'Anna Nowak');
+  await pressLastButton(page, 'Anna Nowak');
   await page.getByRole('radio', { name: /^Manager/ }).click();
-  await pressButton(page, 'Change role');
+  await pressLastButton(page, 'Change role');
   await captureWithText(page, 'The company needs an admin', 'members', 'last-admin');
 });
 
@@ -165,7 +154,7 @@ test('members without data', async ({ page }) => {
   await openApp(page, { user, path: '/account/overview' });
   await expect(page.getByText('Data credits')).toBeVisible();
   await setOffline(page);
-  await pressButton(page, 'Members');
+  await pressLastButton(page, 'Members');
   await captureWithText(page, 'No connection', 'members', 'offline');
 });
 
@@ -181,7 +170,7 @@ test('open invites', async ({ page }) => {
   await openApp(page, { user: carrier, path: '/account/members' });
   await page.getByRole('radio', { name: 'Open invites' }).click();
   await captureWithText(page, 'Manager invite', 'invites', 'default');
-  await pressButton(page, 'Invite for Piotr Zając');
+  await pressLastButton(page, 'Invite for Piotr Zając');
   await captureWithText(page, 'Revoke invite', 'invites', 'code');
   await setNarrowViewport(page);
   await capture(page, 'invites', 'code-narrow');
@@ -193,18 +182,18 @@ test('new invite', async ({ page }) => {
   await openApp(page, { user: carrier, path: '/account/members/invite' });
   await page.getByRole('radio', { name: 'Piotr Zając' }).click();
   await capture(page, 'invites', 'new');
-  await pressButton(page, 'Create invite code');
+  await pressLastButton(page, 'Create invite code');
   await captureWithText(page, 'Invite created', 'invites', 'created');
 });
 
 test('I drive too', async ({ page }) => {
   await openApp(page, { user: await createCarrier(server), path: '/account/driving' });
   await captureWithText(page, 'Licence number', 'driving', 'off');
-  await pressButton(page, 'Turn on driving');
+  await pressLastButton(page, 'Turn on driving');
   await captureWithText(page, 'Enter the licence number', 'driving', 'invalid');
   await page.getByLabel('Licence number').fill('01234/18/1465');
   await page.getByLabel('Phone', { exact: true }).fill('+48 601 234 567');
-  await pressButton(page, 'Turn on driving');
+  await pressLastButton(page, 'Turn on driving');
   await captureWithText(page, 'Driving is on', 'driving', 'on');
 });
 
@@ -217,7 +206,7 @@ test('leaving and deleting', async ({ page }) => {
 
   const { driver } = await createJobInStatus(server, 'inTransit');
   await openApp(page, { user: driver, path: '/account/delete' });
-  await pressButton(page, 'Delete account');
-  await confirmDialog(page, 'Delete account');
+  await pressLastButton(page, 'Delete account');
+  await pressDialogButton(page, 'Delete account');
   await captureWithText(page, 'A trip is in progress', 'departure', 'delete-during-trip');
 });

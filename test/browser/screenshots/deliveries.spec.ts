@@ -13,6 +13,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import { buildWindows } from '../../support/server/capacity-factories';
 import {
@@ -28,10 +29,6 @@ import {
 function buildStop({ lat, lng }, startHours, endHours) {
   const getFullHour = (hours) => `${getTimeAfter(server, hours).slice(0, 13)}:00:00Z`;
   return { lat, lng, windowStart: getFullHour(startHours), windowEnd: getFullHour(endHours) };
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function createBusyShipper() {

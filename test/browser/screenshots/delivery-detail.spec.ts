@@ -5,7 +5,7 @@ import { closeTrip } from '@fleetbook/mobile/src/features/tracking/tracking.api'
 import { expect, test } from '@playwright/test';
 
 import { capture } from '../../support/browser/capture';
-import { captureWith, pressButton } from '../../support/browser/capture-steps';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import {
   doubleTextSize,
@@ -14,6 +14,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressButton, pressDialogButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import { createJobWithoutApp } from '../../support/server/booking-factories';
 import {
@@ -27,8 +28,6 @@ import {
   recordStatus,
 } from '../../support/server/factories';
 import { createJobLoadedAgo, postPings } from '../../support/server/tracking-factories';
-
-const HOUR_MS = 3_600_000;
 
 const deliveryInput = {
   orderNumber: 'PO-77120',
@@ -56,31 +55,31 @@ async function captureSheetEnd(page, screen, state) {
 test('delivery before it is accepted', async ({ page }) => {
   const { shipper, carrier, booking, delivery } = await createPendingBooking(server, { deliveryInput });
   await openDelivery(page, shipper, await addDraft(shipper, deliveryInput));
-  await captureWith(page, 'Find capacity', 'delivery', 'draft');
+  await captureWithText(page, 'Find capacity', 'delivery', 'draft');
 
   await openDelivery(page, shipper, delivery);
-  await captureWith(page, /Reply due by/, 'delivery', 'requested');
+  await captureWithText(page, /Reply due by/, 'delivery', 'requested');
 
-  await page.clock.setSystemTime(Date.now() + 5 * HOUR_MS);
+  await page.clock.setSystemTime(getTimeAfter(server, 5));
   await openDelivery(page, shipper, delivery);
-  await captureWith(page, 'Reply overdue', 'delivery', 'overdue');
+  await captureWithText(page, 'Reply overdue', 'delivery', 'overdue');
 
   await declineBooking(carrier, booking.id, { reason: 'No driver free' });
-  await captureWith(page, 'Nordtrans declined', 'delivery', 'declined');
+  await captureWithText(page, 'Nordtrans declined', 'delivery', 'declined');
 });
 
 test('delivery before pickup', async ({ page }) => {
   const { shipper, carrier, driver, delivery } = await createAssignedJob(server, { deliveryInput });
   await openDelivery(page, shipper, delivery);
-  await captureWith(page, 'Marek Kowal', 'delivery', 'assigned');
+  await captureWithText(page, 'Marek Kowal', 'delivery', 'assigned');
 
   await removeMember(carrier, driver.member.uid);
-  await captureWith(page, 'No driver yet', 'delivery', 'booked');
+  await captureWithText(page, 'No driver yet', 'delivery', 'booked');
   await captureSheetEnd(page, 'delivery', 'actions');
 
   await cancelDelivery(shipper, delivery.id);
   await openDelivery(page, shipper, delivery);
-  await captureWith(page, 'Delivery cancelled', 'delivery', 'cancelled');
+  await captureWithText(page, 'Delivery cancelled', 'delivery', 'cancelled');
 });
 
 test('delivery on the road', async ({ page }) => {
@@ -92,28 +91,28 @@ test('delivery on the road', async ({ page }) => {
     { lat: 52.33, lng: 17.4 },
   ]);
   await openDelivery(page, job.shipper, job.delivery);
-  await captureWith(page, /Arrives about/, 'delivery', 'in-transit');
+  await captureWithText(page, /Arrives about/, 'delivery', 'in-transit');
 
   await setOffline(page);
-  await captureWith(page, /Offline/, 'delivery', 'offline');
+  await captureWithText(page, /Offline/, 'delivery', 'offline');
   await setOffline(page, false);
 
   await pressButton(page, 'More actions');
-  await page.getByTestId('dialog').getByRole('button', { name: 'Cancel delivery' }).click();
-  await captureWith(page, 'Too late to cancel', 'delivery', 'refused');
+  await pressDialogButton(page, 'Cancel delivery');
+  await captureWithText(page, 'Too late to cancel', 'delivery', 'refused');
 
   await recordStatus(job.carrier, job.delivery.id, 'atDropoff');
   await openDelivery(page, job.shipper, job.delivery);
-  await captureWith(page, 'Recorded by Anna Nowak', 'delivery', 'at-dropoff');
+  await captureWithText(page, 'Recorded by Anna Nowak', 'delivery', 'at-dropoff');
 
   await recordStatus(job.driver, job.delivery.id, 'delivered');
-  await captureWith(page, /no damage/, 'delivery', 'delivered');
+  await captureWithText(page, /no damage/, 'delivery', 'delivered');
 });
 
 test('delivery without data', async ({ page }) => {
   const { shipper, delivery } = await createPendingBooking(server);
   await openDelivery(page, await createShipper(server), delivery);
-  await captureWith(page, 'No longer available', 'delivery', 'gone');
+  await captureWithText(page, 'No longer available', 'delivery', 'gone');
 
   await holdRequests(page, 'GET /v1/deliveries');
   await openDelivery(page, shipper, delivery);
@@ -122,7 +121,7 @@ test('delivery without data', async ({ page }) => {
 
   await failRequests(page, 'GET /v1/deliveries');
   await openDelivery(page, shipper, delivery);
-  await captureWith(page, 'Could not load', 'delivery', 'error');
+  await captureWithText(page, 'Could not load', 'delivery', 'error');
 });
 
 test('delivery at the extremes', async ({ page }) => {
@@ -132,7 +131,7 @@ test('delivery at the extremes', async ({ page }) => {
   const { shipper, delivery } = await createAssignedJob(server, { carrier, deliveryInput });
   await setNarrowViewport(page);
   await openDelivery(page, shipper, delivery);
-  await captureWith(page, 'Marek Kowal', 'delivery', 'narrow');
+  await captureWithText(page, 'Marek Kowal', 'delivery', 'narrow');
   await pressButton(page, 'Resize details');
   await doubleTextSize(page);
   await capture(page, 'delivery', 'large-text');
@@ -141,15 +140,15 @@ test('delivery at the extremes', async ({ page }) => {
 test('job before pickup', async ({ page }) => {
   const { carrier, delivery } = await createPendingBooking(server, { deliveryInput });
   await openDelivery(page, carrier, delivery);
-  await captureWith(page, /Reply in/, 'job-detail', 'request');
+  await captureWithText(page, /Reply in/, 'job-detail', 'request');
 
   await openDelivery(page, carrier, (await createJobWithoutApp(server, { carrier })).delivery);
-  await captureWith(page, 'Tomasz Wrona', 'job-detail', 'driver-without-app');
+  await captureWithText(page, 'Tomasz Wrona', 'job-detail', 'driver-without-app');
 
   const job = await createAssignedJob(server, { carrier });
   await removeMember(carrier, job.driver.member.uid);
   await openDelivery(page, carrier, job.delivery);
-  await captureWith(page, 'This job needs a driver', 'job-detail', 'needs-driver');
+  await captureWithText(page, 'This job needs a driver', 'job-detail', 'needs-driver');
 });
 
 test('job on the road', async ({ page }) => {
@@ -159,12 +158,12 @@ test('job on the road', async ({ page }) => {
 
   await pressButton(page, 'Close as not delivered');
   await pressButton(page, 'Close job');
-  await captureWith(page, 'Say why it was not delivered', 'job-detail', 'close-invalid');
+  await captureWithText(page, 'Say why it was not delivered', 'job-detail', 'close-invalid');
 
   await closeTrip(carrier, delivery.id, { reason: 'Cargo not ready' });
   await openDelivery(page, carrier, delivery);
-  await captureWith(page, 'Nordtrans closed the trip', 'job-detail', 'not-delivered');
+  await captureWithText(page, 'Nordtrans closed the trip', 'job-detail', 'not-delivered');
 
   await openDelivery(page, carrier, (await createJobInStatus(server, 'delivered', { carrier })).delivery);
-  await captureWith(page, 'Create invoice', 'job-detail', 'delivered');
+  await captureWithText(page, 'Create invoice', 'job-detail', 'delivered');
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { capture } from '../../support/browser/capture';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import {
   doubleTextSize,
@@ -11,6 +12,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import {
   addDriverRecord,
@@ -23,15 +25,6 @@ import {
 
 function getDateAfter(dayCount) {
   return getTimeAfter(server, dayCount * 24).slice(0, 10);
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function captureWithText(page, text, screen, state) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await capture(page, screen, state);
 }
 
 async function createFleet() {

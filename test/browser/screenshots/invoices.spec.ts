@@ -11,6 +11,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressDialogButton, pressLastButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import {
   createCarrier,
@@ -36,10 +37,6 @@ const WITH_WAITING_TIME = {
     taxRate: '0.23',
   },
 };
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 /** The sweep runs on a schedule, which a test on the real clock cannot wait for, so the responses are rewritten. */
 function showAsOverdue(page: Page, invoice) {
@@ -84,7 +81,7 @@ test('invoice list', async ({ page }) => {
   await expect(page.getByText('Spree Handel GmbH')).toBeVisible();
   await capture(page, 'invoices', 'carrier');
 
-  await pressButton(page, /jobs to invoice/);
+  await pressLastButton(page, /jobs to invoice/);
   await expect(page.getByText(LONG_NAME)).toBeVisible();
   await capture(page, 'invoices', 'to-invoice');
 
@@ -170,10 +167,10 @@ test("carrier's invoice", async ({ page }) => {
   await expect(page.getByText('Proof of delivery')).toBeVisible();
   await capture(page, 'invoice-carrier', 'draft');
 
-  await pressButton(page, 'Send invoice');
+  await pressLastButton(page, 'Send invoice');
   await capture(page, 'invoice-carrier', 'send-confirmation');
 
-  await page.getByTestId('dialog').getByRole('button', { name: 'Send' }).click();
+  await pressDialogButton(page, 'Send');
   await expect(page.getByText(/0001 sent/)).toBeVisible();
   await capture(page, 'invoice-carrier', 'sent');
 
@@ -181,8 +178,8 @@ test("carrier's invoice", async ({ page }) => {
   await capture(page, 'invoice-carrier', 'details');
 
   await failRequests(page, 'POST /v1/invoices/*/void', 'payment-pending');
-  await pressButton(page, 'Void invoice');
-  await page.getByTestId('dialog').getByRole('button', { name: 'Void' }).click();
+  await pressLastButton(page, 'Void invoice');
+  await pressDialogButton(page, 'Void');
   await expect(page.getByText('Payment pending')).toBeVisible();
   await capture(page, 'invoice-carrier', 'void-refused');
 
@@ -202,14 +199,14 @@ test('invoice editor', async ({ page }) => {
   await page.getByText('Total', { exact: true }).scrollIntoViewIfNeeded();
   await capture(page, 'invoice-editor', 'reverse-charge');
 
-  await pressButton(page, 'Add line');
-  await pressButton(page, /Save draft/);
+  await pressLastButton(page, 'Add line');
+  await pressLastButton(page, /Save draft/);
   await expect(page.getByText('Describe the line')).toBeVisible();
   await capture(page, 'invoice-editor', 'invalid');
 
-  await pressButton(page, 'Remove line 3');
+  await pressLastButton(page, 'Remove line 3');
   await holdRequests(page, 'PATCH /v1/invoices');
-  await pressButton(page, /Save draft/);
+  await pressLastButton(page, /Save draft/);
   await capture(page, 'invoice-editor', 'submitting');
 
   await setNarrowViewport(page);

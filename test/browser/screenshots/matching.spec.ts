@@ -1,5 +1,6 @@
 import { setCarrierPreference } from '@fleetbook/mobile/src/features/carriers/carriers.api';
 import { handBackBooking } from '@fleetbook/mobile/src/features/bookings/bookings.api';
+import { addCalendarDays, toCalendarDate } from '@fleetbook/mobile/src/ui/format/wall-clock';
 import { expect, test } from '@playwright/test';
 
 import { PLACES } from '../../../dev/fakes/server/fixed-places';
@@ -114,9 +115,7 @@ test('states of the carrier screens', async ({ page }) => {
 test('an empty search with hints', async ({ page }) => {
   const [user, carrier] = await Promise.all([createShipper(server), createCarrier(server)]);
   const draft = await addDraft(user, buildLane(server, PLACES.munich, PLACES.vienna, 24 * 61));
-  const nextDay = new Date(Date.parse(draft.pickup.windowStart) + 86_400_000).toLocaleDateString('sv', {
-    timeZone: draft.pickup.timeZone,
-  });
+  const nextDay = addCalendarDays(toCalendarDate(draft.pickup.windowStart, draft.pickup.timeZone), 1);
   const laterOffer = { slot: { from: nextDay, to: nextDay } };
   const offers = [
     laterOffer,

@@ -11,6 +11,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressDialogButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import { addMember, createCarrier } from '../../support/server/factories';
 import { createIssuedInvoice } from '../../support/server/invoice-factories';
@@ -39,7 +40,7 @@ async function payWithCard(page: Page, card) {
   await getButton(page, /^Pay €/).click();
 }
 
-async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string) {
+async function captureScrolledToText(page: Page, text: string | RegExp, screen: string, state: string) {
   const element = page.getByText(text).filter({ visible: true }).last();
   await expect(element).toBeVisible();
   await element.scrollIntoViewIfNeeded();
@@ -48,19 +49,19 @@ async function captureWithText(page: Page, text: string | RegExp, screen: string
 
 test('checkout from an empty form to a paid invoice', async ({ page }) => {
   await openCheckout(page);
-  await captureWithText(page, 'Card number', 'checkout', 'default');
+  await captureScrolledToText(page, 'Card number', 'checkout', 'default');
 
   await payWithCard(page, { number: '378282246310006', expiry: '0120', cvc: '1' });
-  await captureWithText(page, 'Check the card number for a typo', 'checkout', 'invalid');
+  await captureScrolledToText(page, 'Check the card number for a typo', 'checkout', 'invalid');
 
   await payWithCard(page, { ...TEST_CARDS.declined, number: '5555555555554444' });
-  await captureWithText(page, 'Card declined', 'checkout', 'declined');
+  await captureScrolledToText(page, 'Card declined', 'checkout', 'declined');
 
   await payWithCard(page, TEST_CARDS.accepted);
-  await captureWithText(page, 'Invoice paid', 'checkout', 'paid');
+  await captureScrolledToText(page, 'Invoice paid', 'checkout', 'paid');
 
   await getButton(page, 'Done').click();
-  await captureWithText(page, 'Card declined', 'invoice-payments', 'paid');
+  await captureScrolledToText(page, 'Card declined', 'invoice-payments', 'paid');
 });
 
 test('checkout with a bank confirmation', async ({ page }) => {
@@ -70,10 +71,10 @@ test('checkout with a bank confirmation', async ({ page }) => {
   await payWithCard(page, TEST_CARDS.confirmation);
   await (await firstPopup).close();
   await expect(getButton(page, 'Open bank confirmation')).toBeEnabled();
-  await captureWithText(page, 'Confirm with your bank', 'checkout', 'confirmation');
+  await captureScrolledToText(page, 'Confirm with your bank', 'checkout', 'confirmation');
 
   await getButton(page, 'Cancel payment').click();
-  await captureWithText(page, 'Payment cancelled', 'checkout', 'cancelled');
+  await captureScrolledToText(page, 'Payment cancelled', 'checkout', 'cancelled');
 
   const secondPopup = page.waitForEvent('popup');
   await getButton(page, /^Pay €/).click();
@@ -92,22 +93,22 @@ test('checkout while the bank has not answered', async ({ page }) => {
   await page.route(`**/v1/invoices/${invoice.id}`, (route) => route.fulfill({ json: invoice }));
 
   await openApp(page, { user: job.shipper, path: `/invoices/${invoice.id}` });
-  await captureWithText(page, 'Waiting for the bank', 'invoice-payments', 'pending');
+  await captureScrolledToText(page, 'Waiting for the bank', 'invoice-payments', 'pending');
 
   await getButton(page, 'View pending payment').click();
-  await captureWithText(page, 'Check again', 'checkout', 'pending');
+  await captureScrolledToText(page, 'Check again', 'checkout', 'pending');
 });
 
 test('checkout on a bad connection', async ({ page }) => {
   await openCheckout(page);
   await fillCard(page, TEST_CARDS.accepted);
   await setOffline(page);
-  await captureWithText(page, 'Connect to the internet to pay.', 'checkout', 'offline');
+  await captureScrolledToText(page, 'Connect to the internet to pay.', 'checkout', 'offline');
   await setOffline(page, false);
 
   const restoreRequests = await dropRequests(page, PAY_REQUEST);
   await getButton(page, /^Pay €/).click();
-  await captureWithText(page, 'Connection lost', 'checkout', 'connection-lost');
+  await captureScrolledToText(page, 'Connection lost', 'checkout', 'connection-lost');
   await restoreRequests();
 
   await holdRequests(page, PAY_REQUEST);
@@ -124,7 +125,7 @@ test('checkout before the invoice has loaded', async ({ page }) => {
 
   await failRequests(page, 'GET /v1/invoices/*/payments');
   await openCheckout(page);
-  await captureWithText(page, 'Could not load this invoice', 'checkout', 'error');
+  await captureScrolledToText(page, 'Could not load this invoice', 'checkout', 'error');
 });
 
 test('checkout on a narrow screen with large text', async ({ page }) => {
@@ -137,35 +138,35 @@ test('checkout on a narrow screen with large text', async ({ page }) => {
   await capture(page, 'checkout', 'narrow');
 
   await doubleTextSize(page);
-  await captureWithText(page, 'Security code', 'checkout', 'large-text');
+  await captureScrolledToText(page, 'Security code', 'checkout', 'large-text');
 });
 
 test('paying by transfer', async ({ page }) => {
   const { shipper, invoice } = await createIssuedInvoice(server);
   await openApp(page, { user: shipper, path: `/invoices/${invoice.id}` });
   await getButton(page, /^Copy IBAN/).click();
-  await captureWithText(page, /once the carrier records/, 'invoice-payments', 'bank-details');
+  await captureScrolledToText(page, /once the carrier records/, 'invoice-payments', 'bank-details');
 
   await page.route('**/payment-options', (route) => route.fulfill({ json: { acceptsCards: false } }));
   await openApp(page, { user: shipper, path: `/invoices/${invoice.id}` });
-  await captureWithText(page, /Card payment is not set up/, 'invoice-payments', 'transfer-only');
+  await captureScrolledToText(page, /Card payment is not set up/, 'invoice-payments', 'transfer-only');
 
   await openApp(page, { user: shipper, path: `/invoices/${invoice.id}/pay` });
-  await captureWithText(page, 'Card payment is not set up', 'checkout', 'not-set-up');
+  await captureScrolledToText(page, 'Card payment is not set up', 'checkout', 'not-set-up');
 });
 
 test('recording and reversing a transfer', async ({ page }) => {
   const { carrier, invoice } = await createIssuedInvoice(server);
   await openApp(page, { user: carrier, path: `/invoices/${invoice.id}` });
   await getButton(page, 'Record a transfer').click();
-  await captureWithText(page, 'Received on', 'invoice-payments', 'record-transfer');
+  await captureScrolledToText(page, 'Received on', 'invoice-payments', 'record-transfer');
 
   await getButton(page, 'Mark as paid').click();
-  await captureWithText(page, 'Reverse transfer', 'invoice-payments', 'transfer-recorded');
+  await captureScrolledToText(page, 'Reverse transfer', 'invoice-payments', 'transfer-recorded');
 
   await getButton(page, 'Reverse transfer').click();
-  await page.getByTestId('dialog').getByRole('button', { name: 'Reverse' }).click();
-  await captureWithText(page, /^Reversed$/, 'invoice-payments', 'transfer-reversed');
+  await pressDialogButton(page, 'Reverse');
+  await captureScrolledToText(page, /^Reversed$/, 'invoice-payments', 'transfer-reversed');
 });
 
 test('card payment setup', async ({ page }) => {
@@ -183,6 +184,6 @@ test('card payment setup', async ({ page }) => {
   for (const [user, status, state, expectedText] of states) {
     await page.route('**/v1/card-account', (route) => route.fulfill({ json: { status } }));
     await openApp(page, { user, path: '/account/card-payments' });
-    await captureWithText(page, expectedText, 'card-payments', state);
+    await captureScrolledToText(page, expectedText, 'card-payments', state);
   }
 });

@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { PLACES } from '../../../dev/fakes/server/fixed-places';
-import { captureWith, pressButton } from '../../support/browser/capture-steps';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import {
   doubleTextSize,
@@ -9,6 +9,7 @@ import {
   setNarrowViewport,
   setOffline,
 } from '../../support/browser/screen-states';
+import { pressButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import {
   createAssignedJob,
@@ -28,7 +29,7 @@ async function createJobNearPoznan(given = {}, pingAgeHours = 0) {
 
 async function capturePage(page: Page, job, text: string, state: string) {
   await page.goto(await shareJob(job));
-  await captureWith(page, text, 'tracking-page', state);
+  await captureWithText(page, text, 'tracking-page', state);
 }
 
 test('tracking page', async ({ page }) => {
@@ -39,11 +40,11 @@ test('tracking page', async ({ page }) => {
 
   await setOffline(page);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await captureWith(page, 'No connection', 'tracking-page', 'offline');
+  await captureWithText(page, 'No connection', 'tracking-page', 'offline');
   await setOffline(page, false);
 
   await page.goto(`${server.url}/track/ended`);
-  await captureWith(page, 'This link has ended', 'tracking-page', 'ended');
+  await captureWithText(page, 'This link has ended', 'tracking-page', 'ended');
 
   await setNarrowViewport(page);
   const shipper = await createShipper(server, {
@@ -60,24 +61,24 @@ test('tracking page', async ({ page }) => {
 test('share tracking', async ({ page }) => {
   const { shipper, delivery } = await createJobNearPoznan();
   await openApp(page, { user: shipper, path: `/deliveries/${delivery.id}` });
-  await captureWith(page, 'Arrives about', 'share-tracking', 'button');
+  await captureWithText(page, 'Arrives about', 'share-tracking', 'button');
 
   await pressButton(page, 'Share tracking');
-  await captureWith(page, 'Create link', 'share-tracking', 'default');
+  await captureWithText(page, 'Create link', 'share-tracking', 'default');
 
   const restoreRequests = await failRequests(page, 'POST /v1/deliveries/*/tracking-link', 'tracking-ended');
   await pressButton(page, 'Create link');
-  await captureWith(page, 'Tracking has ended', 'share-tracking', 'refused');
+  await captureWithText(page, 'Tracking has ended', 'share-tracking', 'refused');
   await restoreRequests();
 
   await pressButton(page, 'Create link');
-  await captureWith(page, 'Link active', 'share-tracking', 'shared');
+  await captureWithText(page, 'Link active', 'share-tracking', 'shared');
 
   await setOffline(page);
-  await captureWith(page, 'to stop sharing', 'share-tracking', 'offline');
+  await captureWithText(page, 'to stop sharing', 'share-tracking', 'offline');
   await setOffline(page, false);
 
   await setNarrowViewport(page);
   await doubleTextSize(page);
-  await captureWith(page, 'Link active', 'share-tracking', 'large-text');
+  await captureWithText(page, 'Link active', 'share-tracking', 'large-text');
 });

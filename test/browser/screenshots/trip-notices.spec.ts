@@ -1,8 +1,9 @@
 import { test } from '@playwright/test';
 
-import { captureWith, pressButton } from '../../support/browser/capture-steps';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import { failRequests } from '../../support/browser/screen-states';
+import { pressButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import { createJobInStatus } from '../../support/server/factories';
 
@@ -20,19 +21,19 @@ async function openTrip(page, access) {
 
 test('trip with an approximate location', async ({ page }) => {
   await openTrip(page, { isPrecise: false });
-  await captureWith(page, 'Turn on precise location', 'trip', 'approximate-location');
+  await captureWithText(page, 'Turn on precise location', 'trip', 'approximate-location');
 });
 
 test('trip that offers the background permission', async ({ page }) => {
   await openTrip(page, { background: 'undetermined' });
   await pressButton(page, 'Resize details');
   await pressButton(page, /^Keep sharing on long drives/);
-  await captureWith(page, 'On a long drive your phone', 'trip', 'background-permission');
+  await captureWithText(page, 'On a long drive your phone', 'trip', 'background-permission');
 });
 
 test('trip whose updates are delayed', async ({ page }) => {
   await failRequests(page, 'POST /v1/deliveries/*/status-changes');
   await openTrip(page, {});
   await pressButton(page, 'Arrived at drop-off');
-  await captureWith(page, 'Still sending', 'trip', 'still-sending');
+  await captureWithText(page, 'Still sending', 'trip', 'still-sending');
 });

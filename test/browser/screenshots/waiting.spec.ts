@@ -1,7 +1,7 @@
 import { issueInvoice } from '@fleetbook/mobile/src/features/invoices/invoices.api';
 import { type Page, test } from '@playwright/test';
 
-import { captureWith } from '../../support/browser/capture-steps';
+import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import { doubleTextSize, failRequests, setNarrowViewport } from '../../support/browser/screen-states';
 import { server } from '../../support/running-server';
@@ -25,13 +25,13 @@ async function captureAt(page: Page, text: string, screen: string, state: string
     .getByText(text)
     .first()
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureWith(page, text, screen, state);
+  await captureWithText(page, text, screen, state);
 }
 
 test('waiting rate', async ({ page }) => {
   const { carrier, slot } = await createPendingBooking(server, await createWaitingSlot(server));
   await openApp(page, { user: carrier, path: '/requests' });
-  await captureWith(page, 'Waiting €30.00/h', 'waiting-rate', 'request');
+  await captureWithText(page, 'Waiting €30.00/h', 'waiting-rate', 'request');
 
   await openApp(page, { user: carrier, path: `/slots/${slot.id}` });
   await captureAt(page, 'Waiting rate', 'waiting-rate', 'slot');
@@ -48,7 +48,7 @@ test('waiting rate', async ({ page }) => {
   const shipper = await createShipper(server);
   const draft = await addDraft(shipper, { pickup: { lat, lng, city: 'Tallinn', country: 'EE' } });
   await openApp(page, { user: shipper, path: `/deliveries/${draft.id}/capacity` });
-  await captureWith(page, 'Waiting €30.00/h', 'waiting-rate', 'search');
+  await captureWithText(page, 'Waiting €30.00/h', 'waiting-rate', 'search');
 });
 
 test('time on site and invoice check', async ({ page }) => {

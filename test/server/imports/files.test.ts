@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { answerImportQuestion, TEMPLATE_PATH } from '@fleetbook/mobile/src/features/imports/imports.api';
+import { answerImportQuestion, getTemplateUrl } from '@fleetbook/mobile/src/features/imports/imports.api';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
@@ -117,7 +117,8 @@ test('names the columns that it does not import', async () => {
 });
 
 test.each(['comma', 'semicolon'])('accepts the template with the separator %s', async (separator) => {
-  const { text } = await downloadCsv(shipper, TEMPLATE_PATH, { separator });
+  const { pathname, searchParams } = new URL(getTemplateUrl(shipper, separator));
+  const { text } = await downloadCsv(shipper, pathname, searchParams);
 
   expect(await previewFile(shipper, text)).toMatchObject({ rows: [{ state: 'ready' }], ignoredColumns: [] });
 });

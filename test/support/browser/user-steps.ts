@@ -3,8 +3,20 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { FIXED_SIGN_IN_CODE } from '../../../dev/fakes/server/fixed-code-generator';
-import { pressButton } from './capture-steps';
 import { openApp } from './open-app';
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+/** Presses the last button whose name contains `name`. A sheet or a pushed screen follows what it covers. */
+export function pressLastButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+export function pressDialogButton(page: Page, name: string | RegExp) {
+  return page.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
+}
 
 /** Fills text fields by their labels. */
 export async function fillFields(page: Page, valueByLabel: Record<string, string>) {

@@ -9,8 +9,10 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import { useDependencies } from '../../ports/dependencies';
+import { useApiClient } from '../../sync/sync-provider';
 import { useOfflineReason } from '../../sync/use-is-offline';
 import { useCompany } from '../../sync/use-session';
+import { useShareFile } from '../../sync/use-share-file';
 import { Card } from '../../ui/card';
 import { Chips } from '../../ui/chips';
 import { FieldRow } from '../../ui/form/field-frame';
@@ -20,8 +22,9 @@ import { Column } from '../../ui/layout';
 import { FormScreen } from '../../ui/screen/form-screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Heading, Text } from '../../ui/text';
+import { getExportUrl } from './exports.api';
 import { listPeriods } from './periods';
-import { useLocalSeparator, useShareCsv } from './use-share-csv';
+import { useLocalSeparator } from './use-local-separator';
 
 const WORDING_BY_RESOURCE = {
   deliveries: { heading: 'Pickup date', text: 'One row each, with its stops, load, status and price.' },
@@ -41,7 +44,8 @@ export function ExportScreen(): ReactElement {
   const resource: ExportResource = params.resource === 'invoices' ? 'invoices' : 'deliveries';
   const company = useCompany();
   const periods = listPeriods(toCalendarDate(useDependencies().clock.now(), company.timeZone));
-  const shareCsv = useShareCsv();
+  const client = useApiClient();
+  const shareCsv = useShareFile('text/csv');
   const offlineReason = useOfflineReason('export');
 
   const form = useAppForm({
@@ -50,8 +54,7 @@ export function ExportScreen(): ReactElement {
     describeError: () => ({ title: 'The file could not be downloaded', message: 'Try again in a moment.' }),
     onSubmit: (query) =>
       shareCsv.mutateAsync({
-        path: `/v1/exports/${resource}`,
-        query,
+        url: getExportUrl(client, resource, query),
         fileName: getExportFileName(resource, query),
       }),
   });

@@ -20,8 +20,11 @@ export function useUpdateTruck(truckId: string): UseMutationResult<Truck, Error,
   });
 }
 
+/** A booking's assignment options, which are keyed under `deliveries`, list the new driver too. */
 export function useCreateDriver(): UseMutationResult<Driver, Error, DriverInput> {
-  return useApiMutation(useRetryableCreate(createDriver, updateDriver), { invalidates: ['drivers'] });
+  return useApiMutation(useRetryableCreate(createDriver, updateDriver), {
+    invalidates: ['drivers', 'deliveries'],
+  });
 }
 
 /** Archiving also revokes the driver's invite. */

@@ -12,7 +12,9 @@ import type { ReactElement } from 'react';
 import { useDependencies } from '../../ports/dependencies';
 import { ErrorNotice } from '../../sync/components/error-notice';
 import { hasErrorCode } from '../../sync/error-checks';
+import { useApiClient } from '../../sync/sync-provider';
 import { useOfflineReason } from '../../sync/use-is-offline';
+import { useShareFile } from '../../sync/use-share-file';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/format/use-formatter';
@@ -26,8 +28,8 @@ import { Section } from '../../ui/section';
 import { Spinner } from '../../ui/spinner';
 import { Heading, Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { useLocalSeparator, useShareCsv } from '../exports/use-share-csv';
-import { TEMPLATE_PATH } from './imports.api';
+import { useLocalSeparator } from '../exports/use-local-separator';
+import { getTemplateUrl } from './imports.api';
 import { useUploadImport } from './imports.queries';
 
 const MAX_SIZE_TEXT = `${MAX_IMPORT_BYTES / 1_000_000}\u00a0MB`;
@@ -100,12 +102,9 @@ export function ChooseFileScreen(): ReactElement {
 
 function TemplateRow({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const toast = useToast();
-  const shareCsv = useShareCsv();
-  const request = {
-    path: TEMPLATE_PATH,
-    query: { separator: useLocalSeparator() },
-    fileName: TEMPLATE_FILE_NAME,
-  };
+  const client = useApiClient();
+  const shareCsv = useShareFile('text/csv');
+  const template = { url: getTemplateUrl(client, useLocalSeparator()), fileName: TEMPLATE_FILE_NAME };
 
   return (
     <Section>
@@ -116,7 +115,7 @@ function TemplateRow({ isDisabled }: { isDisabled: boolean }): ReactElement {
         trailing={shareCsv.isPending ? <Spinner label="Downloading" /> : undefined}
         isDisabled={isDisabled || shareCsv.isPending}
         onPress={() =>
-          shareCsv.mutate(request, {
+          shareCsv.mutate(template, {
             onError: () => toast.showError('The template could not be downloaded. Try again.'),
           })
         }

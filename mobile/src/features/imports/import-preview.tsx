@@ -17,9 +17,9 @@ import { PagedList } from '../../ui/paged-list';
 import { StackScreen } from '../../ui/screen/stack-screen';
 import { CardListSkeleton } from '../../ui/skeleton';
 import { FileCard } from './file-card';
+import { ImportRowCard } from './import-row-card';
 import { useConfirmImport, useImportRows } from './imports.queries';
 import { QuestionList, QuestionSheet } from './questions';
-import { RowCard } from './row-card';
 import { APPEARANCE_BY_STATE } from './row-states';
 
 export const PREVIEW_TITLE = 'Preview';
@@ -69,7 +69,7 @@ export function ImportPreview({ deliveryImport }: { deliveryImport: Import }): R
         key={state}
         items={rows.data ?? []}
         getKey={(row) => String(row.rowNumber)}
-        renderItem={(row) => <RowCard row={row} />}
+        renderItem={(row) => <ImportRowCard row={row} />}
         header={header}
         empty={<QueryFallback query={rows} subject="the rows" skeleton={<CardListSkeleton />} isCompact />}
         estimatedItemHeight={240}

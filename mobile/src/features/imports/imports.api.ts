@@ -1,4 +1,5 @@
 import { createPageSchema, type Page } from '@fleetbook/domain/common/common.schemas';
+import type { CsvSeparator } from '@fleetbook/domain/exports/exports.schemas';
 import {
   type Import,
   type ImportAnswer,
@@ -13,7 +14,9 @@ import type { ApiClient } from '../../sync/api-client';
 /** Long enough to upload 5 MB on a weak signal, or to create 5,000 drafts on a busy server. */
 const LONG_TIMEOUT_MS = 120_000;
 
-export const TEMPLATE_PATH = '/v1/import-template';
+export function getTemplateUrl(client: ApiClient, separator: CsvSeparator): string {
+  return `${client.baseUrl}/v1/import-template?separator=${separator}`;
+}
 
 export function uploadImport(client: ApiClient, fileName: string, bytes: ArrayBuffer): Promise<Import> {
   return client.send({

@@ -7,7 +7,7 @@ import {
   type ImportRowState,
   MAX_IMPORT_BYTES,
 } from '@fleetbook/domain/imports/imports.schemas';
-import { type UseMutationResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PickedDocument } from '../../ports/document-picker';
 import type { ApiClient } from '../../sync/api-client';
@@ -50,10 +50,9 @@ function useImportMutation<Input>(
   send: (client: ApiClient, input: Input) => Promise<Import>,
   invalidates: 'deliveries'[] = [],
 ): UseMutationResult<Import, Error, Input> {
-  const queryClient = useQueryClient();
   return useApiMutation(send, {
     invalidates,
-    onSuccess: (result) => queryClient.setQueryData(getImportKey(result.id), result),
+    getResultKey: ({ id }) => getImportKey(id),
   });
 }
 

@@ -11,7 +11,7 @@ const SPACE_GROUP_PATTERN = /(\d)[\s'’](?=\d{3}(?!\d))/g;
 
 export type NumberKind = 'integer' | 'decimal';
 
-function getDecimalSeparator(locale: string): string {
+export function getDecimalSeparator(locale: string): string {
   return getNumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
 }
 

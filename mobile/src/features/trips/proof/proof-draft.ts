@@ -57,6 +57,7 @@ async function deleteDraftPhotos(
 ): Promise<void> {
   // A kill right after the submission leaves the draft behind, while the outbox needs its photos.
   const entries = await outboxStore.readJobEntries(ownerId, deliveryId);
-  if (entries.some(({ entry }) => entry.kind === 'photo')) return;
-  await Promise.allSettled(values.photoIds.map((photoId) => photos.deletePhoto(photoId)));
+  const queuedIds = entries.flatMap(({ entry }) => (entry.kind === 'photo' ? [entry.photoId] : []));
+  const unusedIds = values.photoIds.filter((photoId) => !queuedIds.includes(photoId));
+  await Promise.allSettled(unusedIds.map((photoId) => photos.deletePhoto(photoId)));
 }

@@ -18,7 +18,7 @@ import { APPEARANCE_BY_STATE } from './row-states';
 const QUESTION_APPEARANCE = { label: 'Needs an answer', tone: 'warning' } as const;
 
 /** A row as the server understood it, or its problems. */
-export function RowCard({ row }: { row: ImportRow }): ReactElement {
+export function ImportRowCard({ row }: { row: ImportRow }): ReactElement {
   const { rowNumber, state, summary, delivery, problems } = row;
   const formatter = useFormatter();
   const hasOnlyQuestions = state === 'problem' && problems.every(({ isQuestion }) => isQuestion);
@@ -51,9 +51,9 @@ export function RowCard({ row }: { row: ImportRow }): ReactElement {
           </Text>
         </>
       )}
-      {problems.map((problem) => (
+      {problems.map((problem, index) => (
         <Notice
-          key={problem.header}
+          key={index}
           tone={problem.isQuestion ? 'warning' : 'danger'}
           title={describeCell(problem)}
           text={`${problem.message}.`}
