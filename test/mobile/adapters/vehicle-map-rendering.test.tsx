@@ -3,10 +3,10 @@ import { listVehicles } from '@fleetbook/mobile/src/features/tracking/tracking.a
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Marker } from 'react-native-maps';
 
-import { UnconnectedWebSocket } from '../../dev/fakes/mobile/unconnected-web-socket';
-import { renderApp } from '../support/mobile/render-app';
-import { server } from '../support/running-server';
-import { createJobLoadedAgo, postPings } from '../support/server/tracking-factories';
+import { UnconnectedWebSocket } from '../../../dev/fakes/mobile/unconnected-web-socket';
+import { renderApp } from '../../support/mobile/render-app';
+import { server } from '../../support/running-server';
+import { createJobLoadedAgo, postPings } from '../../support/server/tracking-factories';
 
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual('react-native');
