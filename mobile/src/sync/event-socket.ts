@@ -7,6 +7,7 @@ import {
 } from '@fleetbook/domain/events/events.schemas';
 
 import type { AppDependencies } from '../ports/dependencies';
+import { calculateBackoffMs } from './backoff';
 
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
 const MIN_RECONNECT_DELAY_MS = 1000;
@@ -47,7 +48,11 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
     // Every error is followed by a close event.
     socket.onerror = () => undefined;
     socket.onclose = (event) => {
-      restartTimer(openSocket, calculateReconnectDelayMs(failureCount++));
+      restartTimer(
+        openSocket,
+        calculateBackoffMs(failureCount, MIN_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS),
+      );
+      failureCount += 1;
       if (event.code === UNAUTHENTICATED_CLOSE_CODE) options.onUnauthenticated();
     };
   }
@@ -77,12 +82,6 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
     },
     disconnect,
   };
-}
-
-/** Exponential backoff. The jitter spreads the reconnects of all phones after a server restart. */
-function calculateReconnectDelayMs(failureCount: number): number {
-  const delayMs = Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** failureCount);
-  return delayMs * (0.5 + Math.random() / 2);
 }
 
 /** Returns undefined for a message that this version of the app does not know. */

@@ -1,6 +1,7 @@
 import { type Profile, profileSchema } from '@fleetbook/domain/companies/companies.schemas';
 
 import type { KeyValueStorage, SecureStorage } from '../ports/storage';
+import { createStoredValue } from './stored-value';
 
 export const TOKEN_KEY = 'session-token';
 const PROFILE_KEY = 'profile';
@@ -11,16 +12,12 @@ export function readToken(secureStorage: SecureStorage): Promise<string | null> 
 }
 
 /** Returns null for an unreadable profile too: the server supplies it again. */
-export async function readProfile(storage: KeyValueStorage): Promise<Profile | null> {
-  try {
-    return profileSchema.parse(JSON.parse((await storage.getItem(PROFILE_KEY)) ?? 'null'));
-  } catch {
-    return null;
-  }
+export function readProfile(storage: KeyValueStorage): Promise<Profile | null> {
+  return createStoredValue(storage, PROFILE_KEY, profileSchema)
+    .read()
+    .catch(() => null);
 }
 
 export function writeProfile(storage: KeyValueStorage, profile: Profile | null): Promise<void> {
-  return profile === null
-    ? storage.removeItem(PROFILE_KEY)
-    : storage.setItem(PROFILE_KEY, JSON.stringify(profile));
+  return createStoredValue(storage, PROFILE_KEY, profileSchema).write(profile);
 }

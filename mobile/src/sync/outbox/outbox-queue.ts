@@ -2,6 +2,7 @@ import { MAX_PINGS_PER_BATCH } from '@fleetbook/domain/tracking/tracking.schemas
 
 import type { AppDependencies } from '../../ports/dependencies';
 import { createApiClient } from '../api-client';
+import { calculateBackoffMs } from '../backoff';
 import { coalesceCalls } from '../coalesce-calls';
 import { hasErrorCode } from '../error-checks';
 import { deleteEntries } from './delete-entries';
@@ -82,7 +83,8 @@ export function createOutboxQueue(dependencies: AppDependencies, options: QueueO
         await options.onChange();
       }
     } catch (error) {
-      backoff = { startMs: clock.now().getTime(), durationMs: calculateRetryDelayMs(failureCount) };
+      const durationMs = calculateBackoffMs(failureCount, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+      backoff = { startMs: clock.now().getTime(), durationMs };
       failureCount += 1;
       options.onFailure(error, backoff.durationMs);
     }
@@ -94,10 +96,4 @@ export function createOutboxQueue(dependencies: AppDependencies, options: QueueO
   }
 
   return { flush, flushIfDue };
-}
-
-/** Doubles with each failure. The jitter spreads the retries of a fleet after a server outage. */
-function calculateRetryDelayMs(failureCount: number): number {
-  const ceilingMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  return ceilingMs * (0.5 + Math.random() / 2);
 }

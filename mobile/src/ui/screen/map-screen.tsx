@@ -1,8 +1,4 @@
-import BottomSheet, {
-  BottomSheetFlatList,
-  BottomSheetScrollView,
-  useBottomSheet,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { type LayoutChangeEvent, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +11,6 @@ import { ScreenBanner } from './screen-banner';
 import { ScreenFooter } from './screen-footer';
 import type { ScreenSlots } from './screen-frame';
 import { SheetBackground, SheetGrabber } from './sheet-parts';
-import { useBottomInset } from './use-bottom-inset';
 
 const COLLAPSED_HEIGHT = 132;
 const RESTING_INDEX = 1;
@@ -114,39 +109,6 @@ function SheetHandle(): ReactElement {
   );
 }
 
-export function MapSheetContent({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const paddingBottom = useBottomInset() + spacing.xl;
-  return (
-    <BottomSheetScrollView tabIndex={0}>
-      <View style={[styles.sheetContent, { gap: spacing.lg, paddingBottom }]}>{children}</View>
-    </BottomSheetScrollView>
-  );
-}
-
-interface MapSheetListProps<Item> {
-  items: readonly Item[];
-  getKey: (item: Item) => string;
-  renderItem: (item: Item) => ReactElement;
-  header?: ReactElement;
-  empty: ReactElement;
-}
-
-export function MapSheetList<Item>(props: MapSheetListProps<Item>): ReactElement {
-  const styles = useStyles();
-  const paddingBottom = useBottomInset() + spacing.xl;
-  return (
-    <BottomSheetFlatList
-      data={props.items}
-      keyExtractor={props.getKey}
-      renderItem={({ item }: { item: Item }) => props.renderItem(item)}
-      ListHeaderComponent={props.header}
-      ListEmptyComponent={props.empty}
-      contentContainerStyle={[styles.sheetContent, { paddingBottom }]}
-    />
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.mapLand },
   mapArea: { flex: 1, overflow: 'hidden' },
@@ -161,5 +123,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   headerGroup: { flexShrink: 1, minWidth: sizes.touchTarget, pointerEvents: 'box-none' },
   banner: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  sheetContent: { paddingHorizontal: spacing.xl },
 }));

@@ -4,7 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Row } from '../../../ui/layout';
 import { FloatingPill } from '../../../ui/pill';
-import { MapScreen, MapSheetContent } from '../../../ui/screen/map-screen';
+import { MapScreen } from '../../../ui/screen/map-screen';
+import { MapSheetContent } from '../../../ui/screen/map-sheet-content';
 import { RequestInsights } from '../../bookings/request-insights';
 import { JobInvoiceAction } from '../../invoices/job-invoice-action';
 import { ShareButton } from '../../tracking-links/share-button';
