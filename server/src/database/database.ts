@@ -9,6 +9,7 @@ export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 300_000;
 
 export interface DatabaseConnection {
   database: Database;
@@ -34,6 +35,8 @@ export function connectDatabase(
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A new connection costs a process and the planning of each prepared statement, during a burst.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
   });
