@@ -71,5 +71,5 @@ const useStyles = createStyles(({ sizes, radii }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  line: { gap: 6, flexShrink: 1 },
+  line: { columnGap: 6, flexShrink: 1 },
 }));

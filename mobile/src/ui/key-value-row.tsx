@@ -30,7 +30,11 @@ export function KeyValueRow({ label, value, detail, variant = 'plain' }: KeyValu
         )}
       </Column>
       {typeof value === 'string' ? (
-        <Text variant={variant === 'total' ? 'bodyStrong' : 'bodyMedium'} tabular={variant !== 'plain'}>
+        <Text
+          variant={variant === 'total' ? 'bodyStrong' : 'bodyMedium'}
+          tabular={variant !== 'plain'}
+          style={variant !== 'plain' && styles.amount}
+        >
           {value}
         </Text>
       ) : (
@@ -42,5 +46,7 @@ export function KeyValueRow({ label, value, detail, variant = 'plain' }: KeyValu
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
+  // An amount on a line of its own stays in the column of amounts.
+  amount: { marginLeft: 'auto' },
   itemLabel: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

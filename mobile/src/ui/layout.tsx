@@ -13,8 +13,10 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, fill, style, ...viewProps }: StackProps): ReactElement {
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   const layoutStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,
@@ -52,9 +54,9 @@ export function ColumnGrid({
   return (
     <Row wrap align="flex-start" style={{ rowGap: spacing[rowGap] }}>
       {Children.map(children, (child, index) => {
-        const weight = weights?.[index] ?? 1;
-        const flexBasis = minColumnWidth * weight * fontScale;
-        return child && <View style={{ flexGrow: weight, flexShrink: 1, flexBasis }}>{child}</View>;
+        const flexBasis = minColumnWidth * (weights?.[index] ?? 1) * fontScale;
+        // A `flexGrow` below 1, as a weight can be, would not fill a line that it has to itself.
+        return child && <View style={{ flexGrow: flexBasis, flexShrink: 1, flexBasis }}>{child}</View>;
       })}
     </Row>
   );

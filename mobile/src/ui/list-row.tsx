@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from './icon';
 import { Column, SplitRow } from './layout';
-import { Text } from './text';
+import { Text, useIsTextLarge } from './text';
 import { createStyles, type TextTone } from './theme';
 import { Touchable } from './touchable';
 
@@ -14,7 +14,7 @@ export interface RowContentProps {
   titleTone?: TextTone;
   subtitle?: string | undefined;
   subtitleTone?: TextTone;
-  /** A plain icon before the text. Use `leading` for an Avatar or IconBadge. */
+  /** A plain icon before the text. Use `leading` for an Avatar or IconBadge, which large text hides. */
   icon?: LucideIcon;
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
@@ -36,11 +36,16 @@ export function RowContent({
   children,
 }: RowContentProps): ReactElement {
   const styles = useRowStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <>
-      {icon ? <Icon icon={icon} tone={titleTone === 'primary' ? 'secondary' : titleTone} /> : leading}
+      {icon ? (
+        <Icon icon={icon} tone={titleTone === 'primary' ? 'secondary' : titleTone} />
+      ) : (
+        !isTextLarge && leading
+      )}
       <SplitRow fill>
-        <Column gap="none" style={styles.text}>
+        <Column gap="none" style={[styles.text, isTextLarge && styles.largeText]}>
           <Text variant={leading ? 'bodyStrong' : 'bodyMedium'} tone={titleTone}>
             {title}
           </Text>
@@ -111,5 +116,6 @@ export const useRowStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  largeText: { flexBasis: '100%' },
   disabled: { opacity: 0.55 },
 }));

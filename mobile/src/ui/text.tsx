@@ -20,6 +20,7 @@ interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.3;
 
 // Display sizes are already large: at 200% one amount or word would not fit on a 320 pt line.
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
@@ -37,6 +38,11 @@ function getMaxFontScale(variant: TextVariant): number {
 /** Returns the height of one line at the phone's text size, to centre an icon on it. */
 export function useLineHeight(variant: TextVariant): number {
   return typography[variant].lineHeight * Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+}
+
+/** Whether the phone's text is so large that it needs the width of an avatar or icon beside it. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }
 
 export function Text({

@@ -40,5 +40,6 @@ export function formatRelativeTime(
 
 /** Mon 25 Jan, 08:00–10:00, in the stop's own time zone. */
 export function formatWindow({ windowStart, windowEnd, timeZone }: Stop): string {
-  return `${formatDayTime(windowStart, timeZone)}–${formatRelativeTime(windowEnd, windowStart, timeZone)}`;
+  const dash = isSameDay(windowEnd, windowStart, { in: tz(timeZone) }) ? '–' : ' – ';
+  return `${formatDayTime(windowStart, timeZone)}${dash}${formatRelativeTime(windowEnd, windowStart, timeZone)}`;
 }

@@ -4,6 +4,7 @@ import { type Page, test } from '@playwright/test';
 import { captureWithText } from '../../support/browser/capture-steps';
 import { openApp } from '../../support/browser/open-app';
 import { doubleTextSize, failRequests, setNarrowViewport } from '../../support/browser/screen-states';
+import { pressButton } from '../../support/browser/user-steps';
 import { server } from '../../support/running-server';
 import {
   addDraft,
@@ -55,7 +56,8 @@ test('time on site and invoice check', async ({ page }) => {
   const job = await createWaitingJob(server);
   await postWaitingPings(job);
   await openApp(page, { user: job.shipper, path: `/deliveries/${job.delivery.id}` });
-  await captureAt(page, 'billable waiting', 'waiting-rate', 'on-site');
+  await pressButton(page, 'Resize details');
+  await captureWithText(page, 'billable waiting', 'waiting-rate', 'on-site');
 
   const invoice = await invoiceWaitingJob(job);
   await openApp(page, { user: job.carrier, path: `/invoices/${invoice.id}/edit` });

@@ -71,10 +71,10 @@ test.each([
 });
 
 test.each([
-  [130, '2\u00a0h 10\u00a0min'],
+  [130, '2\u00a0h\u00a010\u00a0min'],
   [59.9, '1\u00a0h'],
   [45, '45\u00a0min'],
-  [76 * 60, '3\u00a0d 4\u00a0h'],
+  [76 * 60, '3\u00a0d\u00a04\u00a0h'],
   [-5, '0\u00a0min'],
 ])('formats %d minutes as %j', (minuteCount, expected) => {
   expect(createPhoneFormatter().formatDuration(minuteCount * MINUTE_MS)).toBe(expected);

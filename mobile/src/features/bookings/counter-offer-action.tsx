@@ -7,27 +7,25 @@ import { useFormatter } from '../../ui/format/use-formatter';
 import { Notice } from '../../ui/notice';
 import { COUNTER_OFFER_TITLE } from './counter-offer-form';
 
-/** Opens the counter-offer form, or states the offer that the carrier has made. */
-export function CounterOfferAction({
-  delivery,
-  isDisabled,
-}: {
-  delivery: Delivery;
-  isDisabled: boolean;
-}): ReactElement | null {
+/** States the counter-offer that the carrier has made. Renders nothing without one. */
+export function CounterOfferNotice({ delivery }: { delivery: Delivery }): ReactElement | null {
   const formatter = useFormatter();
   const quote = delivery.booking?.quote;
+  if (!quote?.counterPrice) return null;
 
-  if (quote?.counterPrice) {
-    return (
-      <Notice
-        tone="info"
-        title={`You offered ${formatter.formatMoney(quote.counterPrice, quote.currency)}`}
-        text={`Until ${delivery.shipperName} answers, you can still accept their price.`}
-      />
-    );
-  }
-  if (isDisabled) return null;
+  return (
+    <Notice
+      tone="info"
+      title={`You offered ${formatter.formatMoney(quote.counterPrice, quote.currency)}`}
+      text={`Until ${delivery.shipperName} answers, you can still accept their price.`}
+    />
+  );
+}
+
+/** Opens the counter-offer form. Renders nothing once the carrier has made its one offer. */
+export function CounterOfferLink({ delivery }: { delivery: Delivery }): ReactElement | null {
+  if (delivery.booking?.quote?.counterPrice) return null;
+
   return (
     <Button
       label={COUNTER_OFFER_TITLE}

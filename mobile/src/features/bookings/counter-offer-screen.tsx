@@ -30,7 +30,7 @@ function RequestGate({ delivery }: { delivery: Delivery }): ReactElement {
       screenTitle={COUNTER_OFFER_TITLE}
       illustration="gone"
       title="Already answered"
-      text="This request no longer takes an offer."
+      text="This request is no longer open."
       action={{ label: 'Go back', onPress: navigateBack }}
     />
   );

@@ -23,7 +23,7 @@ export function HandBackSheet({ delivery, booking, onClose, onDeclined }: Bookin
   return (
     <ReasonSheet
       title="Hand this job back?"
-      subtitle="This cancels the booking and frees your truck and driver. It counts in the record that shippers see."
+      subtitle="This cancels the booking and frees your truck and driver. Shippers see how many jobs you hand back."
       label="Reason"
       hint={`${delivery.shipperName} will see it.`}
       suggestions={SUGGESTIONS}

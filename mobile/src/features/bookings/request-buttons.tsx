@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useOfflineReason } from '../../sync/use-is-offline';
 import { Button, type ButtonProps, ButtonRow } from '../../ui/button';
 import { Column } from '../../ui/layout';
-import { CounterOfferAction } from './counter-offer-action';
+import { CounterOfferLink, CounterOfferNotice } from './counter-offer-action';
 import type { OpenSheet } from './use-booking-sheet';
 
 interface RequestButtonsProps extends Pick<ButtonProps, 'size'> {
@@ -18,11 +18,12 @@ export function RequestButtons({ delivery, now, size, openSheet }: RequestButton
   const offlineReason = useOfflineReason('reply');
   const hasPickupEnded = hasWindowEnded(delivery.pickup, now);
   const endedReason = hasPickupEnded ? 'It is too late to accept.' : undefined;
+  const canAccept = offlineReason === undefined && !hasPickupEnded;
   const subject = `${delivery.reference} from ${delivery.shipperName}`;
 
   return (
     <Column gap="sm">
-      <CounterOfferAction delivery={delivery} isDisabled={offlineReason !== undefined || hasPickupEnded} />
+      <CounterOfferNotice delivery={delivery} />
       <ButtonRow disabledReason={offlineReason ?? endedReason}>
         <Button
           label="Decline"
@@ -36,10 +37,11 @@ export function RequestButtons({ delivery, now, size, openSheet }: RequestButton
           label="Accept"
           accessibilityLabel={`Accept ${subject}`}
           size={size}
-          isDisabled={offlineReason !== undefined || hasPickupEnded}
+          isDisabled={!canAccept}
           onPress={() => openSheet('assignment', delivery)}
         />
       </ButtonRow>
+      {canAccept && <CounterOfferLink delivery={delivery} />}
     </Column>
   );
 }

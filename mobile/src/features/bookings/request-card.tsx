@@ -56,7 +56,6 @@ export function RequestCard({
             <Text variant="caption" tone="secondary" tabular>
               {formatPriceBasis(delivery.distanceKm, quote, formatter)}
             </Text>
-            <WaitingRateText terms={quote} />
           </Column>
           <RouteStops
             pickup={{
@@ -77,7 +76,10 @@ export function RequestCard({
             </Column>
             <Plate plate={booking.truck.plate} />
           </SplitRow>
-          <RequestInsights delivery={delivery} />
+          <Column gap="xs">
+            <WaitingRateText terms={quote} />
+            <RequestInsights delivery={delivery} />
+          </Column>
         </Column>
       </Touchable>
       <FeasibilityNotice haul={delivery} timeZone={dropoff.timeZone} now={now} />

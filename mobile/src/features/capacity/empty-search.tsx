@@ -51,9 +51,7 @@ function CapacityAlertSwitch({ draft }: { draft: Delivery }): ReactElement {
   const offlineReason = useOfflineReason('change this');
   const mutation = useDeliveryMutation((client, isOn: boolean) => setCapacityAlert(client, draft.id, isOn));
   const isOn = mutation.isPending ? mutation.variables : draft.hasCapacityAlert;
-  const subtitle = isOn
-    ? 'On. You will be notified once'
-    : 'One notification, when a carrier offers one that fits';
+  const subtitle = isOn ? 'On. You will be notified once' : 'You get one notification';
 
   return (
     <Section>

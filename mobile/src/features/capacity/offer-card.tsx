@@ -101,7 +101,7 @@ function CarrierLink({ offer: { carrierId, carrierName, carrierRecord } }: { off
         <Avatar name={carrierName} />
         <Column fill gap="none">
           <Row gap="none">
-            <Text variant="bodyStrong" style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {carrierName}
             </Text>
             <Icon icon={ChevronRight} size={16} tone="secondary" />
@@ -111,7 +111,7 @@ function CarrierLink({ offer: { carrierId, carrierName, carrierRecord } }: { off
           </Text>
           {carrierRecord.handedBackCount > 0 && (
             <Text variant="caption" tone="warning">
-              {`${formatter.formatNumber(carrierRecord.handedBackCount)} handed back`}
+              {`${formatter.formatCount(carrierRecord.handedBackCount, 'job')} handed back`}
             </Text>
           )}
         </Column>

@@ -14,7 +14,7 @@ import { useOfflineReason } from '../../sync/use-is-offline';
 import { useCompany } from '../../sync/use-session';
 import { useShareFile } from '../../sync/use-share-file';
 import { Card } from '../../ui/card';
-import { Chips } from '../../ui/chips';
+import { FilterChips } from '../../ui/chips';
 import { FieldRow } from '../../ui/form/field-frame';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { toCalendarDate } from '../../ui/format/wall-clock';
@@ -91,9 +91,11 @@ export function ExportScreen(): ReactElement {
           </Text>
         </Card>
         <Card>
-          <Column gap="xs">
-            <Heading variant="bodyStrong">{heading}</Heading>
-            <Chips
+          <Column gap="none">
+            <Heading variant="label" tone="secondary">
+              {heading}
+            </Heading>
+            <FilterChips
               label="Period"
               options={periods.map(({ label }) => ({ value: label, label }))}
               value={selectedLabel}

@@ -7,7 +7,7 @@ import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/format/use-formatter';
 import { IconBadge } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Text, useIsTextLarge } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 
 /** The file's name, with the progress of the check or its outcome. */
@@ -15,6 +15,7 @@ export function FileCard({ deliveryImport }: { deliveryImport: Import }): ReactE
   const { fileName, rowCount, rowCountByState, ignoredColumns, ignoredSheets } = deliveryImport;
   const { formatCount, formatNumber } = useFormatter();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isChecking = rowCountByState.unchecked > 0;
   const checkedCount = rowCount - rowCountByState.unchecked;
   const shownCount = isChecking ? checkedCount : rowCountByState.ready;
@@ -23,7 +24,7 @@ export function FileCard({ deliveryImport }: { deliveryImport: Import }): ReactE
   return (
     <Card>
       <Row gap="md">
-        <IconBadge icon={FileSpreadsheet} tone="accent" />
+        {!isTextLarge && <IconBadge icon={FileSpreadsheet} tone="accent" />}
         <Column fill gap="none">
           <Text variant="bodyStrong" tabular>
             {status}

@@ -22,7 +22,7 @@ import { useConfirmImport, useImportRows } from './imports.queries';
 import { QuestionList, QuestionSheet } from './questions';
 import { APPEARANCE_BY_STATE } from './row-states';
 
-export const PREVIEW_TITLE = 'Preview';
+export const PREVIEW_TITLE = 'Import preview';
 
 const FILTER_STATES = ['problem', 'ready', 'duplicate'] as const;
 

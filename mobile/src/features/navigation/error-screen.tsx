@@ -23,7 +23,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       illustration="error"
       title="Something went wrong"
       text="Fleetbook ran into a problem on this screen. Everything you saved is safe."
-      action={{ label: 'Try again', onPress: restartNavigator }}
+      action={{ label: 'Retry', onPress: restartNavigator }}
     />
   );
 }

@@ -8,7 +8,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Text, useIsTextLarge } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PROBLEM_ICONS } from './problem-icons';
@@ -25,6 +25,7 @@ interface ProblemButtonsProps {
 
 export function ProblemButtons({ isDisabled, onPress }: ProblemButtonsProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [isActive, setIsActive] = useState(false);
 
   useEffect(() => {
@@ -42,7 +43,7 @@ export function ProblemButtons({ isDisabled, onPress }: ProblemButtonsProps): Re
           onPress={() => onPress(type)}
           style={styles.button}
         >
-          <Icon icon={PROBLEM_ICONS[type]} size={24} />
+          {!isTextLarge && <Icon icon={PROBLEM_ICONS[type]} size={24} />}
           <Column fill>
             <Text variant="bodyStrong">{PROBLEM_LABELS[type]}</Text>
           </Column>

@@ -9,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Divider, Row, SplitRow } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
 import { Plate } from '../../ui/plate';
-import { Text } from '../../ui/text';
+import { Text, useIsTextLarge } from '../../ui/text';
 import {
   formatAddress,
   formatLoad,
@@ -71,6 +71,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
 
 function CurrentTripSummary({ job }: { job: Job }): ReactElement {
   const formatter = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const kind = getCurrentStopKind(job);
 
   return (
@@ -82,7 +83,7 @@ function CurrentTripSummary({ job }: { job: Job }): ReactElement {
           </Text>
           <Text tone="secondary">{`${STOP_LABELS[kind]} · ${formatStopWindow(job[kind], formatter)}`}</Text>
         </Column>
-        <Icon icon={ChevronRight} tone="secondary" size={24} />
+        {!isTextLarge && <Icon icon={ChevronRight} tone="secondary" size={24} />}
       </Row>
       <TripSteps job={job} />
       <Divider />

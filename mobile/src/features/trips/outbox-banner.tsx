@@ -22,8 +22,7 @@ export function useOutboxBanner(): ReactNode {
   const { groups, isDelayed } = useOutboxState();
   const pendingCount = countEntries(groups.filter(({ refusal }) => refusal === null));
 
-  if (pendingCount === 0)
-    return isOffline ? <OfflineBanner text="Your updates will be saved to send later." /> : null;
+  if (pendingCount === 0) return isOffline ? <OfflineBanner text="Updates are saved to send later." /> : null;
   if (!isOffline && !isDelayed) return null;
 
   const updates = formatter.formatCount(pendingCount, 'update');

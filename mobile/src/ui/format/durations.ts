@@ -5,7 +5,7 @@ import type { Instant } from './wall-clock';
 
 const JUST_NOW_MS = 10_000;
 
-/** Returns "45 min", "2 h 10 min" or "3 d 4 h". A negative `durationMs` counts as zero. */
+/** Returns "45 min", "2 h 10 min" or "3 d 4 h", with no-break spaces. A negative `durationMs` counts as zero. */
 export function formatDuration(durationMs: number): string {
   const minuteCount = Math.max(0, Math.round(durationMs / millisecondsInMinute));
   const hourCount = Math.floor(minuteCount / 60);
@@ -14,10 +14,10 @@ export function formatDuration(durationMs: number): string {
   }
   if (hourCount < 48) {
     const hours = attachUnit(hourCount, 'h');
-    return minuteCount % 60 === 0 ? hours : `${hours} ${attachUnit(minuteCount % 60, 'min')}`;
+    return minuteCount % 60 === 0 ? hours : `${hours}\u00a0${attachUnit(minuteCount % 60, 'min')}`;
   }
   const days = attachUnit(Math.floor(hourCount / 24), 'd');
-  return hourCount % 24 === 0 ? days : `${days} ${attachUnit(hourCount % 24, 'h')}`;
+  return hourCount % 24 === 0 ? days : `${days}\u00a0${attachUnit(hourCount % 24, 'h')}`;
 }
 
 /** Returns "12 s", "6 min", "3 h" or "2 d", rounded down. An `instant` after `now` gives "0 s". */

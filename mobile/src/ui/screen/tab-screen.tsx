@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Row } from '../layout';
+import { Row, SplitRow } from '../layout';
 import { Heading } from '../text';
 import { sizes, spacing } from '../tokens';
 import { ScreenFrame, type ScreenSlots } from './screen-frame';
@@ -21,12 +21,14 @@ export function TabScreen({ title, actions, ...slots }: TabScreenProps): ReactEl
   return (
     <ScreenFrame
       header={
-        <Row gap={isNarrow ? 'xs' : 'sm'} style={styles.header}>
-          <Heading variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        <SplitRow gap="none" style={styles.header}>
+          <Heading variant="title" style={styles.title}>
             {title}
           </Heading>
-          {actions}
-        </Row>
+          <Row gap={isNarrow ? 'xs' : 'sm'} style={styles.actions}>
+            {actions}
+          </Row>
+        </SplitRow>
       }
       {...slots}
     />
@@ -35,5 +37,6 @@ export function TabScreen({ title, actions, ...slots }: TabScreenProps): ReactEl
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header + spacing.md, paddingHorizontal: spacing.page, paddingVertical: 10 },
-  title: { flex: 1, paddingLeft: spacing.xs },
+  title: { paddingLeft: spacing.xs },
+  actions: { minHeight: sizes.touchTarget, marginLeft: 'auto' },
 });

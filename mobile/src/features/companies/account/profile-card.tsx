@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useMember, useProfile } from '../../../sync/use-session';
 import { Avatar } from '../../../ui/avatar';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { Text, useIsTextLarge } from '../../../ui/text';
 import { describeRole } from '../company-labels';
 
 export function ProfileCard(): ReactNode {
   const { email } = useProfile();
   const member = useMember();
-  // Large text needs the avatar's width for the name.
-  const isTextLarge = useWindowDimensions().fontScale > 1.3;
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card onPress={() => router.push('/account/profile')}>

@@ -11,7 +11,7 @@ import { useFormatter } from '../../../ui/format/use-formatter';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row, SplitRow } from '../../../ui/layout';
 import { Plate } from '../../../ui/plate';
-import { Text } from '../../../ui/text';
+import { Text, useIsTextLarge } from '../../../ui/text';
 import { useCallPhone } from '../../../ui/use-call-phone';
 import { TRUCK_TYPE_LABELS } from '../../fleet/truck-type-labels';
 
@@ -19,6 +19,7 @@ import { TRUCK_TYPE_LABELS } from '../../fleet/truck-type-labels';
 export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement | null {
   const formatter = useFormatter();
   const callPhone = useCallPhone();
+  const isTextLarge = useIsTextLarge();
   const isCarrier = useCompany().type === 'carrier';
   const { driverId: ownDriverId } = useMember();
   if (delivery.booking === null) return null;
@@ -30,7 +31,7 @@ export function BookingCard({ delivery }: { delivery: Delivery }): ReactElement 
   return (
     <Card variant="muted">
       <Row gap="md">
-        <Avatar name={name} variant="surface" />
+        {!isTextLarge && <Avatar name={name} variant="surface" />}
         <SplitRow fill>
           <Column gap="none" style={styles.names}>
             <Text variant="bodyStrong">{name}</Text>

@@ -71,7 +71,8 @@ export function SlotFields({ form, currency }: SlotFieldsProps): ReactNode {
           {(field) => (
             <field.NumberField
               label="Waiting rate per hour"
-              hint={`Optional. Each stop has ${FREE_WAITING_HOURS} free hours.`}
+              placeholder="Optional"
+              hint={`Charged after ${FREE_WAITING_HOURS} free hours at each stop`}
               kind="decimal"
               suffix={currency}
             />

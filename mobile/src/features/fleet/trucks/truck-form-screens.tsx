@@ -95,7 +95,7 @@ function TruckForm({
                 label="Pallet capacity"
                 kind="integer"
                 placeholder="Optional"
-                hint="The truck is not offered for more pallets"
+                hint="The most pallets that shippers can book"
               />
             )}
           </form.AppField>

@@ -14,7 +14,7 @@ const PRESENCE_FINDINGS: Record<Presence, Finding> = {
   townOnly: {
     outcome: 'unknown',
     title: 'Town confirmed, site not confirmed',
-    detail: "The truck stood in one place in or near the town. The stop's pin marks only the town centre.",
+    detail: 'The truck stood in one place in or near the town. The stop’s pin marks only the town centre.',
   },
   elsewhere: {
     outcome: 'mismatch',
@@ -24,12 +24,12 @@ const PRESENCE_FINDINGS: Record<Presence, Finding> = {
   incomplete: {
     outcome: 'unknown',
     title: 'Not confirmed by location',
-    detail: "The driver's phone sent a position for only part of this time.",
+    detail: 'The driver’s phone sent a position for only part of this time.',
   },
   noLocation: {
     outcome: 'unknown',
     title: 'Not confirmed by location',
-    detail: "The driver's phone sent no precise position during this time.",
+    detail: 'The driver’s phone sent no precise position during this time.',
   },
 };
 
@@ -60,7 +60,7 @@ export function describeWaiting(
 
   const detailLines = [`On site: ${formatter.formatWindow(stop.arrivedAt, stop.leftAt, timeZone)}`];
   if (stop.countedFrom !== stop.arrivedAt) {
-    detailLines.push(`Counted from the window's start, ${formatter.formatTime(stop.countedFrom, timeZone)}`);
+    detailLines.push(`Counted from the window’s start, ${formatter.formatTime(stop.countedFrom, timeZone)}`);
   }
   if (waitingRatePerHour === null) detailLines.push('The booking has no waiting rate');
   else if (stop.billableHours === 0) detailLines.push(describeBillableTime(stop, formatter));

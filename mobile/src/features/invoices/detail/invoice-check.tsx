@@ -2,10 +2,13 @@ import { checkWaitingLines, getExtraLines } from '@fleetbook/domain/invoices/inv
 import type { Invoice } from '@fleetbook/domain/invoices/invoices.schemas';
 import type { ReactElement } from 'react';
 
-import { QueryFallback } from '../../../sync/components/query-fallback';
+import { describeError } from '../../../sync/describe-error';
 import { useFormatter } from '../../../ui/format/use-formatter';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
 import { Section } from '../../../ui/section';
 import { RowListSkeleton } from '../../../ui/skeleton';
+import { spacing } from '../../../ui/tokens';
 import { useWaitingEvidence } from '../../waiting/waiting.queries';
 import { describeExtraLine, describeFreight, describeWaiting } from './check-findings';
 import { CheckRow } from './check-row';
@@ -21,12 +24,18 @@ export function InvoiceCheck({ invoice }: { invoice: Invoice }): ReactElement {
     <Section title="Invoice check">
       <CheckRow findings={[describeFreight(invoice, formatter)]} />
       {hasWaitingLine && !evidence.data && (
-        <QueryFallback
-          query={evidence}
-          subject="the waiting record"
-          skeleton={<RowListSkeleton count={2} />}
-          isCompact
-        />
+        <Column style={{ paddingVertical: spacing.md }}>
+          {evidence.isError ? (
+            <Notice
+              tone="warning"
+              title="Could not load the waiting record"
+              text={describeError(evidence.error).message}
+              action={{ label: 'Retry', onPress: () => void evidence.refetch() }}
+            />
+          ) : (
+            <RowListSkeleton count={2} />
+          )}
+        </Column>
       )}
       {waitingChecks.map((check) => (
         <CheckRow key={check.stop.stopKind} findings={describeWaiting(invoice, check, formatter)} />

@@ -11,7 +11,7 @@ import { addProblem, chooseReading, getText, type RowReader } from './row-reader
 
 const DECIMAL_SEPARATOR = {
   id: 'decimalSeparator',
-  invalidMessage: 'Write a number, such as 18 or 950.5',
+  invalidMessage: 'Write it in digits, such as 18',
   formatValue: (value: number) => String(value),
   getTitle: (text: string) => `Which number is ${text}?`,
   nameByReading: { point: 'the point marks decimals', comma: 'the comma marks decimals' },

@@ -100,7 +100,7 @@ function describeArrival(
       headline: `Due ${formatInZone(dropoff.windowStart, dropoff.timeZone, 'EEE d MMM')}`,
       explanation:
         status === 'inTransit'
-          ? "There is no estimate without the truck's current position."
+          ? 'There is no estimate without the truck’s current position.'
           : 'An estimate appears once the truck is at the pickup.',
     };
   }
