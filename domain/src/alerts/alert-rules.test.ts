@@ -13,7 +13,14 @@ function buildEvent(type, minutes, overrides = {}) {
 }
 
 /** A truck in transit at the gate of its drop-off, so that its estimate is now. Times are minutes from now. */
-function buildDelivery({ dropoffEnd = 600, pickupEnd = -60, positionAt = 0, loadedAt = -120, events = [], ...overrides } = {}) {
+function buildDelivery({
+  dropoffEnd = 600,
+  pickupEnd = -60,
+  positionAt = 0,
+  loadedAt = -120,
+  events = [],
+  ...overrides
+} = {}) {
   const gate = { lat: 52, lng: 13 };
   return {
     status: 'inTransit',
@@ -38,10 +45,18 @@ describe('late', () => {
   test.each([
     ['does not start 9 minutes after the window', { dropoffEnd: -9 }, []],
     ['starts 10 minutes after the window', { dropoffEnd: -10 }, ['late']],
-    ['continues while the estimate is 1 minute after the window', { dropoffEnd: -1, alerts: ['late'] }, ['late']],
+    [
+      'continues while the estimate is 1 minute after the window',
+      { dropoffEnd: -1, alerts: ['late'] },
+      ['late'],
+    ],
     ['ends when the estimate is within the window', { dropoffEnd: 0, alerts: ['late'] }, []],
     ['starts at pickup when the drive no longer fits', { status: 'atPickup', dropoffEnd: 45 }, ['late']],
-    ['starts without an estimate once the window has passed', { lastPos: null, hasDriverApp: false, dropoffEnd: -10 }, ['late']],
+    [
+      'starts without an estimate once the window has passed',
+      { lastPos: null, hasDriverApp: false, dropoffEnd: -10 },
+      ['late'],
+    ],
     ['continues when the estimate is lost', { positionAt: -10, alerts: ['late'] }, ['late']],
     ['ends on arrival', { status: 'atDropoff', dropoffEnd: -60, alerts: ['late'] }, []],
   ])('%s', (_title, options, expected) => {
@@ -78,7 +93,8 @@ describe('silent', () => {
 });
 
 describe('problem', () => {
-  const buildReport = (type, overrides?) => buildEvent('problemReported', -20, { problem: { type }, ...overrides });
+  const buildReport = (type, overrides?) =>
+    buildEvent('problemReported', -20, { problem: { type }, ...overrides });
   const arrival = buildEvent('atDropoff', -10);
   const resolution = buildEvent('problemResolved', -10);
 

@@ -14,7 +14,15 @@ const SILENCE_THRESHOLD_MS = 30 * millisecondsInMinute;
 
 export interface MonitoredDelivery extends Pick<
   Delivery,
-  'status' | 'truckType' | 'distanceKm' | 'pickup' | 'dropoff' | 'bookingId' | 'lastPos' | 'timeline' | 'alerts'
+  | 'status'
+  | 'truckType'
+  | 'distanceKm'
+  | 'pickup'
+  | 'dropoff'
+  | 'bookingId'
+  | 'lastPos'
+  | 'timeline'
+  | 'alerts'
 > {
   hasDriverApp: boolean;
 }
@@ -52,5 +60,7 @@ function isSilent(delivery: MonitoredDelivery, now: Date): boolean {
 
   const handover = timeline.filter(({ type }) => type === 'driverChanged').at(-1);
   const contactTimes = [lastPos?.at, getStatusTime(timeline, 'inTransit'), handover?.at];
-  return contactTimes.every((at) => at === undefined || now.getTime() - Date.parse(at) >= SILENCE_THRESHOLD_MS);
+  return contactTimes.every(
+    (at) => at === undefined || now.getTime() - Date.parse(at) >= SILENCE_THRESHOLD_MS,
+  );
 }

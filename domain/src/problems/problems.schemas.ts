@@ -23,7 +23,11 @@ export const problemDetailsSchema = z.object({
 });
 export type ProblemDetails = z.infer<typeof problemDetailsSchema>;
 
-export const problemReportSchema = problemDetailsSchema.extend({ id: idSchema, at: timestampSchema, sentAt: timestampSchema });
+export const problemReportSchema = problemDetailsSchema.extend({
+  id: idSchema,
+  at: timestampSchema,
+  sentAt: timestampSchema,
+});
 export type ProblemReport = z.infer<typeof problemReportSchema>;
 
 export const problemSchema = z.object({ type: problemTypeSchema, photoId: z.string().nullable() });

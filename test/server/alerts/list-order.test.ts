@@ -3,7 +3,13 @@ import { resolveProblems } from '@fleetbook/mobile/src/features/problems/problem
 import { expect, test } from 'vitest';
 
 import { reportProblem } from '../../support/server/alert-factories';
-import { addDriver, createAssignedJob, createCarrier, createShipper, getTimeAfter } from '../../support/server/factories';
+import {
+  addDriver,
+  createAssignedJob,
+  createCarrier,
+  createShipper,
+  getTimeAfter,
+} from '../../support/server/factories';
 import { startTestServer } from '../../support/server/test-server';
 
 const server = await startTestServer();
@@ -24,7 +30,9 @@ async function createJobs(names, problemNames) {
 async function listNames(user, query) {
   const { items, nextCursor } = await listDeliveries(user, query);
   const names = items.map(({ cargo }) => cargo);
-  return nextCursor === null ? names : [...names, ...(await listNames(user, { ...query, cursor: nextCursor }))];
+  return nextCursor === null
+    ? names
+    : [...names, ...(await listNames(user, { ...query, cursor: nextCursor }))];
 }
 
 test.each([
@@ -36,11 +44,14 @@ test.each([
   expect(await listNames(parties[office], { group })).toEqual(['B', 'A']);
 });
 
-test.each([1, 2, 3])('pages both sections by earliest pickup, without a gap or a repeat, %d at a time', async (limit) => {
-  const { shipper } = await createJobs(['A', 'B', 'C', 'D', 'E'], ['B', 'E']);
+test.each([1, 2, 3])(
+  'pages both sections by earliest pickup, without a gap or a repeat, %d at a time',
+  async (limit) => {
+    const { shipper } = await createJobs(['A', 'B', 'C', 'D', 'E'], ['B', 'E']);
 
-  expect(await listNames(shipper, { group: 'active', limit })).toEqual(['B', 'E', 'A', 'C', 'D']);
-});
+    expect(await listNames(shipper, { group: 'active', limit })).toEqual(['B', 'E', 'A', 'C', 'D']);
+  },
+);
 
 test('returns a resolved job to its position by pickup', async () => {
   const { shipper, jobs } = await createJobs(['A', 'B'], ['B']);
@@ -59,5 +70,7 @@ test("keeps a driver's jobs in pickup order", async () => {
 test('refuses a malformed cursor in the first section', async () => {
   const shipper = await createShipper(server);
 
-  await expect(listDeliveries(shipper, { group: 'active', cursor: 'attention.x' })).rejects.toMatchObject({ code: 'invalid-input' });
+  await expect(listDeliveries(shipper, { group: 'active', cursor: 'attention.x' })).rejects.toMatchObject({
+    code: 'invalid-input',
+  });
 });

@@ -9,7 +9,12 @@ import { describe, expect, test } from 'vitest';
 
 import { reportProblem } from '../../support/server/alert-factories';
 import { createDriverPhone, loseResponse } from '../../support/server/driver-phone';
-import { createAssignedJob, createJobInStatus, getTimeAfter, recordStatus } from '../../support/server/factories';
+import {
+  createAssignedJob,
+  createJobInStatus,
+  getTimeAfter,
+  recordStatus,
+} from '../../support/server/factories';
 import { watchInbox } from '../../support/server/inbox';
 import { startTestServer } from '../../support/server/test-server';
 import { fetchPhoto, handOver } from '../../support/server/tracking-factories';
@@ -27,7 +32,9 @@ describe('reporting', () => {
 
     await reportProblem(job, { type: 'damage', note: 'Two pallets tipped.', photoId });
 
-    expect(await readEvents(job)).toMatchObject([{ problem: { type: 'damage', photoId }, note: 'Two pallets tipped.' }]);
+    expect(await readEvents(job)).toMatchObject([
+      { problem: { type: 'damage', photoId }, note: 'Two pallets tipped.' },
+    ]);
   });
 
   test('raises one alert for several problems', async () => {
@@ -121,7 +128,10 @@ describe('through the outbox', () => {
     const job = await createAssignedJob(server);
     const phone = await createDriverPhone(job);
     const photoId = hasPhoto ? (await phone.photos.addPhoto('camera')).photoId : undefined;
-    await phone.recorder.recordProblem(getOwnerId(job.driver.member), getJobIdentity(job.delivery), { type: 'breakdown', photoId });
+    await phone.recorder.recordProblem(getOwnerId(job.driver.member), getJobIdentity(job.delivery), {
+      type: 'breakdown',
+      photoId,
+    });
     return { ...job, phone, photoId };
   }
 

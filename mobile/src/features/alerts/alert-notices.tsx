@@ -20,7 +20,12 @@ export function AlertNotices({ delivery, now }: { delivery: Delivery; now: Date 
       {isBeingPlanned && <FeasibilityNotice haul={delivery} timeZone={dropoff.timeZone} now={now} />}
       <ProblemNotices delivery={delivery} />
       {alerts.includes('late') && (
-        <Notice tone="warning" icon={Clock} title="Running late" text={`Let the site in ${dropoff.city} know.`} />
+        <Notice
+          tone="warning"
+          icon={Clock}
+          title="Running late"
+          text={`Let the site in ${dropoff.city} know.`}
+        />
       )}
       {alerts.includes('silent') && (
         <Notice

@@ -14,7 +14,12 @@ interface FeasibilityNoticeProps {
 }
 
 /** Warns, without blocking, when one driver cannot legally arrive within the drop-off window. */
-export function FeasibilityNotice({ haul, timeZone, now, onMoveWindow }: FeasibilityNoticeProps): ReactElement | null {
+export function FeasibilityNotice({
+  haul,
+  timeZone,
+  now,
+  onMoveWindow,
+}: FeasibilityNoticeProps): ReactElement | null {
   const formatter = useFormatter();
   const conflict = findScheduleConflict(haul, now);
   if (conflict === null) return null;
@@ -26,7 +31,12 @@ export function FeasibilityNotice({ haul, timeZone, now, onMoveWindow }: Feasibi
       tone="warning"
       title="One driver cannot make these times"
       text={`Earliest arrival ${formatter.formatDayTime(earliestArrival, timeZone)}, after about ${formatter.formatDuration(drivingMs)} of driving${pauses}.`}
-      action={onMoveWindow && { label: 'Move the drop-off to that time', onPress: () => onMoveWindow(earliestArrival) }}
+      action={
+        onMoveWindow && {
+          label: 'Move the drop-off to that time',
+          onPress: () => onMoveWindow(earliestArrival),
+        }
+      }
     />
   );
 }

@@ -10,5 +10,7 @@ export function useAlerts(delivery: Delivery, now: Date): AlertType[] {
   if (delivery.alerts.length === 0) return [];
 
   const hasDriverApp = delivery.booking?.driver?.hasApp ?? false;
-  return evaluateAlerts({ ...delivery, lastPos, hasDriverApp }, now).filter((type) => delivery.alerts.includes(type));
+  return evaluateAlerts({ ...delivery, lastPos, hasDriverApp }, now).filter((type) =>
+    delivery.alerts.includes(type),
+  );
 }

@@ -29,7 +29,8 @@ export function ProblemNotices({ delivery }: { delivery: Delivery }): ReactEleme
     },
     () => toast.showSuccess('Marked as resolved'),
   );
-  const action = isOffline || mutation.isPending ? undefined : { label, onPress: () => void confirmResolve(delivery.id) };
+  const action =
+    isOffline || mutation.isPending ? undefined : { label, onPress: () => void confirmResolve(delivery.id) };
 
   return (
     <>

@@ -3,7 +3,11 @@ import type { ProblemReport } from '@fleetbook/domain/problems/problems.schemas'
 
 import type { ApiClient } from '../../sync/api-client';
 
-export function sendProblemReport(client: ApiClient, deliveryId: string, report: ProblemReport): Promise<Delivery> {
+export function sendProblemReport(
+  client: ApiClient,
+  deliveryId: string,
+  report: ProblemReport,
+): Promise<Delivery> {
   return client.send({
     method: 'POST',
     path: `/v1/deliveries/${deliveryId}/problems`,

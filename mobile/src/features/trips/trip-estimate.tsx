@@ -6,9 +6,19 @@ import { useArrivalEstimate } from '../tracking/use-arrival-estimate';
 import type { Job } from './job';
 
 /** The offices' estimate, calculated from the phone's own position and statuses so that it works offline. */
-export function TripEstimate({ job, position }: { job: Job; position: Position | null }): ReactElement | null {
+export function TripEstimate({
+  job,
+  position,
+}: {
+  job: Job;
+  position: Position | null;
+}): ReactElement | null {
   const unsentEvents = job.unsentStatus ? [{ type: job.unsentStatus.status, at: job.unsentStatus.at }] : [];
-  const estimate = useArrivalEstimate({ ...job, lastPos: position, timeline: [...job.timeline, ...unsentEvents] });
+  const estimate = useArrivalEstimate({
+    ...job,
+    lastPos: position,
+    timeline: [...job.timeline, ...unsentEvents],
+  });
   if (estimate === null) return null;
 
   const { time, punctuality } = estimate;

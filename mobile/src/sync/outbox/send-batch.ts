@@ -41,7 +41,14 @@ export async function sendBatch(
     }
     case 'problem': {
       const { id, type, at, note, photoId } = entry;
-      return void (await sendProblemReport(client, entry.deliveryId, { id, type, at, note, photoId, sentAt }));
+      return void (await sendProblemReport(client, entry.deliveryId, {
+        id,
+        type,
+        at,
+        note,
+        photoId,
+        sentAt,
+      }));
     }
     case 'ping': {
       const pings = batch.flatMap((stored) => (stored.entry.kind === 'ping' ? [stored.entry.fix] : []));

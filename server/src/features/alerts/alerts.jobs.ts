@@ -36,7 +36,12 @@ async function updateAlerts(transaction: Transaction, deliveryId: string, now: D
   for (const type of alerts) await notifyOnce(transaction, job, type, now);
 }
 
-async function notifyOnce(transaction: Transaction, job: MonitoredRow, type: AlertType, now: Date): Promise<void> {
+async function notifyOnce(
+  transaction: Transaction,
+  job: MonitoredRow,
+  type: AlertType,
+  now: Date,
+): Promise<void> {
   const { bookingId, driverId } = job;
   // Each problem sends its own notification when it is reported.
   if (type === 'problem' || bookingId === null) return;

@@ -15,7 +15,8 @@ import { suggestWindowEnd } from './suggested-windows';
 export function ScheduleWarning({ form }: { form: AppForm<DeliveryValues> }): ReactElement | null {
   const now = useNow(millisecondsInMinute);
   const { pickup, dropoff, truckType } = useStore(form.store, (state) => state.values);
-  if (pickup.place === null || dropoff.place === null || dropoff.windowEnd <= dropoff.windowStart) return null;
+  if (pickup.place === null || dropoff.place === null || dropoff.windowEnd <= dropoff.windowStart)
+    return null;
 
   const { timeZone } = dropoff.place;
   const windowStart = toTimestamp(pickup.windowStart, pickup.place.timeZone);
