@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -17,6 +19,8 @@ function createProject(displayName, { watchPlugins, ...preset }, testDirectories
 }
 
 export default {
+  // Jest's default leaves one core free, which halves the speed on two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   globalSetup: '<rootDir>/test/support/mobile/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/mobile/global-teardown.ts',
   // With a cold cache, a project's first test also transforms every screen.
