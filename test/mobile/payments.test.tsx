@@ -18,17 +18,16 @@ function createBank(answer: 'approve' | 'reject') {
   return createFakeLinks(({ url }) => server.fetch(`${url}?answer=${answer}`));
 }
 
-/** The first Pay request with `cardNumber` reaches the server, and then the connection drops. */
+/** The first Pay request with `cardNumber` reaches the server, and the connection drops before any answer. */
 async function openCheckoutThatDisconnects(cardNumber = TEST_CARDS.accepted.number) {
   let hasDisconnected = false;
   const app = await openCheckout({
-    fetch: async (url, init) => {
-      const response = await server.fetch(url, init);
-      if (init.body?.includes(cardNumber) && !hasDisconnected) {
-        hasDisconnected = true;
-        goOffline(app);
-      }
-      return response;
+    fetch: (url, init) => {
+      if (hasDisconnected || !init.body?.includes(cardNumber)) return server.fetch(url, init);
+      hasDisconnected = true;
+      // Offline at once: a live update could otherwise show the payment before its response is lost.
+      goOffline(app);
+      return server.fetch(url, init);
     },
   });
   return app;
