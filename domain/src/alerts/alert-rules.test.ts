@@ -37,7 +37,7 @@ function buildDelivery({
   };
 }
 
-function evaluate(options) {
+function evaluateJob(options) {
   return evaluateAlerts(buildDelivery(options), NOW);
 }
 
@@ -60,7 +60,7 @@ describe('late', () => {
     ['continues when the estimate is lost', { positionAt: -10, alerts: ['late'] }, ['late']],
     ['ends on arrival', { status: 'atDropoff', dropoffEnd: -60, alerts: ['late'] }, []],
   ])('%s', (_title, options, expected) => {
-    expect(evaluate(options)).toEqual(expected);
+    expect(evaluateJob(options)).toEqual(expected);
   });
 });
 
@@ -72,7 +72,7 @@ describe('pickupMissed', () => {
     ['does not start for a request', { status: 'requested' }, []],
     ['ends on arrival', { status: 'atPickup', alerts: ['pickupMissed'] }, []],
   ])('%s', (_title, options, expected) => {
-    expect(evaluate(options)).toEqual(expected);
+    expect(evaluateJob(options)).toEqual(expected);
   });
 });
 
@@ -88,7 +88,7 @@ describe('silent', () => {
     ['continues when only an old position arrives', { positionAt: -20, alerts: ['silent'] }, ['silent']],
     ['ends with a live position', { positionAt: -1, alerts: ['silent'] }, []],
   ])('%s', (_title, options, expected) => {
-    expect(evaluate(options)).toEqual(expected);
+    expect(evaluateJob(options)).toEqual(expected);
   });
 });
 
@@ -107,6 +107,6 @@ describe('problem', () => {
     ['ends with the job', { status: 'delivered', events: [buildReport('damage')] }, []],
     ['ignores an earlier booking', { events: [buildReport('damage', { bookingId: 'earlier' })] }, []],
   ])('%s', (_title, options, expected) => {
-    expect(evaluate(options)).toEqual(expected);
+    expect(evaluateJob(options)).toEqual(expected);
   });
 });

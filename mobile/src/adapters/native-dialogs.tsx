@@ -18,7 +18,7 @@ export function createNativeDialogs(): Dialogs {
   return {
     Host,
     showAlert,
-    confirm,
+    confirm: showConfirmation,
     async chooseAction(options) {
       Keyboard.dismiss();
       const value = await (Platform.OS === 'ios' ? showActionSheet(options) : openPrompt(options));
@@ -36,7 +36,7 @@ function showAlert({ title, message }: AlertOptions): Promise<void> {
   });
 }
 
-function confirm({
+function showConfirmation({
   title,
   message,
   confirmLabel,

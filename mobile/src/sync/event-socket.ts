@@ -31,13 +31,13 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
   let failureCount = 0;
 
   function openSocket(): void {
-    disconnect();
+    closeConnection();
     const socket = new options.WebSocket(`${options.serverUrl.replace(/^http/, 'ws')}/v1/events`);
     currentSocket = socket;
     restartTimer(openSocket, SILENCE_TIMEOUT_MS);
 
     socket.onopen = () => {
-      authenticate(socket).catch(() => socket.close());
+      sendToken(socket).catch(() => socket.close());
     };
     socket.onmessage = (event) => {
       restartTimer(openSocket, SILENCE_TIMEOUT_MS);
@@ -57,7 +57,7 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
     };
   }
 
-  async function authenticate(socket: WebSocket): Promise<void> {
+  async function sendToken(socket: WebSocket): Promise<void> {
     const message: ClientMessage = { type: 'authenticate', token: (await options.getToken()) ?? '' };
     if (socket === currentSocket) socket.send(JSON.stringify(message));
   }
@@ -67,7 +67,7 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     clearTimeout(timer);
     if (currentSocket === null) return;
     currentSocket.onopen = currentSocket.onmessage = currentSocket.onclose = null;
@@ -80,7 +80,7 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
       failureCount = 0;
       openSocket();
     },
-    disconnect,
+    disconnect: closeConnection,
   };
 }
 

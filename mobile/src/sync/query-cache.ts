@@ -36,7 +36,7 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
   });
   let stopPersisting: (() => void) | undefined;
 
-  async function open(membershipKey: string): Promise<void> {
+  async function openCache(membershipKey: string): Promise<void> {
     isCleared = false;
     const [unsubscribe, restoration] = persistQueryClient({
       queryClient,
@@ -51,14 +51,14 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
     await restoration.catch(() => undefined);
   }
 
-  async function clear(): Promise<void> {
+  async function clearCache(): Promise<void> {
     isCleared = true;
     stopPersisting?.();
     queryClient.clear();
     await persister.removeClient();
   }
 
-  return { queryClient, open, close: () => stopPersisting?.(), clear };
+  return { queryClient, open: openCache, close: () => stopPersisting?.(), clear: clearCache };
 }
 
 function createQueryClient(): QueryClient {

@@ -51,7 +51,7 @@ export function createSession(options: SessionOptions): Session {
     return token;
   }
 
-  async function restore(): Promise<void> {
+  async function restoreSession(): Promise<void> {
     const profile = await readProfile(keyValueStorage);
     const isSignedIn = await getToken().then(
       (storedToken) => storedToken !== null,
@@ -62,7 +62,7 @@ export function createSession(options: SessionOptions): Session {
     store.setState(isSignedIn ? { status: 'signedIn', profile } : { status: 'signedOut' });
   }
 
-  async function begin(newToken: string): Promise<void> {
+  async function beginSession(newToken: string): Promise<void> {
     await writeProfile(keyValueStorage, null);
     await secureStorage.setItem(TOKEN_KEY, newToken);
     token = newToken;
@@ -71,7 +71,7 @@ export function createSession(options: SessionOptions): Session {
     store.setState({ status: 'signedIn', hasExpired: false });
   }
 
-  async function end(hasExpired = false): Promise<void> {
+  async function endSession(hasExpired = false): Promise<void> {
     token = null;
     store.setState({ status: 'signedOut', profile: null, hasExpired });
     await Promise.all([
@@ -101,9 +101,9 @@ export function createSession(options: SessionOptions): Session {
       if (token === requestToken) await applyProfile(profile);
     } catch (error) {
       if (!hasErrorCode(error, 'unauthenticated')) throw error;
-      if (token === requestToken) await end(true);
+      if (token === requestToken) await endSession(true);
     }
   });
 
-  return { store, getToken, restore, begin, end, refreshProfile };
+  return { store, getToken, restore: restoreSession, begin: beginSession, end: endSession, refreshProfile };
 }

@@ -47,7 +47,7 @@ const server = await startTestServer(({ pool }) => (pool.options.max = 10));
 const { pool } = server.context;
 
 /** Few trucks and drivers, and jobs that all overlap, so that most actions meet at a lock. */
-async function createWorld() {
+async function createFixture() {
   const parties = await createParties(server);
   const { carrier } = parties;
   const trucks = [];
@@ -96,8 +96,8 @@ function createPicker(seed) {
 }
 
 /** Starts competing actions on each open job and on one paid job, together with one change of the fleet. */
-async function runRound(world, pick) {
-  const jobs = await readJobs(world);
+async function runRound(fixture, pick) {
+  const jobs = await readJobs(fixture);
   const openJobs = jobs.filter(({ stage }) => stage !== 'cancelled' && stage !== 'invoicePaid');
   const paidJobs = jobs.filter(({ stage }) => stage === 'invoicePaid').slice(-1);
 
@@ -107,10 +107,10 @@ async function runRound(world, pick) {
       [names[0], pick(names)],
       [pick(names), names[0], pick(names)],
     ]);
-    return round.map((name) => JOB_ACTIONS[name](world, job, pick));
+    return round.map((name) => JOB_ACTIONS[name](fixture, job, pick));
   });
-  requests.push(pick(Object.values(FLEET_ACTIONS))(world, pick));
-  if (openJobs.length < OPEN_JOB_COUNT) requests.push(addDraft(world.shipper));
+  requests.push(pick(Object.values(FLEET_ACTIONS))(fixture, pick));
+  if (openJobs.length < OPEN_JOB_COUNT) requests.push(addDraft(fixture.shipper));
 
   const results = await Promise.allSettled(requests);
   return results.flatMap(({ reason }) => reason ?? []);
@@ -118,18 +118,18 @@ async function runRound(world, pick) {
 
 // The seed fixes the choices. The order in which concurrent requests reach the database differs on each run.
 test.each([1, 2])('keeps the state rules under random concurrent actions, seed %i', async (seed) => {
-  const world = await createWorld();
+  const fixture = await createFixture();
   const pick = createPicker(seed);
 
   for (let round = 0; round < ROUND_COUNT; round += 1) {
-    const errors = await runRound(world, pick);
+    const errors = await runRound(fixture, pick);
 
     // A deadlock or a violated constraint would be a 500.
     expect(errors.filter((error) => !(error instanceof ApiError && error.status < 500))).toEqual([]);
     expect(await findInvariantViolations(pool)).toEqual({});
   }
 
-  const jobs = await readJobs(world);
+  const jobs = await readJobs(fixture);
   expect(jobs.map(({ events }) => replayTimeline(events))).toEqual(jobs.map(({ status }) => status));
   expect(jobs.map(({ stage }) => stage)).toContain('invoicePaid');
 });

@@ -19,7 +19,7 @@ import { TEST_CARDS } from '../../../dev/fakes/server/test-cards';
 import { addSlot, getTimeAfter, recordStatus, requestBooking } from '../../support/server/factories';
 import { postPings } from '../../support/server/tracking-factories';
 
-// An action gets the `world`, a `job` as it was before the round, and `pick`, which chooses an item at random.
+// An action gets the `fixture`, a `job` as it was before the round, and `pick`, which chooses an item at random.
 
 function advanceTrip(user, job) {
   return recordStatus(user, job.id, getNextDriverStatus(job.status) ?? 'atPickup');
@@ -56,23 +56,23 @@ export const JOB_ACTIONS = {
   acceptCounter: ({ dispatcher }, job) => counterOffers.acceptCounterOffer(dispatcher, job.bookingId),
   declineCounter: ({ shipper }, job) => counterOffers.declineCounterOffer(shipper, job.bookingId),
   handBack: ({ carrier }, job) => bookings.handBackBooking(carrier, job.bookingId, { reason: 'No truck.' }),
-  raiseAlerts: (world) => runSweep(world, sweepAlerts, 20),
-  expire: (world) => runSweep(world, sweepUnansweredRequests, 30),
+  raiseAlerts: (fixture) => runSweep(fixture, sweepAlerts, 20),
+  expire: (fixture) => runSweep(fixture, sweepUnansweredRequests, 30),
   reassign: ({ carrier, drivers, trucks }, job, pick) =>
     bookings.reassignBooking(carrier, job.bookingId, {
       driverId: pick(drivers).driverId,
       truckId: pick([undefined, pick(trucks).truck.id]),
     }),
-  advanceAsDriver: (world, job, pick) => advanceTrip(pickDriver(world, job, pick), job),
+  advanceAsDriver: (fixture, job, pick) => advanceTrip(pickDriver(fixture, job, pick), job),
   advanceAsManager: ({ manager }, job) => advanceTrip(manager, job),
-  ping: (world, job, pick) => postPings({ driver: pickDriver(world, job, pick), delivery: job }),
+  ping: (fixture, job, pick) => postPings({ driver: pickDriver(fixture, job, pick), delivery: job }),
   undoArrival: ({ carrier }, job) => undoArrival(carrier, job.id),
   closeTrip: ({ carrier }, job) => closeTrip(carrier, job.id, { reason: 'The truck broke down.' }),
   createInvoice: ({ manager }, job) => invoices.createInvoice(manager, { bookingId: job.bookingId }),
   deleteInvoice: ({ carrier }, job) => invoices.deleteInvoice(carrier, job.invoiceId),
   issue: ({ manager }, job) => invoices.issueInvoice(manager, job.invoiceId),
   voidInvoice: ({ carrier }, job) => invoices.voidInvoice(carrier, job.invoiceId),
-  markOverdue: (world) => runSweep(world, sweepOverdueInvoices, 20 * 24),
+  markOverdue: (fixture) => runSweep(fixture, sweepOverdueInvoices, 20 * 24),
   pay: ({ dispatcher }, job, pick) =>
     payments.payByCard(dispatcher, job.invoiceId, {
       card: pick([TEST_CARDS.accepted, TEST_CARDS.declined, TEST_CARDS.confirmation]),

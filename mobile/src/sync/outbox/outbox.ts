@@ -87,22 +87,22 @@ export function createOutbox(
   const updateQueue = createQueue('updates');
   const photoQueue = createQueue('photos');
 
-  async function flush(): Promise<void> {
+  async function flushOutbox(): Promise<void> {
     store.setState({ heldStatus: null });
     await Promise.all([updateQueue.flush(), photoQueue.flush()]);
   }
 
   return {
     store,
-    flush,
+    flush: flushOutbox,
     open(ownerId, onFailure) {
       observer = { ownerId, onFailure };
       const subscriptions = [
-        network.subscribe((isOnline) => isOnline && void flush()),
+        network.subscribe((isOnline) => isOnline && void flushOutbox()),
         // Also on leaving the foreground, where the timer that releases a held status may not fire.
-        appLifecycle.subscribe(() => void flush()),
+        appLifecycle.subscribe(() => void flushOutbox()),
       ];
-      void refreshState().then(flush);
+      void refreshState().then(flushOutbox);
 
       return () => {
         observer = null;
@@ -122,7 +122,7 @@ export function createOutbox(
     async retryRefused(ownerId, deliveryId) {
       await outboxStore.setRefusal(await outboxStore.readJobEntries(ownerId, deliveryId), null);
       await refreshState();
-      await flush();
+      await flushOutbox();
     },
     async discard(ownerId, deliveryId, isDiscarded) {
       const entries = await outboxStore.readJobEntries(ownerId, deliveryId);

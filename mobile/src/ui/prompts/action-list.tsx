@@ -15,7 +15,7 @@ interface ActionListProps extends ActionListOptions {
 export function ActionList({ title, actions, onAnswer }: ActionListProps): ReactElement {
   const styles = useStyles();
 
-  function cancel(): void {
+  function dismissList(): void {
     onAnswer(null);
   }
 
@@ -26,9 +26,9 @@ export function ActionList({ title, actions, onAnswer }: ActionListProps): React
       navigationBarTranslucent
       aria-label={title ?? 'Actions'}
       testID="dialog"
-      onRequestClose={cancel}
+      onRequestClose={dismissList}
     >
-      <PromptSheet title={title} onDismiss={cancel}>
+      <PromptSheet title={title} onDismiss={dismissList}>
         <View>
           {actions.map(({ value, label, isDestructive }, index) => (
             <Touchable
@@ -43,7 +43,7 @@ export function ActionList({ title, actions, onAnswer }: ActionListProps): React
             </Touchable>
           ))}
         </View>
-        <Button label="Close" variant="secondary" onPress={cancel} />
+        <Button label="Close" variant="secondary" onPress={dismissList} />
       </PromptSheet>
     </Modal>
   );

@@ -22,11 +22,11 @@ export function createPromptStore<Options, Answer>(): PromptStore<Options, Answe
     store.getState()?.answer(null);
     const id = ++promptCount;
     return new Promise((resolve) => {
-      function answer(value: Answer | null): void {
+      function resolvePrompt(value: Answer | null): void {
         if (store.getState()?.id === id) store.setState(null, true);
         resolve(value);
       }
-      store.setState({ id, options, answer }, true);
+      store.setState({ id, options, answer: resolvePrompt }, true);
     });
   }
 
